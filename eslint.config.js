@@ -81,7 +81,7 @@ module.exports = [
     },
   },
   {
-    // Playwright names a fixture's callback `use` and requires a destructuring first parameter.
+    // Playwright's fixtures call a function named `use`, which is not React's hook.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },

@@ -1,0 +1,84 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createSession } from './apiClient';
+import { createErrorCollector } from './browserErrors';
+import { createCompany } from './factories';
+import { ADMINISTRATOR, startApi, startPreview } from './servers';
+import { EXTERNAL_PREVIEW_URL, getWorkerSettings } from './settings';
+import { signInUser } from './signIn';
+
+const SERVER_TIMEOUT_MS = 180_000;
+
+export const test = baseTest.extend({
+  /** With `test.use({ hasEmptyDatabase: true })`, each test starts with only the administrator. */
+  hasEmptyDatabase: [false, { option: true }],
+
+  /** The worker's own database, API and preview. */
+  servers: [
+    async ({}, use, { parallelIndex }) => {
+      const settings = getWorkerSettings(parallelIndex);
+      let api = await startApi(settings);
+      let preview;
+      try {
+        preview = EXTERNAL_PREVIEW_URL
+          ? undefined
+          : await startPreview({ ...settings, apiUrl: api.url });
+        await use({
+          apiUrl: api.url,
+          previewUrl: EXTERNAL_PREVIEW_URL ?? preview.url,
+          async resetDatabase() {
+            await api.stop();
+            api = await startApi(settings);
+          },
+        });
+      } finally {
+        await Promise.all([api.stop(), preview?.stop()]);
+      }
+    },
+    { scope: 'worker', timeout: SERVER_TIMEOUT_MS },
+  ],
+
+  baseURL: ({ servers }, use) => use(servers.previewUrl),
+
+  apiUrl: [
+    async ({ servers, hasEmptyDatabase }, use) => {
+      if (hasEmptyDatabase) {
+        await servers.resetDatabase();
+      }
+      await use(servers.apiUrl);
+    },
+    { auto: true, timeout: SERVER_TIMEOUT_MS },
+  ],
+
+  /** The administrator from `create-admin`, with a signed-in `api` client. */
+  admin: async ({ apiUrl }, use) => use(await createSession(apiUrl, ADMINISTRATOR)),
+
+  /** The test's own company, as `createCompany` makes it by default. */
+  company: async ({ admin }, use) => use(await createCompany(admin)),
+
+  /** Fails the test on any page error or console error that `allow(pattern)` has not excused. */
+  browserErrors: async ({}, use) => {
+    const collector = createErrorCollector();
+    await use(collector);
+    expect(collector.getUnexpected(), 'page errors and console errors').toEqual([]);
+  },
+
+  context: async ({ context, browserErrors }, use) => {
+    browserErrors.watch(context);
+    await use(context);
+  },
+
+  /** `openSignedInPage(user)` resolves to a page in a new context, as on that user's own phone. */
+  openSignedInPage: async ({ browser, browserErrors }, use) => {
+    const contexts = [];
+    await use(async (user) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      browserErrors.watch(context);
+      const page = await context.newPage();
+      await signInUser(page, user);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const {
+  TEST_DATABASE_URL = 'postgresql://localhost/dealerlane_test',
+  E2E_API_PORT = '8200',
+  E2E_PREVIEW_PORT = '8300',
+  E2E_PREVIEW_URL,
+  CHROMIUM_PATH,
+  PATH,
+} = process.env;
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_CHROMIUM_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+/** A running Vite dev server that proxies to E2E_API_PORT. It replaces the built preview. */
+export const EXTERNAL_PREVIEW_URL = E2E_PREVIEW_URL;
+
+/** Returns the ports and the database that belong to the worker with `parallelIndex`. */
+export function getWorkerSettings(parallelIndex) {
+  const databaseUrl = new URL(TEST_DATABASE_URL);
+  databaseUrl.pathname += `_e2e_${parallelIndex}`;
+  return {
+    databaseUrl: databaseUrl.href,
+    apiPort: Number(E2E_API_PORT) + parallelIndex,
+    previewPort: Number(E2E_PREVIEW_PORT) + parallelIndex,
+  };
+}
+
+export function findChromium() {
+  const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+  );
+  const chromiumPath =
+    CHROMIUM_PATH ?? [...candidatePaths, ...MACOS_CHROMIUM_PATHS].find(existsSync);
+  if (!chromiumPath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return chromiumPath;
+}

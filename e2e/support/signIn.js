@@ -1,0 +1,15 @@
+import { expect } from '@playwright/test';
+
+/** Opens the app and submits the Sign-in screen, without waiting for the outcome. */
+export async function submitSignIn(page, { account, password }) {
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Account', exact: true }).fill(account);
+  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Signs in through the Sign-in screen, and waits for Workbench. */
+export async function signInUser(page, user) {
+  await submitSignIn(page, user);
+  await expect(page.getByRole('tab', { name: 'Workbench' })).toBeVisible();
+}
