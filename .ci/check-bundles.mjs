@@ -40,8 +40,10 @@ function compileBundle(bundlePath) {
 }
 
 function assertReleaseContent(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const sourcePaths = sources.map((source) => path.relative('.', source));
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sourcePaths = sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative('.', source));
   // Without this check, a change in the source map's path format would pass any bundle.
   if (!sourcePaths.includes('index.js')) {
     throw new Error(`${bundlePath}.map does not list index.js.`);

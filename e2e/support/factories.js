@@ -47,11 +47,11 @@ export async function createNewUser(admin, presetKey, fields) {
 export async function createUser(admin, presetKey, fields) {
   const { account, temporaryPassword } = await createNewUser(admin, presetKey, fields);
   const user = await createSession(admin.api.url, { account, password: temporaryPassword });
-  await user.api.post('/auth/password', {
+  const profile = await user.api.post('/auth/password', {
     currentPassword: temporaryPassword,
     newPassword: PASSWORD,
   });
-  return { ...user, ...(await user.api.get('/auth/me')), password: PASSWORD };
+  return { ...user, ...profile, password: PASSWORD };
 }
 
 export function createProductLine(admin, fields) {
