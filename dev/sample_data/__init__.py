@@ -1,0 +1,1 @@
+"""A sample manufacturer with a year of history, made through the server's services."""

@@ -1,0 +1,1 @@
+"""Dealerlane API server."""

@@ -1,0 +1,1 @@
+"""The current user, permissions and row scope."""

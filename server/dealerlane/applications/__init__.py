@@ -1,0 +1,1 @@
+"""Account applications from people who are not signed in."""

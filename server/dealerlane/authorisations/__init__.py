@@ -1,0 +1,1 @@
+"""The product lines and products that each dealer may order."""

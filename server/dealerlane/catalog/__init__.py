@@ -1,0 +1,1 @@
+"""Product lines, products, and which of them a dealer may order."""

@@ -1,0 +1,89 @@
+"""Administrative commands: `python -m dealerlane.cli --help`."""
+
+import asyncio
+import json
+from collections.abc import Awaitable, Callable
+from pathlib import Path
+from typing import Annotated, NoReturn, TypeVar
+
+import typer
+from alembic import command
+from alembic.config import Config
+from pydantic import ValidationError
+
+from dealerlane.core.database import Database, Session
+from dealerlane.core.database_errors import translate_database_errors
+from dealerlane.core.errors import ApiError
+from dealerlane.core.fields import Account, Name, Password
+from dealerlane.core.schemas import InputModel
+from dealerlane.main import app
+from dealerlane.organisation.users import create_administrator
+
+Result = TypeVar("Result")
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+class AdministratorInput(InputModel):
+    account: Account
+    name: Name
+    password: Password
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+def run_in_transaction(operation: Callable[[Session], Awaitable[Result]]) -> Result:
+    async def run_and_commit() -> Result:
+        database = Database()
+        try:
+            with translate_database_errors():
+                async with database.create_session() as session, session.begin():
+                    return await operation(session)
+        finally:
+            await database.close_connections()
+
+    try:
+        return asyncio.run(run_and_commit())
+    except ApiError as error:
+        exit_with_error(str(error))
+
+
+@cli.command("create-admin")
+def create_admin(
+    account: Annotated[str, typer.Option()],
+    password: Annotated[
+        str,
+        typer.Option(
+            envvar="ADMIN_PASSWORD", prompt=True, hide_input=True, confirmation_prompt=True
+        ),
+    ],
+    name: str = "Administrator",
+) -> None:
+    """Create a user who holds every permission."""
+    try:
+        user = AdministratorInput(account=account, name=name, password=password)
+    except ValidationError as error:
+        exit_with_error("\n".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors()))
+    run_in_transaction(lambda session: create_administrator(session, **user.get_sent_values()))
+    typer.echo(f"Created administrator account={user.account}")
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Bring the database at DATABASE_URL to the newest schema."""
+    config = Config()
+    config.set_main_option("script_location", str(Path(__file__).parent.parent / "migrations"))
+    command.upgrade(config, "head")
+
+
+@cli.command("export-openapi")
+def export_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(app.openapi(), indent=1, sort_keys=True))
+
+
+if __name__ == "__main__":
+    cli()

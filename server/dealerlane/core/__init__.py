@@ -1,0 +1,1 @@
+"""Settings, database access, errors, typed input, paging and idempotency."""

@@ -1,0 +1,3 @@
+from dealerlane.processes.handlers import ProcessHandlers
+
+PROCESS_HANDLERS: ProcessHandlers = {}

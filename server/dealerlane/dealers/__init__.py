@@ -1,0 +1,1 @@
+"""Dealers and their payment terms."""

@@ -1,0 +1,1 @@
+"""Invoices, receipts, adjustments and statements."""

@@ -1,0 +1,55 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
+
+
+class EntryKind(StrEnum):
+    OPENING_BALANCE = "openingBalance"
+    INVOICE = "invoice"
+    RECEIPT = "receipt"
+    RETURN_CREDIT = "returnCredit"
+    ADJUSTMENT = "adjustment"
+    REVERSAL = "reversal"
+
+
+@scope_by_dealer
+class LedgerEntry(Record, table=True):
+    """Append-only: a database trigger refuses updates and deletes."""
+
+    __tablename__ = "ledger_entry"
+    __table_args__ = (
+        Index(None, "dealer_id", "entry_date", "id"),
+        declare_unique("uq_ledger_entry_reversal", "reversed_entry_id", code="wrongState"),
+    )
+
+    dealer_id: UUID = Field(foreign_key="dealer.id")
+    kind: EntryKind = declare_enum(EntryKind)
+    # Positive when the dealer owes more.
+    amount: Decimal = declare_money()
+    entry_date: date
+    due_date: date
+    # The invoice, receipt or return behind the entry.
+    reference_id: UUID | None = None
+    reference_number: str = ""
+    note: str = ""
+    reversed_entry_id: UUID | None = Field(default=None, foreign_key="ledger_entry.id")
+    created_by_id: UUID = Field(foreign_key="app_user.id")
+
+
+@scope_by_dealer
+class OpenDebt(SQLModel, table=True):
+    """The unpaid part of a ledger entry. Derived, so that overdue amounts are cheap to read."""
+
+    __tablename__ = "open_debt"
+
+    entry_id: UUID = Field(foreign_key="ledger_entry.id", primary_key=True)
+    dealer_id: UUID = Field(foreign_key="dealer.id", index=True)
+    due_date: date
+    amount: Decimal = declare_money()

@@ -1,0 +1,1 @@
+"""The tables that row scope reads: users, roles, departments, dealers and customers."""

@@ -1,0 +1,1 @@
+"""The stored inbox and its push socket."""

@@ -1,0 +1,1 @@
+"""The order lifecycle, over-limit reviews and order changes."""

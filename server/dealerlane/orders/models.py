@@ -1,0 +1,137 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, Sequence
+from sqlmodel import Field, SQLModel
+
+from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
+from dealerlane.pricing.models import PriceSource
+
+ORDER_NUMBER_SEQUENCE = Sequence("order_number_sequence", metadata=SQLModel.metadata)
+
+
+class OrderStatus(StrEnum):
+    DRAFT = "draft"
+    SUBMITTED = "submitted"
+    OVER_LIMIT_PENDING = "overLimitPending"
+    CONFIRMED = "confirmed"
+    CHANGE_PENDING = "changePending"
+    SHIPPED = "shipped"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+
+
+# The statuses in which an order counts against credit and as a sale.
+COMMITTED_STATUSES = (
+    OrderStatus.CONFIRMED,
+    OrderStatus.CHANGE_PENDING,
+    OrderStatus.SHIPPED,
+    OrderStatus.COMPLETED,
+)
+
+
+class OrderEventKind(StrEnum):
+    DRAFTED = "drafted"
+    SUBMITTED = "submitted"
+    OVER_LIMIT_REQUESTED = "overLimitRequested"
+    OVER_LIMIT_REJECTED = "overLimitRejected"
+    OVER_LIMIT_WITHDRAWN = "overLimitWithdrawn"
+    CONFIRMED = "confirmed"
+    CHANGE_REQUESTED = "changeRequested"
+    CHANGE_APPROVED = "changeApproved"
+    CHANGE_REJECTED = "changeRejected"
+    CHANGE_WITHDRAWN = "changeWithdrawn"
+    SHIPPED = "shipped"
+    SHIPMENT_VOIDED = "shipmentVoided"
+    REMAINDER_CLOSED = "remainderClosed"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+
+
+@scope_by_dealer
+class Order(Record, table=True):
+    __tablename__ = "sales_order"
+    __table_args__ = (
+        declare_unique("uq_sales_order_number", "order_number"),
+        Index(None, "dealer_id", "id"),
+        Index(None, "status", "id"),
+        Index(None, "dealer_id", "confirmed_at"),
+        CheckConstraint("total > 0", name="total"),
+    )
+
+    order_number: str
+    dealer_id: UUID = Field(foreign_key="dealer.id")
+    customer_id: UUID | None = Field(default=None, foreign_key="customer.id", index=True)
+    status: OrderStatus = declare_enum(OrderStatus, default=OrderStatus.DRAFT)
+    total: Decimal = declare_money()
+    delivery_address: str
+    requested_date: date
+    # The dealer's reason for ordering over the limit.
+    reason: str = ""
+    confirmed_at: datetime | None = None
+    # The latest over-limit or change review.
+    process_id: UUID | None = Field(default=None, foreign_key="process.id")
+    # The pending or approved contract that holds this order.
+    contract_id: UUID | None = None
+
+    # Derived from the lines, so that a list reads one table.
+    line_count: int
+    first_product_name: str
+    is_partly_shipped: bool = False
+
+
+class OrderLine(SQLModel, table=True):
+    """Read only through its order, whose scope it shares."""
+
+    __tablename__ = "order_line"
+    __table_args__ = (
+        CheckConstraint("qty BETWEEN 1 AND 999999", name="qty"),
+        CheckConstraint("delivered_qty BETWEEN 0 AND shipped_qty", name="delivered_qty"),
+        CheckConstraint("closed_qty BETWEEN 0 AND qty - shipped_qty", name="closed_qty"),
+    )
+
+    order_id: UUID = Field(foreign_key="sales_order.id", primary_key=True)
+    product_id: UUID = Field(foreign_key="product.id", primary_key=True)
+    line_index: int
+    qty: int
+    unit_price: Decimal = declare_money()
+    list_price: Decimal = declare_money()
+    price_source: PriceSource = declare_enum(PriceSource)
+    price_request_id: UUID | None = Field(default=None, foreign_key="price_request.id")
+    # The least quantity for which `unit_price` holds.
+    minimum_qty: int = 1
+    shipped_qty: int = 0
+    delivered_qty: int = 0
+    closed_qty: int = 0
+
+
+class OrderEvent(Record, table=True):
+    """A step of the order's timeline. Read only through its order."""
+
+    __tablename__ = "order_event"
+
+    order_id: UUID = Field(foreign_key="sales_order.id", index=True)
+    kind: OrderEventKind = declare_enum(OrderEventKind)
+    status: OrderStatus = declare_enum(OrderStatus)
+    user_id: UUID = Field(foreign_key="app_user.id")
+    comment: str = ""
+    process_id: UUID | None = Field(default=None, foreign_key="process.id")
+
+
+@scope_by_dealer
+class OrderRevision(Record, table=True):
+    """The lines that a review was about, frozen at submission."""
+
+    __tablename__ = "order_revision"
+
+    order_id: UUID = Field(foreign_key="sales_order.id", index=True)
+    dealer_id: UUID = Field(foreign_key="dealer.id")
+    process_id: UUID = Field(foreign_key="process.id", unique=True)
+    # Empty for an over-limit review.
+    old_lines: list[dict[str, Any]] = declare_json()
+    new_lines: list[dict[str, Any]] = declare_json()
+    reason: str

@@ -1,0 +1,108 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlmodel import col
+
+from dealerlane.access_control.permissions import Permission
+from dealerlane.access_control.principals import Context, Principal
+from dealerlane.access_control.records import load_record, load_row
+from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.catalog.models import Product
+from dealerlane.core.clock import get_day_start, get_month_range
+from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.paging import Page, fetch_page
+from dealerlane.core.search import build_search_filter
+from dealerlane.core.tables import get_columns
+from dealerlane.master_data.customer import Customer
+from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.organisation import User
+from dealerlane.orders.lines import load_lines
+from dealerlane.orders.models import Order, OrderEvent, OrderLine, OrderStatus
+from dealerlane.orders.schemas import OrderAction, OrderOutput, OrderQuery, OrderRowOutput
+
+ORDER_ROWS = select(
+    *(column for column in get_columns(Order) if column.name in OrderRowOutput.model_fields),
+    col(Dealer.name).label("dealer_name"),
+).join_from(Order, Dealer)
+ORDER_DETAILS = (
+    select(
+        *get_columns(Order),
+        col(Dealer.name).label("dealer_name"),
+        col(Dealer.suspension_reason).is_not(None).label("is_dealer_suspended"),
+        col(Customer.name).label("customer_name"),
+    )
+    .join_from(Order, Dealer)
+    .outerjoin(Customer, col(Customer.id) == Order.customer_id)
+)
+TIMELINE = (
+    select(*get_columns(OrderEvent), col(User.name).label("user_name"))
+    .join_from(OrderEvent, User)
+    .where(col(OrderEvent.order_id) == bindparam("order_id"))
+    .order_by(col(OrderEvent.id))
+)
+
+
+def build_order_search_filter(user: Principal, term: str) -> ColumnElement[bool]:
+    """Match the order number, and for a dealer a product or for staff the dealer's name."""
+    number_filter = build_search_filter(term, [], [col(Order.order_number)])
+    if not user.is_dealer:
+        return or_(number_filter, build_search_filter(term, [col(Dealer.name)]))
+    has_product = (
+        select(col(OrderLine.order_id))
+        .join(Product)
+        .where(col(OrderLine.order_id) == Order.id)
+        .where(build_search_filter(term, [col(Product.name)], [col(Product.code)]))
+        .exists()
+    )
+    return or_(number_filter, has_product)
+
+
+async def list_orders(context: Context, query: OrderQuery) -> Page[OrderRowOutput]:
+    statement = ORDER_ROWS.where(get_scope_filter(context.user, Order))
+    if query.status:
+        statement = statement.where(col(Order.status).in_(query.status))
+    if query.dealer_id:
+        await load_record(context, Dealer, query.dealer_id)
+        statement = statement.where(col(Order.dealer_id) == query.dealer_id)
+    if query.customer_id:
+        await load_record(context, Customer, query.customer_id)
+        statement = statement.where(col(Order.customer_id) == query.customer_id)
+    if query.month:
+        start, end = map(get_day_start, get_month_range(query.month))
+        statement = statement.where(col(Order.created_at) >= start, col(Order.created_at) < end)
+    if query.search:
+        statement = statement.where(build_order_search_filter(context.user, query.search))
+    page = await fetch_page(context.session, statement, query, [col(Order.id)], is_descending=True)
+    return Page[OrderRowOutput].model_validate(page)
+
+
+def list_allowed_actions(user: Principal, order: Row) -> list[OrderAction]:
+    status = order["status"]
+    is_draft, is_confirmed = status is OrderStatus.DRAFT, status is OrderStatus.CONFIRMED
+    has_remainder = status is OrderStatus.SHIPPED and order["is_partly_shipped"]
+    has_shipped = status in (OrderStatus.SHIPPED, OrderStatus.COMPLETED)
+    is_live = not is_draft and status is not OrderStatus.CANCELLED
+    can_order = not order["is_dealer_suspended"]
+    rules: list[tuple[OrderAction, Permission, bool]] = [
+        ("edit", Permission.ORDER_CREATE, is_draft and can_order),
+        ("submit", Permission.ORDER_CREATE, is_draft and can_order),
+        ("reorder", Permission.ORDER_CREATE, not is_draft and can_order),
+        ("cancel", Permission.ORDER_CREATE, is_draft),
+        ("cancel", Permission.ORDER_CANCEL, is_confirmed),
+        ("change", Permission.ORDER_CHANGE, is_confirmed),
+        ("close", Permission.ORDER_CLOSE, has_remainder),
+        ("ship", Permission.SHIPMENT_MANAGE, is_confirmed or has_remainder),
+        ("return", Permission.RETURN_REQUEST, has_shipped),
+        ("contract", Permission.CONTRACT_REQUEST, is_live and order["contract_id"] is None),
+    ]
+    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+
+
+async def get_order(context: Context, order_id: UUID) -> OrderOutput:
+    order = await load_row(context, ORDER_DETAILS, Order, order_id)
+    order["allowed_actions"] = list_allowed_actions(context.user, order)
+    order["lines"] = await load_lines(context.session, order_id)
+    order["timeline"] = await fetch_rows(context.session, TIMELINE, {"order_id": order_id})
+    if not context.user.has_permission(Permission.CONTRACT_READ):
+        order["contract_id"] = None
+    return OrderOutput.model_validate(order)

@@ -1,0 +1,1 @@
+"""Standing prices, special prices and quota."""

@@ -1,0 +1,74 @@
+"""Finds the unit price of an order line."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+
+from dealerlane.core.clock import get_business_date
+from dealerlane.core.database import Session
+from dealerlane.pricing.models import PriceKind, PriceRequest, PriceSource, PriceState
+
+VALID_PRICES = (
+    select(PriceRequest)
+    .where(
+        PriceRequest.dealer_id == bindparam("dealer_id"),
+        col(PriceRequest.product_id).in_(bindparam("product_ids", expanding=True)),
+        PriceRequest.state == PriceState.APPROVED,
+        PriceRequest.valid_from <= bindparam("today"),
+        PriceRequest.valid_to >= bindparam("today"),
+    )
+    .order_by(col(PriceRequest.approved_at))
+    .execution_options(populate_existing=True)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class ResolvedPrice:
+    unit_price: Decimal
+    price_source: PriceSource
+    price_request_id: UUID | None = None
+    minimum_qty: int = 1
+
+
+async def load_prices_in_force(
+    session: Session, dealer_id: UUID, product_ids: Collection[UUID]
+) -> defaultdict[UUID, list[PriceRequest]]:
+    """Return today's prices by product. A standing price replaces earlier ones of its minimum."""
+    params = {
+        "dealer_id": dealer_id,
+        "product_ids": list(product_ids),
+        "today": get_business_date(),
+    }
+    latest_prices = {
+        (price.product_id, price.qty if price.kind is PriceKind.STANDING else price.id): price
+        for price in await session.exec(VALID_PRICES, params=params)
+    }
+    prices_by_product: defaultdict[UUID, list[PriceRequest]] = defaultdict(list)
+    for price in latest_prices.values():
+        prices_by_product[price.product_id].append(price)
+    return prices_by_product
+
+
+def resolve_unit_price(
+    list_price: Decimal,
+    prices: Sequence[PriceRequest],
+    qty: int,
+    own_reservations: Mapping[UUID, int] | None = None,
+) -> ResolvedPrice:
+    """Return the lowest price that applies to `qty`. `own_reservations` count as available quota.
+
+    A tie goes to the price that uses no quota, and then to the quota that expires first.
+    """
+    candidates = [ResolvedPrice(list_price, PriceSource.LIST)]
+    for price in sorted(prices, key=lambda item: (item.kind is PriceKind.SPECIAL, item.valid_to)):
+        remaining_qty = price.qty - price.reserved_qty + (own_reservations or {}).get(price.id, 0)
+        if price.kind is PriceKind.STANDING and qty >= price.qty:
+            candidates.append(ResolvedPrice(price.price, PriceSource.STANDING, price.id, price.qty))
+        elif price.kind is PriceKind.SPECIAL and qty <= remaining_qty:
+            candidates.append(ResolvedPrice(price.price, PriceSource.SPECIAL, price.id))
+    return min(candidates, key=lambda candidate: candidate.unit_price)

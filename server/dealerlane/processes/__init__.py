@@ -1,0 +1,1 @@
+"""The review engine: routing, states and history. It imports no domain."""

@@ -1,0 +1,131 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from dealerlane.access_control.principals import Context, Principal
+from dealerlane.access_control.records import load_row
+from dealerlane.access_control.scope import build_dealer_filter, get_scope_filter
+from dealerlane.core.database import fetch_rows
+from dealerlane.core.paging import fetch_page
+from dealerlane.core.search import build_search_filter
+from dealerlane.core.tables import get_columns
+from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.organisation import User
+from dealerlane.processes.handlers import ProcessHandlers
+from dealerlane.processes.models import Process, ProcessHistory, ProcessState, ProcessType
+from dealerlane.processes.schemas import (
+    ProcessAction,
+    ProcessOutput,
+    ProcessPage,
+    ProcessQuery,
+    ProcessTab,
+)
+from dealerlane.processes.visibility import (
+    build_awaiting_filter,
+    build_related_filter,
+    build_reviewed_filter,
+    can_decide_process,
+)
+
+Initiator = aliased(User)
+Reviewer = aliased(User)
+
+PROCESSES = (
+    select(
+        *get_columns(Process),
+        col(Dealer.name).label("dealer_name"),
+        col(Initiator.name).label("initiator_name"),
+        col(Reviewer.name).label("current_reviewer_name"),
+    )
+    .outerjoin_from(Process, Dealer)
+    .outerjoin(Initiator, col(Initiator.id) == Process.initiator_id)
+    .outerjoin(Reviewer, col(Reviewer.id) == Process.current_reviewer_id)
+)
+HISTORY = (
+    select(*get_columns(ProcessHistory), col(User.name).label("user_name"))
+    .outerjoin_from(ProcessHistory, User)
+    .order_by(col(ProcessHistory.id))
+)
+
+
+def build_tab_filter(user: Principal, tab: ProcessTab) -> ColumnElement[bool]:
+    match tab:
+        case ProcessTab.PENDING:
+            return build_awaiting_filter(user)
+        case ProcessTab.REVIEWED:
+            return build_reviewed_filter(user)
+        case ProcessTab.INITIATED:
+            return col(Process.initiator_id) == user.id
+        case ProcessTab.RELATED:
+            return build_related_filter(user)
+
+
+async def count_awaiting_by_type(context: Context) -> dict[ProcessType, int]:
+    statement = (
+        select(col(Process.type), func.count().label("count"))
+        .where(build_awaiting_filter(context.user))
+        .group_by(col(Process.type))
+    )
+    return {row["type"]: row["count"] for row in await fetch_rows(context.session, statement)}
+
+
+async def list_processes(context: Context, query: ProcessQuery) -> ProcessPage:
+    statement = PROCESSES.where(
+        get_scope_filter(context.user, Process), build_tab_filter(context.user, query.tab)
+    )
+    if query.type:
+        statement = statement.where(col(Process.type) == query.type)
+    if query.state:
+        statement = statement.where(col(Process.state) == query.state)
+    if query.search:
+        names = [col(Dealer.name), col(Initiator.name), col(Process.subject)]
+        statement = statement.where(
+            build_search_filter(query.search, names, [col(Process.subject)])
+        )
+    page = await fetch_page(
+        context.session, statement, query, [col(Process.id)], is_descending=True
+    )
+    if query.tab is ProcessTab.PENDING and not query.cursor:
+        page["pending_counts"] = await count_awaiting_by_type(context)
+    return ProcessPage.model_validate(page)
+
+
+def list_allowed_actions(user: Principal, process: Process) -> list[ProcessAction]:
+    is_initiator = process.initiator_id == user.id
+    if process.state is not ProcessState.PENDING:
+        return ["reopen"] if is_initiator and process.state is not ProcessState.APPROVED else []
+    if not can_decide_process(user, process):
+        return ["withdraw"] if is_initiator else []
+    if process.type is ProcessType.USER_APP:
+        return ["approve", "reject"]
+    return ["approve", "reject", "transfer"]
+
+
+async def get_process(
+    context: Context, handlers: ProcessHandlers, process_id: UUID
+) -> ProcessOutput:
+    next_pending_id = (
+        select(col(Process.id))
+        .where(build_awaiting_filter(context.user), col(Process.id) != process_id)
+        .order_by(col(Process.created_at))
+        .limit(1)
+        .correlate(None)
+    )
+    is_dealer_in_scope = build_dealer_filter(context.user, col(Process.dealer_id))
+    statement = PROCESSES.add_columns(
+        next_pending_id.label("next_pending_id"),
+        (col(Process.dealer_id).is_(None) | is_dealer_in_scope).label("is_record_in_scope"),
+    )
+    row = await load_row(context, statement, Process, process_id)
+    process = Process(**row)
+    history = HISTORY.where(col(ProcessHistory.process_id) == process_id)
+    return ProcessOutput.model_validate(
+        {
+            **row,
+            "record": await handlers[process.type].load_record(context, process),
+            "history": await fetch_rows(context.session, history),
+            "allowed_actions": list_allowed_actions(context.user, process),
+        }
+    )

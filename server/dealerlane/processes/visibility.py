@@ -1,0 +1,81 @@
+"""Who may see and decide a process."""
+
+from sqlalchemy import ColumnElement, false, or_
+from sqlmodel import col, select
+
+from dealerlane.access_control.permissions import Permission
+from dealerlane.access_control.principals import Principal
+from dealerlane.access_control.scope import build_dealer_filter, declare_scope
+from dealerlane.processes.models import (
+    HistoryAction,
+    Process,
+    ProcessHistory,
+    ProcessState,
+    ProcessType,
+)
+
+# A process embeds its record, so whoever took no part in it needs the right to read that record.
+READ_PERMISSIONS = {
+    ProcessType.USER_APP: Permission.APPLICATION_REVIEW,
+    ProcessType.CUSTOMER_APP: Permission.CUSTOMER_READ,
+    ProcessType.CUSTOMER_REG: Permission.CUSTOMER_READ,
+    ProcessType.PRODUCT_REG: Permission.CUSTOMER_READ,
+    ProcessType.SECONDARY_REG: Permission.CUSTOMER_READ,
+    ProcessType.TERM_CHANGE: Permission.DEALER_READ,
+    ProcessType.PRICE: Permission.PRICE_READ,
+    ProcessType.SPECIAL: Permission.PRICE_READ,
+    ProcessType.CONTRACT: Permission.CONTRACT_READ,
+    ProcessType.ORDER_CHANGE: Permission.ORDER_READ,
+    ProcessType.OVER_LIMIT: Permission.ORDER_READ,
+    ProcessType.RETURN: Permission.RETURN_READ,
+}
+REVIEW_ACTIONS = (HistoryAction.APPROVE, HistoryAction.REJECT, HistoryAction.TRANSFER)
+
+
+def build_application_filter(user: Principal) -> ColumnElement[bool]:
+    if not user.has_permission(Permission.APPLICATION_REVIEW):
+        return false()
+    return col(Process.current_reviewer_id).is_(None)
+
+
+def build_awaiting_filter(user: Principal) -> ColumnElement[bool]:
+    """Match the pending processes that `user` can decide."""
+    is_reviewer = or_(col(Process.current_reviewer_id) == user.id, build_application_filter(user))
+    return (col(Process.state) == ProcessState.PENDING) & is_reviewer
+
+
+def build_reviewed_filter(user: Principal) -> ColumnElement[bool]:
+    return col(Process.id).in_(
+        select(ProcessHistory.process_id).where(
+            ProcessHistory.user_id == user.id, col(ProcessHistory.action).in_(REVIEW_ACTIONS)
+        )
+    )
+
+
+def build_related_filter(user: Principal) -> ColumnElement[bool]:
+    """Match the processes that `user` took part in or that concern a dealer in their scope."""
+    readable_types = [
+        process_type
+        for process_type, permission in READ_PERMISSIONS.items()
+        if user.has_permission(permission)
+    ]
+    is_readable = col(Process.type).in_(readable_types)
+    is_initiator = col(Process.initiator_id) == user.id
+    is_in_scope = build_dealer_filter(user, col(Process.dealer_id))
+    if user.is_dealer:
+        return is_in_scope & col(Process.is_dealer_initiated) & (is_readable | is_initiator)
+    return or_(
+        is_in_scope & is_readable,
+        is_initiator,
+        col(Process.current_reviewer_id) == user.id,
+        build_reviewed_filter(user),
+    )
+
+
+def can_decide_process(user: Principal, process: Process) -> bool:
+    if process.type is ProcessType.USER_APP:
+        return user.has_permission(Permission.APPLICATION_REVIEW)
+    return process.current_reviewer_id == user.id and user.has_permission(Permission.PROCESS_REVIEW)
+
+
+declare_scope(Process, lambda user: build_related_filter(user) | build_application_filter(user))

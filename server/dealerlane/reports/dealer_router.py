@@ -1,0 +1,3 @@
+from dealerlane.core.routing import create_router
+
+router = create_router("reports")

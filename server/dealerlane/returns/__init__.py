@@ -1,0 +1,1 @@
+"""Returns, their photos and the after-sales track."""
