@@ -1,0 +1,77 @@
+import axios from 'axios';
+import { expireSession, useSessionStore } from '../stores/session';
+import { toApiError } from './ApiError';
+
+const TIMEOUT_MS = 15_000;
+const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+
+const client = axios.create({
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+  paramsSerializer: { indexes: null },
+});
+const errorListeners = new Set();
+
+export function setApiAddress(apiAddress) {
+  client.defaults.baseURL = apiAddress;
+}
+
+/** Calls `listener` with the ApiError of every failed request. Returns an unsubscribe function. */
+export function subscribeToApiErrors(listener) {
+  errorListeners.add(listener);
+  return () => errorListeners.delete(listener);
+}
+
+const createAuthHeaders = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+async function sendRequest(config) {
+  const { token } = useSessionStore.getState();
+  try {
+    const headers = { ...createAuthHeaders(token), ...config.headers };
+    return (await client.request({ ...config, headers })).data;
+  } catch (cause) {
+    if (axios.isCancel(cause)) {
+      throw cause;
+    }
+    const error = toApiError(cause);
+    // A late 401 for an earlier token must not end the session that replaced it.
+    if (error.status === 401 && token && token === useSessionStore.getState().token) {
+      expireSession();
+    }
+    errorListeners.forEach((listener) => listener(error));
+    throw error;
+  }
+}
+
+function sendPost(url, data, { idempotencyKey, ...config } = {}) {
+  if (!idempotencyKey) {
+    throw new Error(`POST ${url} needs options.idempotencyKey: pass on the options from useWrite`);
+  }
+  const headers = { ...config.headers, [IDEMPOTENCY_HEADER]: idempotencyKey };
+  return sendRequest({ ...config, method: 'post', url, data, headers });
+}
+
+/** Each method resolves to the response body, or rejects with an ApiError. */
+export const http = {
+  get: (url, params, config) => sendRequest({ ...config, method: 'get', url, params }),
+  post: sendPost,
+  /** For a POST that is safe to repeat, such as a quote. */
+  postWithoutKey: (url, data, config) => sendRequest({ ...config, method: 'post', url, data }),
+  put: (url, data) => sendRequest({ method: 'put', url, data }),
+  patch: (url, data) => sendRequest({ method: 'patch', url, data }),
+  delete: (url) => sendRequest({ method: 'delete', url }),
+};
+
+/** The `source` of an <Image> that the API serves to the signed-in user at `path`. */
+export function createImageSource(path) {
+  const { token } = useSessionStore.getState();
+  return { uri: client.getUri({ url: path }), headers: createAuthHeaders(token) };
+}
+
+/** Resolves to whether the API answers its health check within `timeoutMs`. */
+export function checkHealth(timeoutMs) {
+  return client.get('/health', { timeout: timeoutMs }).then(
+    () => true,
+    () => false,
+  );
+}

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { useSessionStore } from '../stores/session';
+import { isAccessError } from './ApiError';
+
+export const CACHE_STORAGE_KEY = 'dealerlane.cache';
+
+// Raise this when a response changes shape, so that an updated app drops what the old one cached.
+const CACHE_VERSION = 1;
+const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const MAX_QUERY_COUNT = 80;
+const MAX_PAGE_COUNT = 2;
+// Android cannot read back an entry over 2 MB, and a Chinese character takes 3 bytes.
+const MAX_CHARACTER_COUNT = 600_000;
+
+function trimQuery(query) {
+  const { data } = query.state;
+  const trimmedData = data?.pages
+    ? {
+        pages: data.pages.slice(0, MAX_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+      }
+    : data;
+  const state = {
+    ...query.state,
+    data: trimmedData,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  };
+  return { ...query, state };
+}
+
+/** Serialises the most recently fetched queries that fit the limits. */
+function serializeClient(persistedClient) {
+  let characterCount = 0;
+  const queries = [...persistedClient.clientState.queries]
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT)
+    .map(trimQuery)
+    .filter((query) => {
+      characterCount += JSON.stringify(query).length;
+      return characterCount <= MAX_CHARACTER_COUNT;
+    });
+  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+}
+
+function createUserStorage(userId) {
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    async setItem(key, value) {
+      // Saves are throttled, so one can come due after the session has ended.
+      const { token, user } = useSessionStore.getState();
+      if (token && user.id === userId) {
+        await AsyncStorage.setItem(key, value);
+      }
+    },
+  };
+}
+
+/** The `persistOptions` of a PersistQueryClientProvider that serves `userId` only. */
+export function createPersistOptions(userId) {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: createUserStorage(userId),
+      key: CACHE_STORAGE_KEY,
+      serialize: serializeClient,
+      retry: removeOldestQuery,
+    }),
+    buster: `${CACHE_VERSION}:${userId}`,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && !isAccessError(state.error) && meta?.isPersisted !== false,
+    },
+  };
+}
+
+export function erasePersistedCache() {
+  return AsyncStorage.removeItem(CACHE_STORAGE_KEY).catch((error) =>
+    console.warn(`Could not remove storage key=${CACHE_STORAGE_KEY}`, error),
+  );
+}

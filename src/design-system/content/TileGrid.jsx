@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../basics/Layout';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { spacing } from '../theme/tokens';
+import { CountBadge } from './Badge';
+import { IconChip } from './IconChip';
+
+/** `{icon, label, tone?, count?, onPress}` tiles, four to a row. One without `onPress` is left out. */
+export function TileGrid({ tiles }) {
+  return (
+    <Row gap="none" align="flex-start" wrap style={styles.grid}>
+      {tiles
+        .filter((tile) => tile.onPress)
+        .map(({ icon, label, tone, count, onPress }) => (
+          <Touchable
+            key={label}
+            label={count ? `${label}, ${count}` : label}
+            onPress={onPress}
+            style={styles.tile}
+          >
+            <View>
+              <IconChip icon={icon} tone={tone} size={44} />
+              <CountBadge count={count} style={styles.count} />
+            </View>
+            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.md, marginHorizontal: -spacing.md },
+  tile: { width: '25%', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  count: { position: 'absolute', top: -8, right: -10 },
+});

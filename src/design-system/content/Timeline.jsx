@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { Icon } from '../basics/Icon';
+import { Row, Stack } from '../basics/Layout';
+import { Text } from '../basics/Text';
+import { OptionalTouchable } from '../basics/Touchable';
+import { useColors } from '../theme/ThemeProvider';
+import { spacing } from '../theme/tokens';
+
+const NODE_RADIUS = 12;
+const STYLES_BY_STATE = {
+  done: { icon: 'check', tone: 'success', titleTone: 'text' },
+  current: { icon: 'clock-outline', tone: 'primary' },
+  failed: { icon: 'close', tone: 'error', titleTone: 'text' },
+  upcoming: { icon: 'circle-small', tone: 'neutral', titleTone: 'secondary' },
+};
+
+function TimelineStep({ step, isLast }) {
+  const colors = useColors();
+  const { icon, tone, titleTone } = STYLES_BY_STATE[step.state ?? 'done'];
+  const nodeTone = step.tone ?? tone;
+  return (
+    <Row gap="md" align="stretch">
+      <View style={styles.rail} aria-hidden>
+        <View style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            {!isLast && (
+              <Line
+                x1={NODE_RADIUS}
+                x2={NODE_RADIUS}
+                y1={NODE_RADIUS * 2 + spacing.xxs}
+                y2="97%"
+                stroke={colors.outline}
+                strokeWidth={2}
+              />
+            )}
+            <Circle
+              cx={NODE_RADIUS}
+              cy={NODE_RADIUS}
+              r={NODE_RADIUS}
+              fill={colors[`${nodeTone}Container`]}
+            />
+          </Svg>
+        </View>
+        <Stack align="center" justify="center" style={styles.node}>
+          <Icon name={step.icon ?? icon} tone={nodeTone} size={14} />
+        </Stack>
+      </View>
+      <OptionalTouchable onPress={step.onPress} style={[styles.body, !isLast && styles.spaced]}>
+        <Row align="flex-start">
+          <Text variant="bodyStrong" tone={titleTone ?? nodeTone} grow>
+            {step.title}
+          </Text>
+          {step.amount ? <Text variant="amount">{step.amount}</Text> : null}
+        </Row>
+        {step.subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {step.subtitle}
+          </Text>
+        ) : null}
+        {step.note ? <Text variant="bodySmall">{step.note}</Text> : null}
+      </OptionalTouchable>
+    </Row>
+  );
+}
+
+/**
+ * A vertical track of `{title, subtitle?, note?, amount?, state?, icon?, tone?, onPress?}` steps.
+ * `state` is 'done' (the default), 'current', 'failed' or 'upcoming'.
+ */
+export function Timeline({ steps }) {
+  return (
+    <View>
+      {steps.map((step, index) => (
+        <TimelineStep key={index} step={step} isLast={index === steps.length - 1} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: NODE_RADIUS * 2 },
+  node: { height: NODE_RADIUS * 2 },
+  body: { flex: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
+  spaced: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { Screen, ScrollBody } from '../screen/Screen';
+import { hasVisibleData, QueryFallback, StaleDataBanner, useRefreshControl } from './QueryStates';
+
+/**
+ * The scrolling body of one record, in every state of its `query`. `children` and `footer` are
+ * functions of the record. `header` is an element that shows in every state.
+ */
+export function Detail({ query, header, footer, children }) {
+  const queryClient = useQueryClient();
+  const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }));
+  const hasData = hasVisibleData(query);
+  return (
+    <>
+      <ScrollBody refreshControl={refreshControl}>
+        {header}
+        <StaleDataBanner query={query} />
+        {hasData ? children(query.data) : <QueryFallback query={query} hasHeadline rowCount={2} />}
+      </ScrollBody>
+      {hasData && footer?.(query.data)}
+    </>
+  );
+}
+
+/** A Screen whose body is a Detail. `title`, `subtitle` and `actions` go to its Header. */
+export function DetailScreen({ query, header, footer, children, actions, ...headerProps }) {
+  return (
+    <Screen actions={hasVisibleData(query) ? actions : undefined} {...headerProps}>
+      <Detail query={query} header={header} footer={footer}>
+        {children}
+      </Detail>
+    </Screen>
+  );
+}
+
+/** A part of a screen that has a query of its own. `children` is a function of its data. */
+export function QueryContent({ query, children }) {
+  return hasVisibleData(query) ? (
+    children(query.data)
+  ) : (
+    <QueryFallback query={query} rowCount={1} isCompact />
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api';
+import { Text } from '../basics/Text';
+import { Button } from '../controls/Button';
+import { hasVisibleData, QueryFallback } from '../data/QueryStates';
+import { ActionBar } from '../screen/ActionBar';
+import { Banner } from '../screen/Banner';
+import { Screen, ScrollBody } from '../screen/Screen';
+import { LeaveGuard } from './LeaveGuard';
+import { createSubmitHandler } from './useValidatedForm';
+
+export function OfflineFormBanner() {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Banner icon="wifi-off" title={t('states.offline')} message={t('states.offlineForm')} />
+  );
+}
+
+// A field in error may be scrolled out of view.
+function ErrorHint() {
+  const { t } = useTranslation();
+  const { errors } = useFormState();
+  return Object.keys(errors).length > 0 ? (
+    <Text variant="captionStrong" tone="error" align="center">
+      {t('form.checkFields')}
+    </Text>
+  ) : null;
+}
+
+/**
+ * The screen of every form. Submit validates `form` and sends `toVariables(values)` through `write`.
+ * Other props go to the Header.
+ *
+ * @param {object} props
+ * @param {object} [props.summary] an element above Submit, such as a total
+ * @param {object} [props.secondaryAction] a Button beside Submit
+ * @param {boolean} [props.hasOwnScroll] `children` scroll themselves, as a long list of lines does
+ */
+export function FormScreen({
+  form,
+  write,
+  toVariables,
+  submitLabel,
+  isSubmitDisabled,
+  summary,
+  secondaryAction,
+  hasOwnScroll,
+  children,
+  ...headerProps
+}) {
+  const { t } = useTranslation();
+  const footer = (
+    <ActionBar
+      summary={
+        <>
+          <ErrorHint />
+          {summary}
+        </>
+      }
+    >
+      {secondaryAction}
+      <Button
+        label={submitLabel ?? t('actions.submit')}
+        write={write}
+        isDisabled={isSubmitDisabled}
+        onPress={createSubmitHandler({ form, write, toVariables })}
+        grow={2}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen footer={footer} {...headerProps}>
+        {hasOwnScroll ? (
+          children
+        ) : (
+          <ScrollBody>
+            <OfflineFormBanner />
+            {children}
+          </ScrollBody>
+        )}
+      </Screen>
+      <LeaveGuard form={form} />
+    </FormProvider>
+  );
+}
+
+/**
+ * Holds back a prefilled form until its `queries` have fresh data, or cached data when that is all
+ * there is. Disabled queries are skipped. `children` is a function of their data, in order; once
+ * shown it stays mounted, so that nothing typed is lost.
+ */
+export function FormLoader({ title, queries, children }) {
+  const [isShown, setIsShown] = useState(false);
+  const isLoaded = (query) =>
+    !query.isEnabled || (hasVisibleData(query) && (query.isFetchedAfterMount || !query.isFetching));
+  const pendingQuery = queries.find((query) => !isLoaded(query));
+
+  if (!pendingQuery && !isShown) {
+    setIsShown(true);
+  }
+  if (pendingQuery && !isShown) {
+    return (
+      <Screen title={title}>
+        <ScrollBody>
+          <QueryFallback query={pendingQuery} rowCount={3} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  return children(...queries.map((query) => query.data));
+}

@@ -1,0 +1,53 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { getMountedFields } from '../../utils/formState';
+
+/** Records that the error of `name` has a place on screen, so that it does not go to a toast. */
+export function useMountedField(name, isTextInput = false) {
+  const { control } = useFormContext();
+  useLayoutEffect(() => {
+    const fields = getMountedFields(control);
+    fields.set(name, { isTextInput });
+    return () => fields.delete(name);
+  }, [control, name, isTextInput]);
+}
+
+/** The first message in a field's error, which for a list can be that of one of its items. */
+export function getErrorMessage(error) {
+  const itemError = Array.isArray(error) ? error.find(Boolean) : undefined;
+  return error?.message ?? error?.root?.message ?? itemError?.message;
+}
+
+/** Binds a control to `name` in the enclosing form: `{value, onChange, onBlur, ref, error}`. */
+export function useField(name, { isTextInput } = {}) {
+  const { field, fieldState } = useController({ name });
+  useMountedField(name, isTextInput);
+  return { ...field, error: getErrorMessage(fieldState.error) };
+}
+
+function findNextTextInput(control, name) {
+  const names = [...getMountedFields(control)]
+    .filter(([, field]) => field.isTextInput)
+    .map(([fieldName]) => fieldName);
+  return names[names.indexOf(name) + 1];
+}
+
+/** The TextInput props that make the return key move on to the form's next text input. */
+export function useNextFieldProps(name) {
+  const { control, setFocus } = useFormContext();
+  const [hasNextField, setHasNextField] = useState(false);
+  useEffect(() => setHasNextField(Boolean(findNextTextInput(control, name))), [control, name]);
+
+  function focusNextField() {
+    const nextName = findNextTextInput(control, name);
+    if (nextName) {
+      setFocus(nextName);
+    }
+  }
+
+  return {
+    returnKeyType: hasNextField ? 'next' : 'done',
+    submitBehavior: hasNextField ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: focusNextField,
+  };
+}

@@ -1,0 +1,68 @@
+export { Divider } from 'react-native-paper';
+
+export { ThemeProvider, useColors, useToneColors } from './theme/ThemeProvider';
+export { MIN_TOUCH_SIZE, radius, shadows, spacing } from './theme/tokens';
+
+export { Gradient } from './basics/Gradient';
+export { Icon } from './basics/Icon';
+export { Row, Stack } from './basics/Layout';
+export { Text } from './basics/Text';
+export { Touchable } from './basics/Touchable';
+
+export { Badge, CountBadge } from './content/Badge';
+export { Callout, Note } from './content/Callout';
+export { Card } from './content/Card';
+export { FigureRow, Headline, HeadlineCard } from './content/Headline';
+export { Avatar, IconChip } from './content/IconChip';
+export { KeyValue } from './content/KeyValue';
+export { ListRow } from './content/ListRow';
+export { Meter } from './content/Meter';
+export { RecordCard } from './content/RecordCard';
+export { ExpandableCard, Section } from './content/Section';
+export { TileGrid } from './content/TileGrid';
+export { Timeline } from './content/Timeline';
+
+export { Button } from './controls/Button';
+export { Chip, FilterChips } from './controls/Chips';
+export { FloatingButton } from './controls/FloatingButton';
+export { IconButton } from './controls/IconButton';
+export { Link } from './controls/Link';
+export { NativePicker } from './controls/NativePicker';
+export { SearchField } from './controls/SearchField';
+export { Tabs } from './controls/Tabs';
+export { CheckRow, SwitchRow } from './controls/ToggleRows';
+
+export { ActionBar } from './screen/ActionBar';
+export { Screen, ScrollBody, useContentPadding } from './screen/Screen';
+export { ToastHost } from './screen/ToastHost';
+
+export { Detail, DetailScreen, QueryContent } from './data/Detail';
+export { EmptyState } from './data/EmptyState';
+export { PagedList } from './data/PagedList';
+export { hasVisibleData, StaleDataBanner, useRefreshControl } from './data/QueryStates';
+export { Skeleton } from './data/Skeleton';
+
+export { MenuSheet, OptionSheet } from './sheets/ChoiceSheets';
+export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { RecordPickerSheet } from './sheets/RecordPickerSheet';
+export { Sheet } from './sheets/Sheet';
+export { useSheet } from './sheets/useSheet';
+
+export { CheckField, ChoiceField, PickerField, SelectField } from './form/ChoiceFields';
+export { DateField } from './form/DateField';
+export { ChooserField, FieldError, FieldFrame } from './form/FieldFrame';
+export { FormLoader, FormScreen, OfflineFormBanner } from './form/FormScreen';
+export { FormSheet, ReasonSheet } from './form/FormSheet';
+export { QuantityField } from './form/QuantityField';
+export { RecordField } from './form/RecordField';
+export {
+  CodeField,
+  IntegerField,
+  MobileField,
+  MoneyField,
+  MultilineField,
+  PasswordField,
+  TextField,
+} from './form/TextFields';
+export { useField } from './form/useField';
+export { createSubmitHandler, useValidatedForm } from './form/useValidatedForm';

@@ -1,0 +1,6 @@
+export * from './useCurrentUser';
+export * from './useDebouncedValue';
+export * from './useFeatureRegistry';
+export * from './useHardwareBack';
+export * from './useLatestRef';
+export * from './useRoutes';

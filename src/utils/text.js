@@ -1,0 +1,17 @@
+const CHINESE_CHARACTER = /[㐀-鿿]/;
+
+/** Joins the parts that are present: 'Shanghai · Liu Fang'. */
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** 'Chen Wei' gives 'CW'. A Chinese name gives its first two characters. */
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/);
+  if (CHINESE_CHARACTER.test(words[0])) {
+    return Array.from(words[0]).slice(0, 2).join('');
+  }
+  return words
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

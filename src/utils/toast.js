@@ -1,0 +1,32 @@
+import Toast from 'react-native-toast-message';
+
+let currentToastId = 0;
+
+function showToast(options) {
+  const toastId = ++currentToastId;
+  Toast.show(options);
+  return () => {
+    if (toastId === currentToastId) {
+      Toast.hide();
+    }
+  };
+}
+
+export function showSuccessToast(message) {
+  showToast({ type: 'success', text1: message, position: 'bottom', visibilityTime: 2500 });
+}
+
+/**
+ * Shows an error. With `onRetry` it stays until the user answers it.
+ * Returns a function that hides this toast, unless another has replaced it.
+ */
+export function showErrorToast(message, { onRetry } = {}) {
+  return showToast({
+    type: 'error',
+    text1: message,
+    position: 'top',
+    autoHide: !onRetry,
+    visibilityTime: 6000,
+    props: { onRetry },
+  });
+}
