@@ -32,7 +32,7 @@ function trimQuery(query) {
   return { ...query, state };
 }
 
-/** Serialises the most recently fetched queries that fit the limits. */
+/** Serializes the most recently fetched queries that fit the limits. */
 function serializeClient(persistedClient) {
   let characterCount = 0;
   const queries = [...persistedClient.clientState.queries]

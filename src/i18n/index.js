@@ -6,7 +6,9 @@ import { findBestLanguageTag } from 'react-native-localize';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 
-export const LANGUAGES = ['en', 'zh'];
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES = { en: 'English', zh: '中文' };
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 
 export function findPhoneLanguage() {
   return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';

@@ -45,7 +45,8 @@ export const getToday = () => toBusinessTime(new Date()).date;
 
 export const getCurrentMonth = () => getToday().slice(0, 7);
 
-export const shiftDate = (date, dayCount) => format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+export const shiftDate = (date, dayCount) =>
+  format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 
 export const shiftMonth = (month, monthCount) =>
   format(addMonths(parseISO(month), monthCount), 'yyyy-MM');

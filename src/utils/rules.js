@@ -93,7 +93,7 @@ export function listRule({ min = 1, max = 200 } = {}) {
     .max(max, createRuleMessage('tooMany', { max }));
 }
 
-/** A password, which is never trimmed or normalised. */
+/** A password, which is never trimmed or normalized. */
 export function passwordRule({ min = 8, max = 128 } = {}) {
   return yup
     .string()

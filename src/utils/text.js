@@ -1,4 +1,4 @@
-const CHINESE_CHARACTER = /[㐀-鿿]/;
+const CHINESE_CHARACTER = /[\u3400-\u9fff]/;
 
 /** Joins the parts that are present: 'Shanghai · Liu Fang'. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

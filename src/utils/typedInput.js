@@ -1,27 +1,29 @@
 const INVISIBLE_OR_SPACE = /[\s\p{Cf}]/gu;
-const HYPHENS = /[-‐-―−]/g;
+const HYPHENS = /[-\u2010-\u2015\u2212]/g;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(,\d{3})+$/;
+const MAINLAND_MOBILE = /^(?:\+86|0086|86)?(1[3-9]\d{9})$/;
+const INTERNATIONAL_MOBILE = /^(\+(?!86)[1-9]\d{7,14})$/;
 
-function normaliseText(text) {
+function normalizeText(text) {
   return String(text).normalize('NFKC').replace(INVISIBLE_OR_SPACE, '');
 }
 
 function parseDecimal(text) {
-  const normalised = normaliseText(text).replace(/。/g, '.').replace(HYPHENS, '-');
-  const match = /^([-+]?)¥?(-?)([\d,]*)(?:\.([\d,]*))?$/.exec(normalised);
-  if (!match || !/\d/.test(normalised) || (match[1] && match[2])) {
+  const normalized = normalizeText(text).replace(/。/g, '.').replace(HYPHENS, '-');
+  const match = /^([-+]?)¥?(-?)([\d,]*)(?:\.([\d,]*))?元?$/.exec(normalized);
+  if (!match || !/\d/.test(normalized) || (match[1] && match[2])) {
     return { errorCode: 'notANumber' };
   }
   const [, leadingSign, innerSign, whole, fraction = ''] = match;
   if (fraction.includes(',') || (whole.includes(',') && !GROUPED_DIGITS.test(whole))) {
     return { errorCode: 'ambiguousNumber' };
   }
-  const isNegative = (leadingSign || innerSign) === '-' && /[1-9]/.test(normalised);
+  const isNegative = (leadingSign || innerSign) === '-' && /[1-9]/.test(normalized);
   const digits = whole.replace(/,/g, '').replace(/^0+/, '') || '0';
   return { whole: isNegative ? `-${digits}` : digits, fraction };
 }
 
-export const isBlank = (text) => normaliseText(text ?? '') === '';
+export const isBlank = (text) => normalizeText(text ?? '') === '';
 
 /** Parses a typed amount. Returns `{value}` as a string with 2 decimals, or `{errorCode}`. */
 export function parseMoneyInput(text) {
@@ -45,15 +47,15 @@ export function parseIntegerInput(text) {
   return fraction ? { errorCode: 'notAnInteger' } : { value: Number(whole) };
 }
 
-/** Parses a typed mobile number. Returns `{value}` as 11 digits, or `{errorCode}`. */
+/** Parses a typed mobile number. Returns `{value}` as 11 digits or +digits from abroad, or `{errorCode}`. */
 export function parseMobileInput(text) {
-  const digits = normaliseText(text).replace(HYPHENS, '').replace(/[()]/g, '');
-  const match = /^(?:\+86|0086|86)?(1\d{10})$/.exec(digits);
+  const digits = normalizeText(text).replace(HYPHENS, '').replace(/[()]/g, '');
+  const match = MAINLAND_MOBILE.exec(digits) ?? INTERNATIONAL_MOBILE.exec(digits);
   return match ? { value: match[1] } : { errorCode: 'invalidMobile' };
 }
 
 /** Parses a typed tax ID. Returns `{value}` in upper case, or `{errorCode}`. */
 export function parseTaxIdInput(text) {
-  const value = normaliseText(text).replace(HYPHENS, '').toUpperCase();
+  const value = normalizeText(text).replace(HYPHENS, '').toUpperCase();
   return /^[0-9A-Z]{8,20}$/.test(value) ? { value } : { errorCode: 'invalidTaxId' };
 }

@@ -19,7 +19,11 @@ export function IconButton({ icon, label, onPress, isPlain, isDisabled, tone }) 
       isDisabled={isDisabled}
       style={[styles.button, !isPlain && disc]}
     >
-      <Icon name={icon} size={isPlain ? 20 : 22} tone={isDisabled ? 'controlOutline' : enabledTone} />
+      <Icon
+        name={icon}
+        size={isPlain ? 20 : 22}
+        tone={isDisabled ? 'controlOutline' : enabledTone}
+      />
     </Touchable>
   );
 }

@@ -34,10 +34,10 @@ export function DetailScreen({ query, header, footer, children, actions, ...head
 }
 
 /** A part of a screen that has a query of its own. `children` is a function of its data. */
-export function QueryContent({ query, children }) {
+export function QueryContent({ query, children, ...skeletonProps }) {
   return hasVisibleData(query) ? (
     children(query.data)
   ) : (
-    <QueryFallback query={query} rowCount={1} isCompact />
+    <QueryFallback query={query} rowCount={1} isCompact {...skeletonProps} />
   );
 }

@@ -26,4 +26,3 @@ export function EmptyList({ empty, create, isFiltered, onClearFilters, isCompact
     />
   );
 }
-

@@ -134,7 +134,11 @@ export function PagedList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pinnedControls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  pinnedControls: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
   rowGap: { height: spacing.md },

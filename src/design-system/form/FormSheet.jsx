@@ -58,9 +58,19 @@ export function FormSheet({
  * A FormSheet with one text of at least 2 characters. `name` is its key in the request body, so
  * `toVariables` receives `{reason}` by default. `children` go above the field.
  */
-export function ReasonSheet({ name = 'reason', label, placeholder, isOptional, children, ...props }) {
+export function ReasonSheet({
+  name = 'reason',
+  label,
+  placeholder,
+  isOptional,
+  children,
+  ...props
+}) {
   const { t } = useTranslation();
-  const schema = useMemo(() => yup.object({ [name]: reasonRule({ isOptional }) }), [name, isOptional]);
+  const schema = useMemo(
+    () => yup.object({ [name]: reasonRule({ isOptional }) }),
+    [name, isOptional],
+  );
   return (
     <FormSheet schema={schema} defaultValues={{ [name]: '' }} {...props}>
       {children}

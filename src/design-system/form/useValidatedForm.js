@@ -30,7 +30,9 @@ function listErrors(errors, parentPath) {
  */
 export function createSubmitHandler({ form, write, toVariables = (values) => values, onSuccess }) {
   function reportHiddenError(errors) {
-    const hiddenError = listErrors(errors).find(({ path }) => !findMountedField(form.control, path));
+    const hiddenError = listErrors(errors).find(
+      ({ path }) => !findMountedField(form.control, path),
+    );
     if (hiddenError) {
       showErrorToast(hiddenError.message);
     }

@@ -36,7 +36,12 @@ function ErrorToast({ message, onRetry, onDismiss }) {
   return (
     <Banner role="alert" icon="alert-circle" title={message} style={[styles.error, styles.shadow]}>
       {onRetry ? (
-        <Link label={t('actions.retry')} onPress={onRetry} tone="inversePrimary" hasChevron={false} />
+        <Link
+          label={t('actions.retry')}
+          onPress={onRetry}
+          tone="inversePrimary"
+          hasChevron={false}
+        />
       ) : null}
       <IconButton
         icon="close"

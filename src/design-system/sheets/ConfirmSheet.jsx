@@ -40,7 +40,11 @@ export function ConfirmSheet({
           write={write}
           onPress={confirm}
         />
-        <Button label={cancelLabel ?? t('actions.cancel')} variant="neutral" onPress={sheet.close} />
+        <Button
+          label={cancelLabel ?? t('actions.cancel')}
+          variant="neutral"
+          onPress={sheet.close}
+        />
       </Stack>
     </Sheet>
   );

@@ -1,0 +1,3 @@
+const ignoreFeedback = () => undefined;
+
+export const haptics = { tap: ignoreFeedback, success: ignoreFeedback, warning: ignoreFeedback };

@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const resolvePath = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+// The page calls its own origin, so the API needs no CORS.
+const proxy = {
+  '/api': {
+    target: process.env.API_URL ?? 'http://127.0.0.1:8000',
+    ws: true,
+    rewrite: (path) => path.replace(/^\/api/, ''),
+  },
+};
+
+export default defineConfig({
+  root: resolvePath('.'),
+  cacheDir: resolvePath('../../build/vite-cache'),
+  plugins: [
+    rnw({
+      // Animations silently do nothing unless the libraries that hold worklets pass through Babel.
+      exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
+      babel: { plugins: ['react-native-worklets/plugin'] },
+    }),
+  ],
+  server: { proxy },
+  preview: { proxy },
+  build: {
+    outDir: resolvePath('../../build/preview'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 5000,
+  },
+});

@@ -1,0 +1,4 @@
+export { dropConnection, failWith, mockApi } from './api';
+export { setConnected } from './connection';
+export * from './factories';
+export { renderWithProviders } from './renderWithProviders';

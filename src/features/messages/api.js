@@ -1,0 +1,12 @@
+import { http } from '../../api';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<{items: Schemas['MessageOutput'][], nextCursor: ?string}>} */
+export const listMessages = (params) => http.get('/messages', params);
+
+export const markMessageRead = (id) => http.postWithoutKey(`/messages/${id}/read`);
+
+export const markAllMessagesRead = (_, options) => http.post('/messages/read-all', {}, options);
+
+export const savePushToken = (pushToken) => http.put('/auth/push-token', { pushToken });

@@ -1,0 +1,8 @@
+import { useScreenQuery } from '../../api';
+import { getWorkbench } from './api';
+
+export const WORKBENCH_QUERY_KEY = ['workbench'];
+
+/** The summary and every count badge, the tab bar's included. */
+export const useWorkbenchQuery = () =>
+  useScreenQuery({ queryKey: WORKBENCH_QUERY_KEY, queryFn: getWorkbench });
