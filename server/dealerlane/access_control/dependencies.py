@@ -24,7 +24,13 @@ class Authorizer(SecurityBase):
     model = HTTPBearer()
     scheme_name = "session"
 
-    def __init__(self, *permissions: Permission, allows_temporary_password: bool = False) -> None:
+    def __init__(
+        self,
+        *permissions: Permission,
+        is_staff_only: bool = False,
+        allows_temporary_password: bool = False,
+    ) -> None:
+        self.is_staff_only = is_staff_only
         self.permissions = permissions
         self.allows_temporary_password = allows_temporary_password
 
@@ -37,6 +43,8 @@ class Authorizer(SecurityBase):
             raise ForbiddenError("passwordChangeRequired", "Temporary password must be changed")
         if self.permissions and user.permissions.isdisjoint(self.permissions):
             raise NoPermissionError(f"Route needs permission {' or '.join(self.permissions)}")
+        if self.is_staff_only and user.is_dealer:
+            raise NoPermissionError("Route is closed to side=dealer")
         await claim_idempotency_key(session, request, user.id)
         return Context(session, user)
 
@@ -47,4 +55,5 @@ def require_permission(*permissions: Permission) -> Any:
 
 
 SignedInContext = Annotated[Context, Security(Authorizer())]
+StaffContext = Annotated[Context, Security(Authorizer(is_staff_only=True))]
 TemporaryPasswordContext = Annotated[Context, Security(Authorizer(allows_temporary_password=True))]
