@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Sequence
+from sqlalchemy import CheckConstraint, Index, Sequence, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
@@ -31,6 +31,10 @@ COMMITTED_STATUSES = (
     OrderStatus.CHANGE_PENDING,
     OrderStatus.SHIPPED,
     OrderStatus.COMPLETED,
+)
+# Literal SQL rather than parameters, so that a prepared statement can use the partial index.
+IS_WAITING_TO_SHIP = text(
+    "(sales_order.status IN ('confirmed', 'changePending') OR sales_order.is_partly_shipped)"
 )
 
 
@@ -60,6 +64,9 @@ class Order(Record, table=True):
         Index(None, "dealer_id", "id"),
         Index(None, "status", "id"),
         Index(None, "dealer_id", "confirmed_at"),
+        Index(
+            "ix_sales_order_to_ship", "requested_date", "id", postgresql_where=IS_WAITING_TO_SHIP
+        ),
         CheckConstraint("total > 0", name="total"),
     )
 
@@ -92,6 +99,7 @@ class OrderLine(SQLModel, table=True):
         CheckConstraint("qty BETWEEN 1 AND 999999", name="qty"),
         CheckConstraint("delivered_qty BETWEEN 0 AND shipped_qty", name="delivered_qty"),
         CheckConstraint("closed_qty BETWEEN 0 AND qty - shipped_qty", name="closed_qty"),
+        CheckConstraint("returned_qty BETWEEN 0 AND shipped_qty", name="returned_qty"),
     )
 
     order_id: UUID = Field(foreign_key="sales_order.id", primary_key=True)
@@ -107,6 +115,8 @@ class OrderLine(SQLModel, table=True):
     shipped_qty: int = 0
     delivered_qty: int = 0
     closed_qty: int = 0
+    # The sum of the returns that are pending, approved or received.
+    returned_qty: int = 0
 
 
 class OrderEvent(Record, table=True):

@@ -108,6 +108,17 @@ class OrderLineOutput(PricedLine):
     shipped_qty: int
     delivered_qty: int
     closed_qty: int
+    returned_qty: int
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def remaining_qty(self) -> int:
+        return self.qty - self.shipped_qty - self.closed_qty
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def returnable_qty(self) -> int:
+        return self.shipped_qty - self.returned_qty
 
 
 class OrderRowOutput(ApiModel):

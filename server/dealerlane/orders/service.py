@@ -4,15 +4,14 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import select
-
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, lock_dealer_record, lock_record
 from dealerlane.access_control.scope import get_own_dealer_id
 from dealerlane.core.clock import get_business_date
-from dealerlane.core.database import Session, save_records
+from dealerlane.core.database import save_records
 from dealerlane.core.errors import InvalidInputError
+from dealerlane.core.numbering import generate_document_number
 from dealerlane.ledger.credit import calculate_excess
 from dealerlane.ledger.service import change_uninvoiced_amount
 from dealerlane.master_data.customer import Customer
@@ -36,13 +35,7 @@ from dealerlane.orders.over_limit import request_over_limit_approval
 from dealerlane.orders.schemas import DraftPatch, OrderInput, PricedLine, SubmitInput
 from dealerlane.pricing.quota import release_quota, reserve_quota
 
-NEXT_ORDER_SERIAL = select(ORDER_NUMBER_SEQUENCE.next_value())
 DRAFT_FIELDS = {"delivery_address", "requested_date", "customer_id", "reason"}
-
-
-async def generate_order_number(session: Session) -> str:
-    serial = (await session.exec(NEXT_ORDER_SERIAL)).one()
-    return f"SO-{get_business_date():%Y%m}-{serial:04d}"
 
 
 async def check_delivery(context: Context, requested_date: date, customer_id: UUID | None) -> None:
@@ -73,7 +66,7 @@ async def create_order(context: Context, body: OrderInput) -> Order:
         check_expected_total(lines, body.expected_total)
 
     order = Order(
-        order_number=await generate_order_number(context.session),
+        order_number=await generate_document_number(context.session, "SO", ORDER_NUMBER_SEQUENCE),
         dealer_id=dealer.id,
         **body.model_dump(include=DRAFT_FIELDS, by_alias=False),
         **summarize_lines(lines),

@@ -10,6 +10,7 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.execute("CREATE SEQUENCE order_number_sequence")
+    op.execute("CREATE SEQUENCE shipment_number_sequence")
     op.create_table(
         "crm_department",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -523,6 +524,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sales_order_status_id"), "sales_order", ["status", "id"], unique=False)
     op.create_index(
+        "ix_sales_order_to_ship",
+        "sales_order",
+        ["requested_date", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(sales_order.status IN ('confirmed', 'changePending') OR sales_order.is_partly_shipped)"
+        ),
+    )
+    op.create_index(
         "uq_sales_order_number", "sales_order", ["order_number"], unique=True, postgresql_where=None
     )
     op.create_table(
@@ -574,6 +584,7 @@ def upgrade() -> None:
         sa.Column("shipped_qty", sa.Integer(), nullable=False),
         sa.Column("delivered_qty", sa.Integer(), nullable=False),
         sa.Column("closed_qty", sa.Integer(), nullable=False),
+        sa.Column("returned_qty", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "closed_qty BETWEEN 0 AND qty - shipped_qty", name=op.f("ck_order_line_closed_qty")
         ),
@@ -581,6 +592,9 @@ def upgrade() -> None:
             "delivered_qty BETWEEN 0 AND shipped_qty", name=op.f("ck_order_line_delivered_qty")
         ),
         sa.CheckConstraint("qty BETWEEN 1 AND 999999", name=op.f("ck_order_line_qty")),
+        sa.CheckConstraint(
+            "returned_qty BETWEEN 0 AND shipped_qty", name=op.f("ck_order_line_returned_qty")
+        ),
         sa.ForeignKeyConstraint(
             ["order_id"], ["sales_order.id"], name=op.f("fk_order_line_order_id")
         ),
@@ -616,6 +630,83 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_order_revision_order_id"), "order_revision", ["order_id"], unique=False
+    )
+    op.create_table(
+        "shipment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shipment_number", sa.String(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("carrier", sa.String(), nullable=False),
+        sa.Column("tracking_number", sa.String(), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("order_number", sa.String(), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("first_product_name", sa.String(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'delivered') = (delivered_at IS NOT NULL)",
+            name=op.f("ck_shipment_delivered_at"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'voided') = (voided_at IS NOT NULL)", name=op.f("ck_shipment_voided_at")
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_shipment_amount")),
+        sa.CheckConstraint(
+            "voided_at IS NULL OR invoice_id IS NULL", name=op.f("ck_shipment_voided_invoice")
+        ),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_shipment_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["sales_order.id"], name=op.f("fk_shipment_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shipment")),
+    )
+    op.create_index(op.f("ix_shipment_dealer_id_id"), "shipment", ["dealer_id", "id"], unique=False)
+    op.create_index(op.f("ix_shipment_order_id"), "shipment", ["order_id"], unique=False)
+    op.create_index(op.f("ix_shipment_status_id"), "shipment", ["status", "id"], unique=False)
+    op.create_index(
+        "uq_shipment_number", "shipment", ["shipment_number"], unique=True, postgresql_where=None
+    )
+    op.create_table(
+        "logistics_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shipment_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shipment_id"], ["shipment.id"], name=op.f("fk_logistics_event_shipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_logistics_event_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logistics_event")),
+    )
+    op.create_index(
+        op.f("ix_logistics_event_shipment_id"), "logistics_event", ["shipment_id"], unique=False
+    )
+    op.create_table(
+        "shipment_line",
+        sa.Column("shipment_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_shipment_line_qty")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["product.id"], name=op.f("fk_shipment_line_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shipment_id"], ["shipment.id"], name=op.f("fk_shipment_line_shipment_id")
+        ),
+        sa.PrimaryKeyConstraint("shipment_id", "product_id", name=op.f("pk_shipment_line")),
     )
     op.create_foreign_key(
         op.f("fk_app_user_dealer_id"), "app_user", "dealer", ["dealer_id"], ["id"]
