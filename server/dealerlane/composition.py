@@ -17,11 +17,11 @@ from dealerlane.notifications.router import router as notifications_router
 from dealerlane.orders.process_handlers import PROCESS_HANDLERS as ORDERS_HANDLERS
 from dealerlane.orders.router import router as orders_router
 from dealerlane.organisation.router import router as organisation_router
-from dealerlane.pricing.process_handlers import PROCESS_HANDLERS as PRICING_HANDLERS
 from dealerlane.pricing.router import router as pricing_router
 from dealerlane.processes.handlers import ProcessHandlers
 from dealerlane.processes.router import router as processes_router
 from dealerlane.reports.dealer_router import router as dealer_reports_router
+from dealerlane.reports.product_price_review import PROCESS_HANDLERS as PRICING_HANDLERS
 from dealerlane.reports.product_router import router as product_reports_router
 from dealerlane.reports.workbench import router as workbench_router
 from dealerlane.returns.process_handlers import PROCESS_HANDLERS as RETURNS_HANDLERS

@@ -3,10 +3,11 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
-from sqlmodel import Field
+from sqlalchemy import CheckConstraint, ColumnElement, Index
+from sqlmodel import Field, col
 
-from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.access_control.principals import Principal
+from dealerlane.access_control.scope import build_dealer_filter, declare_scope
 from dealerlane.core.tables import Record, declare_enum, declare_money
 
 
@@ -29,12 +30,14 @@ class PriceSource(StrEnum):
     SPECIAL = "special"
 
 
-@scope_by_dealer
 class PriceRequest(Record, table=True):
     __tablename__ = "price_request"
     __table_args__ = (
         Index(None, "dealer_id", "product_id"),
+        Index(None, "dealer_id", "id"),
+        Index(None, "state", "valid_to"),
         CheckConstraint("price > 0", name="price"),
+        CheckConstraint("kind <> 'special' OR price <= list_price", name="special_price"),
         CheckConstraint("valid_to >= valid_from", name="validity"),
         CheckConstraint("reserved_qty BETWEEN 0 AND qty", name="quota"),
     )
@@ -44,6 +47,8 @@ class PriceRequest(Record, table=True):
     dealer_id: UUID = Field(foreign_key="dealer.id")
     product_id: UUID = Field(foreign_key="product.id")
     price: Decimal = declare_money()
+    # The product's list price at submission.
+    list_price: Decimal = declare_money()
     # The minimum per order line of a standing price, or the total quota of a special price.
     qty: int
     reserved_qty: int = 0
@@ -51,4 +56,25 @@ class PriceRequest(Record, table=True):
     valid_to: date
     reason: str
     process_id: UUID = Field(foreign_key="process.id")
+    is_dealer_initiated: bool
     approved_at: datetime | None = None
+    approved_by_id: UUID | None = Field(default=None, foreign_key="app_user.id")
+    revoked_at: datetime | None = None
+    revoked_by_id: UUID | None = Field(default=None, foreign_key="app_user.id")
+    revocation_reason: str | None = None
+
+
+def build_listed_price_filter(user: Principal) -> ColumnElement[bool]:
+    """A dealer learns of a request from the sales side only once it is approved."""
+    is_in_scope = build_dealer_filter(user, col(PriceRequest.dealer_id))
+    if not user.is_dealer:
+        return is_in_scope
+    was_approved = col(PriceRequest.approved_at).is_not(None)
+    return is_in_scope & (col(PriceRequest.is_dealer_initiated) | was_approved)
+
+
+# The approver may be outside the dealer's scope, and can still open and revoke the price.
+declare_scope(
+    PriceRequest,
+    lambda user: build_listed_price_filter(user) | (col(PriceRequest.approved_by_id) == user.id),
+)

@@ -9,18 +9,17 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 
-from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import Session
-from dealerlane.pricing.models import PriceKind, PriceRequest, PriceSource, PriceState
+from dealerlane.pricing.models import PriceKind, PriceRequest, PriceSource
+from dealerlane.pricing.status import IS_REPLACED, IS_VALID_TODAY
 
 VALID_PRICES = (
     select(PriceRequest)
     .where(
         PriceRequest.dealer_id == bindparam("dealer_id"),
         col(PriceRequest.product_id).in_(bindparam("product_ids", expanding=True)),
-        PriceRequest.state == PriceState.APPROVED,
-        PriceRequest.valid_from <= bindparam("today"),
-        PriceRequest.valid_to >= bindparam("today"),
+        IS_VALID_TODAY,
+        ~IS_REPLACED,
     )
     .order_by(col(PriceRequest.approved_at))
     .execution_options(populate_existing=True)
@@ -38,18 +37,10 @@ class ResolvedPrice:
 async def load_prices_in_force(
     session: Session, dealer_id: UUID, product_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[PriceRequest]]:
-    """Return today's prices by product. A standing price replaces earlier ones of its minimum."""
-    params = {
-        "dealer_id": dealer_id,
-        "product_ids": list(product_ids),
-        "today": get_business_date(),
-    }
-    latest_prices = {
-        (price.product_id, price.qty if price.kind is PriceKind.STANDING else price.id): price
-        for price in await session.exec(VALID_PRICES, params=params)
-    }
+    """Return today's prices by product, including special prices whose quota is used up."""
+    params = {"dealer_id": dealer_id, "product_ids": list(product_ids)}
     prices_by_product: defaultdict[UUID, list[PriceRequest]] = defaultdict(list)
-    for price in latest_prices.values():
+    for price in await session.exec(VALID_PRICES, params=params):
         prices_by_product[price.product_id].append(price)
     return prices_by_product
 

@@ -427,16 +427,28 @@ def upgrade() -> None:
         sa.Column("dealer_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("list_price", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("qty", sa.Integer(), nullable=False),
         sa.Column("reserved_qty", sa.Integer(), nullable=False),
         sa.Column("valid_from", sa.Date(), nullable=False),
         sa.Column("valid_to", sa.Date(), nullable=False),
         sa.Column("reason", sa.String(), nullable=False),
         sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("is_dealer_initiated", sa.Boolean(), nullable=False),
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_by_id", sa.Uuid(), nullable=True),
+        sa.Column("revocation_reason", sa.String(), nullable=True),
+        sa.CheckConstraint(
+            "kind <> 'special' OR price <= list_price", name=op.f("ck_price_request_special_price")
+        ),
         sa.CheckConstraint("price > 0", name=op.f("ck_price_request_price")),
         sa.CheckConstraint("reserved_qty BETWEEN 0 AND qty", name=op.f("ck_price_request_quota")),
         sa.CheckConstraint("valid_to >= valid_from", name=op.f("ck_price_request_validity")),
+        sa.ForeignKeyConstraint(
+            ["approved_by_id"], ["app_user.id"], name=op.f("fk_price_request_approved_by_id")
+        ),
         sa.ForeignKeyConstraint(
             ["dealer_id"], ["dealer.id"], name=op.f("fk_price_request_dealer_id")
         ),
@@ -446,12 +458,24 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["product_id"], ["product.id"], name=op.f("fk_price_request_product_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["revoked_by_id"], ["app_user.id"], name=op.f("fk_price_request_revoked_by_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_request")),
+    )
+    op.create_index(
+        op.f("ix_price_request_dealer_id_id"), "price_request", ["dealer_id", "id"], unique=False
     )
     op.create_index(
         op.f("ix_price_request_dealer_id_product_id"),
         "price_request",
         ["dealer_id", "product_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_price_request_state_valid_to"),
+        "price_request",
+        ["state", "valid_to"],
         unique=False,
     )
     op.create_table(

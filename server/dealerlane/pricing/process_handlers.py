@@ -1,3 +1,0 @@
-from dealerlane.processes.handlers import ProcessHandlers
-
-PROCESS_HANDLERS: ProcessHandlers = {}
