@@ -13,6 +13,8 @@ from dev.sample_data.sample import Sample, SampleDealer
 
 # The day, counted back from today, of the last order of a dealer that has gone quiet.
 LAST_ORDER_DAYS_AGO = {"Hefei": 70, "Changzhou": 45}
+# A dealer that has used more of its limit than this waits with its next routine order.
+MAX_ROUTINE_CREDIT_USAGE = Decimal("0.55")
 
 
 def build_lines(sample: Sample, quantities: dict[str, int]) -> list[LineInput]:
@@ -53,6 +55,9 @@ async def submit_routine_orders(sample: Sample) -> None:
     for town, dealer in sample.dealers.items():
         is_active = sample.days_ago >= LAST_ORDER_DAYS_AGO.get(town, 1)
         if is_active and sample.random.random() < dealer.order_probability:
+            record = await sample.session.get_one(Dealer, dealer.id)
+            if record.outstanding > record.credit_limit * MAX_ROUTINE_CREDIT_USAGE:
+                continue
             codes = sample.random.sample(dealer.product_codes, sample.random.randint(1, 5))
             quantities = {code: 2 * sample.random.randint(1, dealer.typical_qty) for code in codes}
             await submit_confirmed_order(sample, dealer, quantities)

@@ -26,6 +26,7 @@ class LedgerEntry(Record, table=True):
     __tablename__ = "ledger_entry"
     __table_args__ = (
         Index(None, "dealer_id", "entry_date", "id"),
+        Index(None, "entry_date", "id"),
         declare_unique("uq_ledger_entry_reversal", "reversed_entry_id", code="wrongState"),
     )
 

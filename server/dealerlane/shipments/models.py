@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Sequence
+from sqlalchemy import CheckConstraint, Index, Sequence, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
@@ -33,6 +33,12 @@ class Shipment(Record, table=True):
         declare_unique("uq_shipment_number", "shipment_number"),
         Index(None, "dealer_id", "id"),
         Index(None, "status", "id"),
+        Index(
+            "ix_shipment_uninvoiced",
+            "dealer_id",
+            "id",
+            postgresql_where=text("invoice_id IS NULL AND voided_at IS NULL"),
+        ),
         CheckConstraint("amount > 0", name="amount"),
         CheckConstraint("(status = 'delivered') = (delivered_at IS NOT NULL)", name="delivered_at"),
         CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", name="voided_at"),
@@ -50,7 +56,7 @@ class Shipment(Record, table=True):
     delivered_at: datetime | None = None
     voided_at: datetime | None = None
     # Set and cleared by `finance`, under the dealer's lock.
-    invoice_id: UUID | None = None
+    invoice_id: UUID | None = Field(default=None, foreign_key="invoice.id")
 
     # Copied from the order and the lines, so that a list and its search read one table.
     order_number: str

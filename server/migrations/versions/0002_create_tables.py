@@ -334,6 +334,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_ledger_entry_entry_date_id"), "ledger_entry", ["entry_date", "id"], unique=False
+    )
+    op.create_index(
         "uq_ledger_entry_reversal",
         "ledger_entry",
         ["reversed_entry_id"],
@@ -402,6 +405,89 @@ def upgrade() -> None:
         "uq_product_exclusion",
         "product_exclusion",
         ["dealer_id", "product_id"],
+        unique=True,
+        postgresql_where=None,
+    )
+    op.create_table(
+        "statement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.String(), nullable=False),
+        sa.Column("opening", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("debits", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("credits", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("closing", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("issued_by_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "closing = opening + debits - credits", name=op.f("ck_statement_closing")
+        ),
+        sa.CheckConstraint("debits >= 0 AND credits >= 0", name=op.f("ck_statement_turnover")),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_statement_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["issued_by_id"], ["app_user.id"], name=op.f("fk_statement_issued_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement")),
+    )
+    op.create_index(op.f("ix_statement_month_id"), "statement", ["month", "id"], unique=False)
+    op.create_index(
+        op.f("ix_statement_state_month_id"), "statement", ["state", "month", "id"], unique=False
+    )
+    op.create_index(
+        "uq_statement_month",
+        "statement",
+        ["dealer_id", "month"],
+        unique=True,
+        postgresql_where=None,
+    )
+    op.create_table(
+        "invoice",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("document_number", sa.String(), nullable=False),
+        sa.Column("document_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("ledger_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("tax_amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.CheckConstraint(
+            "(voided_at IS NULL) = (voided_by_id IS NULL)", name=op.f("ck_invoice_voided")
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_invoice_amount")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["app_user.id"], name=op.f("fk_invoice_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_invoice_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["ledger_entry_id"], ["ledger_entry.id"], name=op.f("fk_invoice_ledger_entry_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["voided_by_id"], ["app_user.id"], name=op.f("fk_invoice_voided_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice")),
+        sa.UniqueConstraint("ledger_entry_id", name=op.f("uq_invoice_ledger_entry_id")),
+    )
+    op.create_index(
+        op.f("ix_invoice_dealer_id_document_date_id"),
+        "invoice",
+        ["dealer_id", "document_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoice_document_date_id"), "invoice", ["document_date", "id"], unique=False
+    )
+    op.create_index(
+        "uq_invoice_number",
+        "invoice",
+        [sa.literal_column("replace(document_number, '-', '')")],
         unique=True,
         postgresql_where=None,
     )
@@ -505,6 +591,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "receipt",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("document_number", sa.String(), nullable=False),
+        sa.Column("document_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("ledger_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=False),
+        sa.Column("method", sa.String(32), nullable=False),
+        sa.CheckConstraint(
+            "(voided_at IS NULL) = (voided_by_id IS NULL)", name=op.f("ck_receipt_voided")
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_receipt_amount")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["app_user.id"], name=op.f("fk_receipt_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_receipt_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["ledger_entry_id"], ["ledger_entry.id"], name=op.f("fk_receipt_ledger_entry_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["voided_by_id"], ["app_user.id"], name=op.f("fk_receipt_voided_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipt")),
+        sa.UniqueConstraint("ledger_entry_id", name=op.f("uq_receipt_ledger_entry_id")),
+    )
+    op.create_index(
+        op.f("ix_receipt_dealer_id_document_date_id"),
+        "receipt",
+        ["dealer_id", "document_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_receipt_document_date_id"), "receipt", ["document_date", "id"], unique=False
+    )
+    op.create_index(
+        "uq_receipt_number",
+        "receipt",
+        [sa.literal_column("replace(document_number, '-', '')")],
+        unique=True,
+        postgresql_where=None,
+    )
+    op.create_table(
         "sales_order",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -558,6 +691,25 @@ def upgrade() -> None:
     )
     op.create_index(
         "uq_sales_order_number", "sales_order", ["order_number"], unique=True, postgresql_where=None
+    )
+    op.create_table(
+        "statement_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("statement_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("comment", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["statement_id"], ["statement.id"], name=op.f("fk_statement_event_statement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_statement_event_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement_event")),
+    )
+    op.create_index(
+        op.f("ix_statement_event_statement_id"), "statement_event", ["statement_id"], unique=False
     )
     op.create_table(
         "user_customer",
@@ -685,6 +837,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_shipment_dealer_id")),
         sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoice.id"], name=op.f("fk_shipment_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["order_id"], ["sales_order.id"], name=op.f("fk_shipment_order_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipment")),
@@ -693,7 +848,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_shipment_order_id"), "shipment", ["order_id"], unique=False)
     op.create_index(op.f("ix_shipment_status_id"), "shipment", ["status", "id"], unique=False)
     op.create_index(
+        "ix_shipment_uninvoiced",
+        "shipment",
+        ["dealer_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NULL AND voided_at IS NULL"),
+    )
+    op.create_index(
         "uq_shipment_number", "shipment", ["shipment_number"], unique=True, postgresql_where=None
+    )
+    op.create_table(
+        "invoice_shipment",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("shipment_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoice.id"], name=op.f("fk_invoice_shipment_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shipment_id"], ["shipment.id"], name=op.f("fk_invoice_shipment_shipment_id")
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "shipment_id", name=op.f("pk_invoice_shipment")),
     )
     op.create_table(
         "logistics_event",

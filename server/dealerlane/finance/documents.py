@@ -1,0 +1,71 @@
+"""What invoices and receipts have in common: listing, reading and voiding."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from dealerlane.access_control.permissions import Permission
+from dealerlane.access_control.principals import Context
+from dealerlane.access_control.records import load_row, lock_dealer_record
+from dealerlane.core.clock import get_current_time
+from dealerlane.core.database import AnySelect, Row
+from dealerlane.core.errors import WrongStateError
+from dealerlane.core.paging import fetch_page
+from dealerlane.core.tables import get_columns
+from dealerlane.finance.filters import build_list_filters, build_month_filter
+from dealerlane.finance.models import Document
+from dealerlane.finance.schemas import FinanceQuery
+from dealerlane.ledger.models import LedgerEntry
+from dealerlane.ledger.service import reverse_ledger_entry
+from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.organisation import User
+
+Creator = aliased(User)
+Voider = aliased(User)
+
+
+def select_documents(model: type[Document]) -> AnySelect:
+    dealer_name = col(Dealer.name).label("dealer_name")
+    return select(*get_columns(model), dealer_name).join_from(model, Dealer)
+
+
+async def fetch_document_page(
+    context: Context, statement: AnySelect, model: type[Document], query: FinanceQuery
+) -> Row:
+    filters = await build_list_filters(context, model, query, [col(model.document_number)])
+    if query.month:
+        filters.append(build_month_filter(col(model.document_date), query.month))
+    sort_keys = (col(model.document_date), col(model.id))
+    return await fetch_page(
+        context.session, statement.where(*filters), query, sort_keys, is_descending=True
+    )
+
+
+async def load_document_row(
+    context: Context, statement: AnySelect, model: type[Document], document_id: UUID
+) -> Row:
+    statement = (
+        statement.add_columns(
+            col(Creator.name).label("created_by_name"), col(Voider.name).label("voided_by_name")
+        )
+        .join(Creator, col(Creator.id) == model.created_by_id)
+        .outerjoin(Voider, col(Voider.id) == model.voided_by_id)
+    )
+    row = await load_row(context, statement, model, document_id)
+    can_void = row["voided_at"] is None and context.user.has_permission(Permission.FINANCE_RECORD)
+    return row | {"allowed_actions": ["void"] if can_void else []}
+
+
+async def void_document(
+    context: Context, model: type[Document], document_id: UUID, reason: str
+) -> None:
+    dealer, document = await lock_dealer_record(context, model, document_id)
+    if document.voided_at:
+        raise WrongStateError(f"{model.__name__} id={document_id} is already voided")
+    entry = await context.session.get_one(LedgerEntry, document.ledger_entry_id)
+    await reverse_ledger_entry(context, dealer, entry, reason)
+    document.voided_at = get_current_time()
+    document.voided_by_id = context.user.id
+    document.void_reason = reason
