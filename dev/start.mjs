@@ -47,13 +47,13 @@ function startProcesses() {
     [
       {
         name: 'api',
-        command: `.venv/bin/python -m uvicorn dealerlane.main:app --reload --reload-dir dealerlane --host ${host} --port ${API_PORT}`,
+        command: `.venv/bin/python -m uvicorn dealerlane.main:app --reload --reload-dir dealerlane --log-level warning --host ${host} --port ${API_PORT}`,
         cwd: SERVER_DIRECTORY,
         env: { DATABASE_URL },
       },
       {
         name: 'preview',
-        command: `vite --config ${VITE_CONFIG} --host ${LOOPBACK_HOST} --port ${PREVIEW_PORT} --strictPort`,
+        command: `vite --config ${VITE_CONFIG} --logLevel warn --host ${LOOPBACK_HOST} --port ${PREVIEW_PORT} --strictPort`,
         env: { API_URL: apiUrl },
       },
       {
