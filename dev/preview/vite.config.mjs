@@ -15,11 +15,11 @@ const proxy = {
 
 export default defineConfig({
   root: resolvePath('.'),
-  cacheDir: resolvePath('../../build/vite-cache'),
   plugins: [
     rnw({
       // Animations silently do nothing unless the libraries that hold worklets pass through Babel.
-      exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
+      // The dev server serves its own copies of them, from .vite/deps.
+      exclude: /\/node_modules\/(?!react-native|@react-native|(\.vite\/deps\/)?@gorhom)/,
       babel: { plugins: ['react-native-worklets/plugin'] },
     }),
   ],

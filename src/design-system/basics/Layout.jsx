@@ -2,9 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 
 /** A column. `gap` and `padding` are keys of `spacing`; `grow` takes the free space. */
-export function Stack({ gap = 'md', padding, align, justify, grow, style, ...props }) {
+export function Stack({
+  gap = 'md',
+  rowGap = gap,
+  padding,
+  align,
+  justify,
+  grow,
+  style,
+  ...props
+}) {
   const layout = {
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[rowGap],
     padding: spacing[padding],
     alignItems: align,
     justifyContent: justify,
@@ -12,7 +22,7 @@ export function Stack({ gap = 'md', padding, align, justify, grow, style, ...pro
   return <View style={[layout, grow && styles.grow, style]} {...props} />;
 }
 
-/** A row, centred vertically. It takes the props of Stack, and `wrap`. */
+/** A row, centred vertically. It takes the props of Stack, and `wrap` with its own `rowGap`. */
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }) {
   return (
     <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />

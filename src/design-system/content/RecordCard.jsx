@@ -31,7 +31,7 @@ export function RecordCard({
       <Row gap="md" align={hasFooter ? 'flex-start' : 'center'}>
         <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
         <Stack gap="xxs" grow>
-          <Row justify="space-between" wrap style={styles.wrappingRow}>
+          <Row justify="space-between" rowGap="xs" wrap>
             <Text variant="bodyStrong" style={styles.shrink}>
               {title}
             </Text>
@@ -68,7 +68,6 @@ export function RecordCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + spacing.xxs },
-  wrappingRow: { rowGap: spacing.xs },
   shrink: { flexShrink: 1 },
   footer: { marginTop: spacing.xs + spacing.xxs },
 });

@@ -9,7 +9,7 @@ import { IconChip } from './IconChip';
 /** `{icon, label, tone?, count?, onPress}` tiles, four to a row. One without `onPress` is left out. */
 export function TileGrid({ tiles }) {
   return (
-    <Row gap="none" align="flex-start" wrap style={styles.grid}>
+    <Row gap="none" rowGap="lg" align="flex-start" wrap style={styles.grid}>
       {tiles
         .filter((tile) => tile.onPress)
         .map(({ icon, label, tone, count, onPress }) => (
@@ -33,7 +33,7 @@ export function TileGrid({ tiles }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md, marginHorizontal: -spacing.md },
+  grid: { marginHorizontal: -spacing.md },
   tile: { width: '25%', alignItems: 'center', gap: spacing.xs + spacing.xxs },
   count: { position: 'absolute', top: -8, right: -10 },
 });

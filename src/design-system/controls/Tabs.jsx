@@ -66,8 +66,8 @@ export function Tabs({ options, value, onChange, isInset }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1 },
-  inset: { marginHorizontal: -spacing.lg },
+  bar: { borderBottomWidth: 1, marginBottom: spacing.sm },
+  inset: { marginHorizontal: -spacing.lg, marginBottom: 0 },
   content: { flexGrow: 1, paddingHorizontal: spacing.md },
   tab: {
     flexGrow: 1,

@@ -29,7 +29,7 @@ export function FieldError({ name }) {
 export function FieldFrame({ label, hint, error, isOptional, children }) {
   const { t } = useTranslation();
   return (
-    <Stack style={styles.frame}>
+    <Stack gap="sm">
       <Row>
         <Text variant="label" grow>
           {label}
@@ -85,7 +85,6 @@ export function ChooserField({ text, placeholder, icon, isDisabled, onPress, onC
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: spacing.xs + spacing.xxs },
   clearableBox: { paddingRight: spacing.xxs },
   chooser: {
     flex: 1,

@@ -11,7 +11,7 @@ export function Banner({ icon, title, message, role = 'status', style, children 
   return (
     <Row role={role} style={[styles.banner, { backgroundColor: colors.inverse }, style]}>
       <Icon name={icon} size={18} tone="onInverse" />
-      <Row wrap style={styles.texts}>
+      <Row rowGap="none" wrap style={styles.texts}>
         <Text variant="label" tone="onInverse" style={styles.text}>
           {title}
         </Text>
@@ -28,6 +28,6 @@ export function Banner({ icon, title, message, role = 'status', style, children 
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.field, paddingHorizontal: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, rowGap: 0, paddingVertical: spacing.sm + spacing.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm + spacing.xxs },
   text: { flexShrink: 1 },
 });
