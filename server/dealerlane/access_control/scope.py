@@ -11,7 +11,14 @@ from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import EFFECTIVE_CRM_DEPT_ID, Principal
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer
-from dealerlane.master_data.organisation import Side, User, UserCustomer
+from dealerlane.master_data.organisation import (
+    CrmDepartment,
+    Department,
+    Role,
+    Side,
+    User,
+    UserCustomer,
+)
 
 ScopeRule = Callable[[Principal], ColumnElement[bool]]
 Model = TypeVar("Model", bound=SQLModel)
@@ -91,3 +98,6 @@ def get_own_dealer_id(user: Principal) -> UUID:
 declare_scope(Dealer, build_dealer_scope)
 declare_scope(Customer, build_customer_scope)
 declare_scope(User, build_user_scope)
+scope_to_everyone(Role)
+scope_to_everyone(Department)
+scope_to_everyone(CrmDepartment)

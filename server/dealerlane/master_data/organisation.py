@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.core.tables import Record, declare_enum, declare_text_list, declare_unique
@@ -29,7 +29,7 @@ class Role(Record, table=True):
 class CrmDepartment(Record, table=True):
     __tablename__ = "crm_department"
     __table_args__ = (
-        declare_unique("uq_crm_department_code", "code", field="code"),
+        declare_unique("uq_crm_department_code", text("replace(code, '-', '')"), field="code"),
         CheckConstraint("parent_id <> id", name="parent"),
         # Added after both tables exist, because they refer to each other.
         ForeignKeyConstraint(["manager_id"], ["app_user.id"], use_alter=True),
@@ -42,7 +42,13 @@ class CrmDepartment(Record, table=True):
 
 
 class Department(Record, table=True):
-    __table_args__ = (CheckConstraint("parent_id <> id", name="parent"),)
+    __table_args__ = (
+        declare_unique("uq_department_name", "parent_id", text("lower(name)"), field="name"),
+        declare_unique(
+            "uq_department_root_name", text("lower(name)"), field="name", where="parent_id IS NULL"
+        ),
+        CheckConstraint("parent_id <> id", name="parent"),
+    )
 
     name: str
     parent_id: UUID | None = Field(default=None, foreign_key="department.id")
@@ -53,6 +59,7 @@ class User(Record, table=True):
     __tablename__ = "app_user"
     __table_args__ = (
         declare_unique("uq_app_user_account", text("replace(account, '-', '')"), field="account"),
+        Index(None, "name", "id"),
         CheckConstraint("superior_id <> id", name="superior"),
         CheckConstraint("(side = 'dealer') = (dealer_id IS NOT NULL)", name="dealer"),
         ForeignKeyConstraint(["dealer_id"], ["dealer.id"], use_alter=True),

@@ -1,4 +1,5 @@
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
@@ -6,7 +7,8 @@ from pydantic_core import PydanticCustomError
 
 from dealerlane.access_control.permissions import Permission, expand_grants
 from dealerlane.core.fields import Account, Mobile, Name
-from dealerlane.core.schemas import ApiModel, InputModel
+from dealerlane.core.paging import PageQuery
+from dealerlane.core.schemas import ApiModel, InputModel, NamedReference, declare_omittable
 from dealerlane.master_data.organisation import Side, UserStatus
 
 
@@ -17,17 +19,14 @@ def check_grant(grant: str) -> str:
 
 
 Grant = Annotated[str, Field(max_length=64), AfterValidator(check_grant)]
-
-
-class RoleInput(InputModel):
-    name: Name
-    permissions: list[Grant] = Field(max_length=100)
-
-
-class RoleOutput(ApiModel):
-    id: UUID
-    name: str
-    permissions: list[str]
+Grants = Annotated[list[Grant], Field(max_length=100)]
+RoleIds = Annotated[list[UUID], Field(max_length=20)]
+CustomerIds = Annotated[list[UUID], Field(max_length=200)]
+TemporaryPassword = Annotated[
+    str | None, Field(description="Null when an Idempotency-Key is repeated")
+]
+RoleAction = Literal["edit", "delete"]
+UserAction = Literal["edit", "resetPassword", "disable", "enable"]
 
 
 class PermissionOutput(ApiModel):
@@ -51,23 +50,97 @@ class PermissionCatalogOutput(ApiModel):
     presets: list[PresetOutput]
 
 
+class RoleInput(InputModel):
+    name: Name
+    permissions: Grants
+
+
+class RolePatch(InputModel):
+    name: Name = declare_omittable()
+    permissions: Grants = declare_omittable()
+
+
+class RoleQuery(PageQuery):
+    side: Side | None = Field(
+        default=None, description="Only the roles that the caller may grant to a user of this side"
+    )
+
+
+class RoleRowOutput(ApiModel):
+    id: UUID
+    name: str
+    permissions: list[str]
+    permission_count: int = Field(description="With wildcards expanded")
+    sides: list[Side] = Field(description="The sides on which every grant has an effect")
+    user_count: int
+
+
+class RoleOutput(RoleRowOutput):
+    allowed_actions: list[RoleAction]
+
+
 class UserInput(InputModel):
     account: Account
     name: Name
     mobile: Mobile
     side: Side
-    role_ids: list[UUID] = Field(max_length=20)
+    role_ids: RoleIds
     superior_id: UUID | None = None
     dealer_id: UUID | None = None
+    dept_id: UUID | None = None
+    crm_dept_id: UUID | None = None
+    customer_ids: CustomerIds = Field(default_factory=list)
 
 
-class NewUserOutput(ApiModel):
+class UserPatch(InputModel):
+    name: Name = declare_omittable()
+    mobile: Mobile = declare_omittable()
+    status: UserStatus = declare_omittable()
+    role_ids: RoleIds = declare_omittable()
+    superior_id: UUID | None = None
+    dealer_id: UUID | None = None
+    dept_id: UUID | None = None
+    crm_dept_id: UUID | None = None
+    customer_ids: CustomerIds = declare_omittable()
+
+
+class UserQuery(PageQuery):
+    side: Side | None = None
+    status: UserStatus | None = None
+    role_id: UUID | None = None
+    staff_only: bool = False
+
+
+class UserRowOutput(ApiModel):
     id: UUID
     account: str
     name: str
     mobile: str
     side: Side
     status: UserStatus
-    superior_id: UUID | None
+    role_names: list[str]
     dealer_id: UUID | None
-    temporary_password: str | None = Field(description="Null when an Idempotency-Key is repeated")
+    dealer_name: str | None
+    dept_id: UUID | None
+    dept_name: str | None
+    password_expires_at: datetime | None = Field(description="Set while the password is temporary")
+
+
+class UserOutput(UserRowOutput):
+    role_ids: list[UUID]
+    roles: list[NamedReference]
+    customer_ids: list[UUID]
+    customers: list[NamedReference]
+    superior_id: UUID | None
+    superior_name: str | None
+    crm_dept_id: UUID | None
+    crm_dept_name: str | None = Field(description="The user's own, or else their department's")
+    approved_by_name: str | None
+    permissions: list[Permission]
+    is_administrator: bool
+    created_at: datetime
+    allowed_actions: list[UserAction]
+
+
+class UserWithPasswordOutput(UserOutput):
+    temporary_password: TemporaryPassword

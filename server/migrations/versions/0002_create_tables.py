@@ -26,7 +26,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_crm_department")),
     )
     op.create_index(
-        "uq_crm_department_code", "crm_department", ["code"], unique=True, postgresql_where=None
+        "uq_crm_department_code",
+        "crm_department",
+        [sa.literal_column("replace(code, '-', '')")],
+        unique=True,
+        postgresql_where=None,
     )
     op.create_table(
         "idempotency_key",
@@ -96,6 +100,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_department")),
     )
+    op.create_index(
+        "uq_department_name",
+        "department",
+        ["parent_id", sa.literal_column("lower(name)")],
+        unique=True,
+        postgresql_where=None,
+    )
+    op.create_index(
+        "uq_department_root_name",
+        "department",
+        [sa.literal_column("lower(name)")],
+        unique=True,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
     op.create_table(
         "product",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -157,6 +175,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_app_user")),
     )
     op.create_index(op.f("ix_app_user_dealer_id"), "app_user", ["dealer_id"], unique=False)
+    op.create_index(op.f("ix_app_user_name_id"), "app_user", ["name", "id"], unique=False)
     op.create_index(
         "uq_app_user_account",
         "app_user",
@@ -214,6 +233,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_read"),
     )
     op.create_index(op.f("ix_message_user_id_id"), "message", ["user_id", "id"], unique=False)
+    op.create_table(
+        "user_application",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("company", sa.String(), nullable=False),
+        sa.Column("mobile", sa.String(), nullable=False),
+        sa.Column("side", sa.String(32), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("handled_by", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("issued_password_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(state = 'approved') = (user_id IS NOT NULL)", name=op.f("ck_user_application_user")
+        ),
+        sa.CheckConstraint("side <> 'admin'", name=op.f("ck_user_application_side")),
+        sa.ForeignKeyConstraint(
+            ["handled_by"], ["app_user.id"], name=op.f("fk_user_application_handled_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_user_application_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_application")),
+    )
+    op.create_index(
+        op.f("ix_user_application_state_id"), "user_application", ["state", "id"], unique=False
+    )
+    op.create_index(
+        "uq_user_application_pending_mobile",
+        "user_application",
+        ["mobile"],
+        unique=True,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
     op.create_table(
         "user_role",
         sa.Column("user_id", sa.Uuid(), nullable=False),
