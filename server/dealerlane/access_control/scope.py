@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, false, or_, true
 from sqlmodel import SQLModel, col, select
 
 from dealerlane.access_control.permissions import Permission
@@ -40,6 +40,15 @@ def scope_by_dealer(model: type[Model]) -> type[Model]:
     """Class decorator: a row is visible to whoever may see the dealer in its `dealer_id`."""
     dealer_id = vars(model)["dealer_id"]
     declare_scope(model, lambda user: build_dealer_filter(user, dealer_id))
+    return model
+
+
+def scope_to_dealer_staff(model: type[Model]) -> type[Model]:
+    """Class decorator: like `scope_by_dealer`, but hidden from the dealer's own users."""
+    dealer_id = vars(model)["dealer_id"]
+    declare_scope(
+        model, lambda user: false() if user.is_dealer else build_dealer_filter(user, dealer_id)
+    )
     return model
 
 

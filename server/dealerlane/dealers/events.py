@@ -4,17 +4,18 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, false
-from sqlmodel import Field, col
+from sqlalchemy import Index
+from sqlmodel import Field
 
 from dealerlane.access_control.principals import Context
-from dealerlane.access_control.scope import build_dealer_filter, declare_scope
+from dealerlane.access_control.scope import scope_to_dealer_staff
 from dealerlane.core.database import save_records
 from dealerlane.core.tables import Record, declare_enum, declare_json
 
 
 class DealerEventKind(StrEnum):
     CREATED = "created"
+    EDITED = "edited"
     SUSPENDED = "suspended"
     RESUMED = "resumed"
     TRANSFERRED = "transferred"
@@ -26,6 +27,7 @@ class DealerEventKind(StrEnum):
     PRODUCT_RESTORED = "productRestored"
 
 
+@scope_to_dealer_staff
 class DealerEvent(Record, table=True):
     __tablename__ = "dealer_event"
     __table_args__ = (Index(None, "dealer_id", "id"),)
@@ -38,15 +40,6 @@ class DealerEvent(Record, table=True):
     # A note's text, or the reason for the action.
     comment: str = ""
     params: dict[str, Any] = declare_json(default_factory=dict)
-
-
-# Events hold internal notes, so a dealer's own users see none.
-declare_scope(
-    DealerEvent,
-    lambda user: (
-        false() if user.is_dealer else build_dealer_filter(user, col(DealerEvent.dealer_id))
-    ),
-)
 
 
 async def record_dealer_event(

@@ -12,7 +12,7 @@ from dealerlane.core.tables import Record, declare_money, declare_text_list, dec
 
 class Dealer(Record, table=True):
     __table_args__ = (
-        declare_unique("uq_dealer_tax_id", "tax_id", field="taxId"),
+        declare_unique("uq_dealer_tax_id", "tax_id", field="taxId", code="dealerAlreadyExists"),
         Index(None, "name", "id"),
         CheckConstraint("term_days BETWEEN 0 AND 180", name="term_days"),
         CheckConstraint("credit_limit >= 0", name="credit_limit"),

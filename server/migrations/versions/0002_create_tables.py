@@ -766,6 +766,31 @@ def upgrade() -> None:
         op.f("ix_statement_event_statement_id"), "statement_event", ["statement_id"], unique=False
     )
     op.create_table(
+        "term_change",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("old_term_days", sa.Integer(), nullable=False),
+        sa.Column("old_credit_limit", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("term_days", sa.Integer(), nullable=False),
+        sa.Column("credit_limit", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.CheckConstraint("credit_limit >= 0", name=op.f("ck_term_change_credit_limit")),
+        sa.CheckConstraint("term_days BETWEEN 0 AND 180", name=op.f("ck_term_change_term_days")),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealer.id"], name=op.f("fk_term_change_dealer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_term_change_process_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_term_change")),
+        sa.UniqueConstraint("process_id", name=op.f("uq_term_change_process_id")),
+    )
+    op.create_index(
+        op.f("ix_term_change_dealer_id_id"), "term_change", ["dealer_id", "id"], unique=False
+    )
+    op.create_table(
         "user_customer",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),

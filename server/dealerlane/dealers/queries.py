@@ -1,0 +1,135 @@
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlmodel import col
+
+from dealerlane.access_control.permissions import Permission
+from dealerlane.access_control.principals import Context, Principal
+from dealerlane.access_control.records import load_row
+from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.catalog.models import Authorisation
+from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.paging import Page, fetch_page
+from dealerlane.core.search import build_search_filter
+from dealerlane.core.tables import get_columns
+from dealerlane.dealers.attention import (
+    ATTENTION_FILTERS,
+    EXPIRING_AUTHORISATIONS,
+    HAS_TERMS_IN_REVIEW,
+    OVERDUE_AMOUNT,
+    VALID_AUTHORISATIONS,
+)
+from dealerlane.dealers.schemas import (
+    DealerAction,
+    DealerCountQuery,
+    DealerCountsOutput,
+    DealerFilter,
+    DealerOutput,
+    DealerQuery,
+    DealerRowOutput,
+    DealerSort,
+    DealerSummary,
+)
+from dealerlane.ledger.credit import load_credit
+from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.organisation import User
+
+EXPIRY_DATES = EXPIRING_AUTHORISATIONS.order_by(col(Authorisation.valid_to)).scalar_subquery()
+DERIVED_COLUMNS = [
+    col(User.name).label("owner_name"),
+    ATTENTION_FILTERS[DealerFilter.NEAR_LIMIT].label("is_near_limit"),
+    ATTENTION_FILTERS[DealerFilter.SUSPENDED].label("is_suspended"),
+    ATTENTION_FILTERS[DealerFilter.INACTIVE].label("is_inactive"),
+    func.array(EXPIRY_DATES).label("expiry_dates"),
+    HAS_TERMS_IN_REVIEW.label("has_terms_in_review"),
+]
+IS_OWNER = col(User.id) == Dealer.owner_id
+DEALER_ROWS = select(
+    *(column for column in get_columns(Dealer) if column.name in DealerSummary.model_fields),
+    *DERIVED_COLUMNS,
+    OVERDUE_AMOUNT.label("overdue"),
+).join_from(Dealer, User, IS_OWNER)
+DEALER_DETAILS = select(
+    *get_columns(Dealer),
+    *DERIVED_COLUMNS,
+    col(User.mobile).label("owner_mobile"),
+    VALID_AUTHORISATIONS.exists().label("has_authorisation"),
+).join_from(Dealer, User, IS_OWNER)
+DEALER_COUNTS = select(
+    func.count().label("total"),
+    *(func.count().filter(rule).label(name.value) for name, rule in ATTENTION_FILTERS.items()),
+).select_from(Dealer)
+
+# Names ascend and the other keys descend, so a dealer without an order comes last.
+SORT_KEYS: dict[DealerSort, SQLColumnExpression[Any]] = {
+    DealerSort.NAME: col(Dealer.name),
+    DealerSort.OUTSTANDING: col(Dealer.outstanding),
+    DealerSort.OVERDUE: OVERDUE_AMOUNT,
+    DealerSort.LAST_ORDER: func.coalesce(Dealer.last_order_at, datetime(1970, 1, 1, tzinfo=UTC)),
+}
+
+
+def build_dealer_filters(user: Principal, query: DealerCountQuery) -> list[ColumnElement[bool]]:
+    filters = [get_scope_filter(user, Dealer)]
+    if query.owner_id:
+        filters.append(col(Dealer.owner_id) == query.owner_id)
+    if query.search:
+        names = [col(Dealer.name), col(Dealer.contact_name)]
+        codes = [col(Dealer.tax_id), col(Dealer.contact_phone)]
+        filters.append(build_search_filter(query.search, names, codes))
+    return filters
+
+
+def complete_summary(user: Principal, dealer: Row) -> None:
+    credit_limit, outstanding = dealer["credit_limit"], dealer["outstanding"]
+    dealer["used_percent"] = max(0, outstanding * 100 // credit_limit) if credit_limit else None
+    dealer["is_over_limit"] = outstanding > credit_limit
+    if user.is_dealer:
+        dealer.update(has_terms_in_review=False, suspension_reason=None)
+
+
+async def list_dealers(context: Context, query: DealerQuery) -> Page[DealerRowOutput]:
+    statement = DEALER_ROWS.where(*build_dealer_filters(context.user, query))
+    if query.filter:
+        statement = statement.where(ATTENTION_FILTERS[query.filter])
+    page = await fetch_page(
+        context.session,
+        statement,
+        query,
+        [SORT_KEYS[query.sort], col(Dealer.id)],
+        is_descending=query.sort is not DealerSort.NAME,
+    )
+    for dealer in page["items"]:
+        complete_summary(context.user, dealer)
+    return Page[DealerRowOutput].model_validate(page)
+
+
+async def count_dealers(context: Context, query: DealerCountQuery) -> DealerCountsOutput:
+    statement = DEALER_COUNTS.where(*build_dealer_filters(context.user, query))
+    (counts,) = await fetch_rows(context.session, statement)
+    return DealerCountsOutput.model_validate(counts)
+
+
+def list_allowed_actions(user: Principal, dealer: Row) -> list[DealerAction]:
+    is_suspended = dealer["is_suspended"]
+    rules: list[tuple[DealerAction, Permission, bool]] = [
+        ("edit", Permission.DEALER_MANAGE, True),
+        ("addNote", Permission.DEALER_MANAGE, True),
+        ("suspend", Permission.DEALER_MANAGE, not is_suspended),
+        ("resume", Permission.DEALER_MANAGE, is_suspended),
+        ("transfer", Permission.DEALER_TRANSFER, True),
+        ("authorise", Permission.AUTHORISATION_MANAGE, True),
+        ("requestTerms", Permission.TERMS_REQUEST, not dealer["has_terms_in_review"]),
+        ("requestPrice", Permission.PRICE_REQUEST, not is_suspended),
+    ]
+    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+
+
+async def get_dealer(context: Context, dealer_id: UUID) -> DealerOutput:
+    dealer = await load_row(context, DEALER_DETAILS, Dealer, dealer_id)
+    dealer["credit"] = await load_credit(context.session, Dealer(**dealer))
+    dealer["allowed_actions"] = list_allowed_actions(context.user, dealer)
+    complete_summary(context.user, dealer)
+    return DealerOutput.model_validate(dealer)

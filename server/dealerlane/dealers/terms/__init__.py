@@ -1,0 +1,1 @@
+"""Payment terms, which change only through a `termChange` review."""
