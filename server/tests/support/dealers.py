@@ -63,3 +63,11 @@ def build_terms_body(dealer, **fields):
 
 def request_terms(user, dealer, **fields):
     return user.post("/payment-terms", build_terms_body(dealer, **fields))
+
+
+def list_activity(user, dealer, **params):
+    return user.list_items(f"/dealers/{dealer.dealer_id}/activity", **params)
+
+
+def get_overview(user, dealer):
+    return user.get(f"/dealers/{dealer.dealer_id}/overview")
