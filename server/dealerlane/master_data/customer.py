@@ -1,6 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlmodel import Field
 
 from dealerlane.core.tables import Record, declare_enum, declare_unique
@@ -22,6 +23,7 @@ class Customer(Record, table=True):
             code="customerAlreadyRegistered",
             message="Customer already registered",
         ),
+        Index(None, "name", "id"),
     )
 
     name: str

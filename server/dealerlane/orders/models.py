@@ -83,7 +83,7 @@ class Order(Record, table=True):
     # The latest over-limit or change review.
     process_id: UUID | None = Field(default=None, foreign_key="process.id")
     # The pending or approved contract that holds this order.
-    contract_id: UUID | None = None
+    contract_id: UUID | None = Field(default=None, foreign_key="contract.id")
 
     # Derived from the lines, so that a list reads one table.
     line_count: int

@@ -331,6 +331,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customer")),
     )
     op.create_index(op.f("ix_customer_dealer_id"), "customer", ["dealer_id"], unique=False)
+    op.create_index(op.f("ix_customer_name_id"), "customer", ["name", "id"], unique=False)
     op.create_index(op.f("ix_customer_owner_id"), "customer", ["owner_id"], unique=False)
     op.create_index(
         "uq_customer_tax_id", "customer", ["tax_id"], unique=True, postgresql_where=None
@@ -497,6 +498,55 @@ def upgrade() -> None:
         postgresql_where=None,
     )
     op.create_table(
+        "contract",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contract_number", sa.String(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("payment_clause", sa.String(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_contract_amount")),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealer.id"], name=op.f("fk_contract_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_contract_process_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract")),
+        sa.UniqueConstraint("process_id", name=op.f("uq_contract_process_id")),
+    )
+    op.create_index(op.f("ix_contract_dealer_id_id"), "contract", ["dealer_id", "id"], unique=False)
+    op.create_index(op.f("ix_contract_state_id"), "contract", ["state", "id"], unique=False)
+    op.create_index(
+        "uq_contract_number",
+        "contract",
+        [sa.literal_column("replace(contract_number, '-', '')")],
+        unique=True,
+        postgresql_where=sa.text("state IN ('pending', 'approved')"),
+    )
+    op.create_table(
+        "customer_snapshot",
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_state", sa.String(32), nullable=False),
+        sa.Column("customer", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("registration", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_customer_snapshot_customer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_customer_snapshot_process_id")
+        ),
+        sa.PrimaryKeyConstraint("process_id", name=op.f("pk_customer_snapshot")),
+    )
+    op.create_index(
+        op.f("ix_customer_snapshot_customer_id"), "customer_snapshot", ["customer_id"], unique=False
+    )
+    op.create_table(
         "invoice",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -645,6 +695,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "product_registration",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("project_name", sa.String(), nullable=False),
+        sa.Column("qty_per_year", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "qty_per_year BETWEEN 1 AND 999999", name=op.f("ck_product_registration_qty_per_year")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_product_registration_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_product_registration_process_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["product.id"], name=op.f("fk_product_registration_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_product_registration")),
+    )
+    op.create_index(
+        op.f("ix_product_registration_customer_id_id"),
+        "product_registration",
+        ["customer_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_product_registration_product_id"),
+        "product_registration",
+        ["product_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_product_registration_first",
+        "product_registration",
+        ["customer_id", "product_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'first' AND state <> 'rejected'"),
+    )
+    op.create_table(
         "receipt",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -690,61 +787,6 @@ def upgrade() -> None:
         [sa.literal_column("replace(document_number, '-', '')")],
         unique=True,
         postgresql_where=None,
-    )
-    op.create_table(
-        "sales_order",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("order_number", sa.String(), nullable=False),
-        sa.Column("dealer_id", sa.Uuid(), nullable=False),
-        sa.Column("customer_id", sa.Uuid(), nullable=True),
-        sa.Column("status", sa.String(32), nullable=False),
-        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
-        sa.Column("delivery_address", sa.String(), nullable=False),
-        sa.Column("requested_date", sa.Date(), nullable=False),
-        sa.Column("reason", sa.String(), nullable=False),
-        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("process_id", sa.Uuid(), nullable=True),
-        sa.Column("contract_id", sa.Uuid(), nullable=True),
-        sa.Column("line_count", sa.Integer(), nullable=False),
-        sa.Column("first_product_name", sa.String(), nullable=False),
-        sa.Column("is_partly_shipped", sa.Boolean(), nullable=False),
-        sa.CheckConstraint("total > 0", name=op.f("ck_sales_order_total")),
-        sa.ForeignKeyConstraint(
-            ["customer_id"], ["customer.id"], name=op.f("fk_sales_order_customer_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["dealer_id"], ["dealer.id"], name=op.f("fk_sales_order_dealer_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["process_id"], ["process.id"], name=op.f("fk_sales_order_process_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_order")),
-    )
-    op.create_index(
-        op.f("ix_sales_order_customer_id"), "sales_order", ["customer_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_sales_order_dealer_id_confirmed_at"),
-        "sales_order",
-        ["dealer_id", "confirmed_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_sales_order_dealer_id_id"), "sales_order", ["dealer_id", "id"], unique=False
-    )
-    op.create_index(op.f("ix_sales_order_status_id"), "sales_order", ["status", "id"], unique=False)
-    op.create_index(
-        "ix_sales_order_to_ship",
-        "sales_order",
-        ["requested_date", "id"],
-        unique=False,
-        postgresql_where=sa.text(
-            "(sales_order.status IN ('confirmed', 'changePending') OR sales_order.is_partly_shipped)"
-        ),
-    )
-    op.create_index(
-        "uq_sales_order_number", "sales_order", ["order_number"], unique=True, postgresql_where=None
     )
     op.create_table(
         "statement_event",
@@ -804,6 +846,77 @@ def upgrade() -> None:
             ["user_id"], ["app_user.id"], name=op.f("fk_user_customer_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id", "customer_id", name=op.f("pk_user_customer")),
+    )
+    op.create_table(
+        "sales_order",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_number", sa.String(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("delivery_address", sa.String(), nullable=False),
+        sa.Column("requested_date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("process_id", sa.Uuid(), nullable=True),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("first_product_name", sa.String(), nullable=False),
+        sa.Column("is_partly_shipped", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("total > 0", name=op.f("ck_sales_order_total")),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contract.id"], name=op.f("fk_sales_order_contract_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customer.id"], name=op.f("fk_sales_order_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealer.id"], name=op.f("fk_sales_order_dealer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_sales_order_process_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_order")),
+    )
+    op.create_index(
+        op.f("ix_sales_order_customer_id"), "sales_order", ["customer_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sales_order_dealer_id_confirmed_at"),
+        "sales_order",
+        ["dealer_id", "confirmed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_order_dealer_id_id"), "sales_order", ["dealer_id", "id"], unique=False
+    )
+    op.create_index(op.f("ix_sales_order_status_id"), "sales_order", ["status", "id"], unique=False)
+    op.create_index(
+        "ix_sales_order_to_ship",
+        "sales_order",
+        ["requested_date", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(sales_order.status IN ('confirmed', 'changePending') OR sales_order.is_partly_shipped)"
+        ),
+    )
+    op.create_index(
+        "uq_sales_order_number", "sales_order", ["order_number"], unique=True, postgresql_where=None
+    )
+    op.create_table(
+        "contract_order",
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("submitted_value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["contract.id"], name=op.f("fk_contract_order_contract_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["sales_order.id"], name=op.f("fk_contract_order_order_id")
+        ),
+        sa.PrimaryKeyConstraint("contract_id", "order_id", name=op.f("pk_contract_order")),
     )
     op.create_table(
         "order_event",
