@@ -1,0 +1,50 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DateField,
+  IconButton,
+  OptionSheet,
+  TextField,
+  useSheet,
+} from '../../../design-system';
+import { getToday } from '../../../utils';
+
+/** `children` are further fields for the same card. */
+export function DeliveryFields({ addresses, children }) {
+  const { t } = useTranslation('orders');
+  const { getValues, setValue } = useFormContext();
+  const sheet = useSheet();
+  const chooseAddress = (address) =>
+    setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true });
+
+  return (
+    <Card>
+      <TextField
+        name="deliveryAddress"
+        label={t('deliveryAddress')}
+        icon="map-marker-outline"
+        autoComplete="street-address"
+        action={
+          addresses.length > 0 && (
+            <IconButton
+              icon="chevron-down"
+              label={t('savedAddresses')}
+              onPress={() => sheet.open(getValues('deliveryAddress'))}
+              isPlain
+            />
+          )
+        }
+      />
+      <DateField name="requestedDate" label={t('requestedDate')} minimumDate={getToday()} />
+      {children}
+      <OptionSheet
+        sheet={sheet}
+        title={t('savedAddresses')}
+        options={addresses.map((address) => ({ value: address, label: address }))}
+        value={sheet.value}
+        onChange={chooseAddress}
+      />
+    </Card>
+  );
+}

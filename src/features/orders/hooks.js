@@ -1,0 +1,20 @@
+import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import * as api from './api';
+
+export const useOrderList = (params) =>
+  usePagedQuery({ queryKey: ['orders'], fetchPage: api.listOrders, params });
+
+export const useOrderQuery = (id) =>
+  useScreenQuery({ queryKey: ['orders', id], queryFn: () => api.getOrder(id) });
+
+export const useOrderFormQuery = (sourceOrderId) =>
+  useScreenQuery({
+    queryKey: ['orders', 'form', sourceOrderId],
+    queryFn: () => api.getOrderForm(sourceOrderId),
+  });
+
+export const useSubmitOrder = (options) => useWrite(api.submitOrder, options);
+export const useSaveDraft = (options) => useWrite(api.saveDraft, options);
+export const useCancelOrder = (options) => useWrite(api.cancelOrder, options);
+export const useCloseOrder = (options) => useWrite(api.closeOrder, options);
+export const useRequestChange = (options) => useWrite(api.requestChange, options);

@@ -1,0 +1,19 @@
+import * as yup from 'yup';
+import { createRuleMessage, integerRule, listRule } from '../../utils';
+
+export const MAX_LINE_COUNT = 200;
+
+/** Its output holds only what the API takes: `{productId, qty}`. */
+export const linesRule = listRule({ max: MAX_LINE_COUNT })
+  .min(1, createRuleMessage('noLines'))
+  .of(yup.object({ productId: yup.string(), qty: integerRule() }).noUnknown());
+
+/** A form's line keeps its name and last known price, to show until the quote arrives. */
+export function toFormLine({ productId, productName, unitPrice, priceSource, qty }) {
+  return { productId, productName, unitPrice, priceSource, qty: String(qty) };
+}
+
+/** Returns the lines as the API takes them, or null while they are empty or not valid. */
+export function parseLines(formLines) {
+  return linesRule.isValidSync(formLines) ? linesRule.cast(formLines) : null;
+}

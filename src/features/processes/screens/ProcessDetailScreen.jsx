@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useProcessQuery } from '../../../components/useProcessQuery';
+import { Callout, DetailScreen, Section, useSheet } from '../../../design-system';
+import { useFeatureRegistry, useRouteLink } from '../../../hooks';
+import { FollowUpActions } from '../components/FollowUpActions';
+import { ProcessHistory } from '../components/ProcessHistory';
+import { ReviewerActions } from '../components/ReviewerActions';
+
+function ProcessBody({ process }) {
+  const { t } = useTranslation('processes');
+  const { RecordView } = useFeatureRegistry().processTypes[process.type];
+  const lastStep = process.history.at(-1);
+  return (
+    <>
+      {process.state === 'rejected' && (
+        <Callout
+          tone="error"
+          title={t('rejectedBy', { name: lastStep.userName })}
+          message={lastStep.comment}
+        />
+      )}
+      <RecordView process={process} record={process.record} />
+      <Section title={t('historyTitle')}>
+        <ProcessHistory process={process} />
+      </Section>
+    </>
+  );
+}
+
+function ProcessActions({ process, menuSheet }) {
+  const linkTo = useRouteLink();
+  const { getApprovalTarget, getReopenTarget } = useFeatureRegistry().processTypes[process.type];
+  const linkToTarget = (target) => (target ? linkTo(target.route, target.params) : undefined);
+
+  return process.allowedActions.includes('approve') ? (
+    <ReviewerActions
+      process={process}
+      menuSheet={menuSheet}
+      onOpenApprovalForm={linkToTarget(getApprovalTarget?.(process))}
+    />
+  ) : (
+    <FollowUpActions process={process} onReopen={linkToTarget(getReopenTarget?.(process))} />
+  );
+}
+
+export function ProcessDetailScreen({ route }) {
+  const { t } = useTranslation('processes');
+  const query = useProcessQuery(route.params.id);
+  const menuSheet = useSheet();
+  const { type, subject, allowedActions } = query.data ?? {};
+  const menuAction = { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open };
+
+  return (
+    <DetailScreen
+      title={type ? t(`processTypes.${type}`) : t('process')}
+      subtitle={subject}
+      actions={[allowedActions?.includes('transfer') && menuAction]}
+      query={query}
+      footer={(process) => (
+        <ProcessActions key={process.id} process={process} menuSheet={menuSheet} />
+      )}
+    >
+      {(process) => <ProcessBody process={process} />}
+    </DetailScreen>
+  );
+}
