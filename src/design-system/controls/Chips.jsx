@@ -6,7 +6,15 @@ import { useColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 
 /** One pill. By default it is a radio; as a button that opens a sheet, give it a `trailingIcon`. */
-export function Chip({ label, count, isSelected, trailingIcon, role = 'radio', onPress }) {
+export function Chip({
+  label,
+  count,
+  isSelected,
+  trailingIcon,
+  role = 'radio',
+  accessibilityLabel,
+  onPress,
+}) {
   const colors = useColors();
   const tone = isSelected ? 'onPrimary' : 'secondary';
   const fill = isSelected
@@ -15,6 +23,7 @@ export function Chip({ label, count, isSelected, trailingIcon, role = 'radio', o
   return (
     <Touchable
       role={role}
+      label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
       onPress={onPress}
       hitSlop={spacing.xs}
