@@ -11,7 +11,10 @@ export function createErrorCollector() {
   const allowedPatterns = [...HANDLED_NETWORK_ERRORS];
   return {
     watch(context) {
-      context.on('weberror', (webError) => messages.push(webError.error().stack));
+      context.on('weberror', (webError) => {
+        // A SyntaxError from loading a module has an empty stack.
+        messages.push(webError.error().stack || String(webError.error()));
+      });
       context.on('console', (message) => {
         if (message.type() === 'error') {
           messages.push(`${message.text()} at ${message.location().url}`);
