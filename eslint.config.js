@@ -53,6 +53,8 @@ module.exports = [
       // The project has no Flow types.
       'ft-flow/define-flow-type': 'off',
       'ft-flow/use-flow-type': 'off',
+      // The shared screens call props such as `footer` as functions, not as components.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
       'import-x/named': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
