@@ -10,6 +10,7 @@ from dealerlane.core.database import Database
 from dealerlane.core.error_responses import install_error_handlers
 from dealerlane.core.request_log import RequestLogMiddleware, configure_logging
 from dealerlane.notifications.push_hub import PushHub
+from dealerlane.returns.photos import MAX_UPLOAD_BYTES, PHOTOS_PATH
 
 
 @asynccontextmanager
@@ -33,7 +34,7 @@ def create_app() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     install_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={PHOTOS_PATH: MAX_UPLOAD_BYTES})
     app.add_middleware(RequestLogMiddleware)
     return app
 

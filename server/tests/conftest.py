@@ -56,3 +56,8 @@ def dealer(company):
 def product(company):
     """A product with a list price of 100."""
     return company.create_product()
+
+
+@pytest.fixture
+def warehouse(company):
+    return company.create_user("warehouse")

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import select
@@ -81,7 +82,7 @@ async def insert_shipment(
 
 
 async def record_event(
-    context: Context, shipment: Shipment, kind: LogisticsEventKind, **fields: object
+    context: Context, shipment: Shipment, kind: LogisticsEventKind, **fields: Any
 ) -> None:
     event = LogisticsEvent(shipment_id=shipment.id, kind=kind, user_id=context.user.id, **fields)
     await save_records(context.session, event)

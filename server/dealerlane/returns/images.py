@@ -1,0 +1,53 @@
+"""Re-encodes an uploaded image as an upright JPEG without metadata."""
+
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from dealerlane.core.errors import InvalidInputError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Decoding takes 4 bytes a pixel, so this limit is what bounds the memory.
+MAX_MEGAPIXELS = 25
+STORED_SIZE = (2048, 2048)
+JPEG_QUALITY = 82
+# Pillow's decoders report malformed data with any of these.
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError)
+
+
+def build_pixel_limit_error() -> InvalidInputError:
+    message = f"photo exceeds max_megapixels={MAX_MEGAPIXELS}"
+    return InvalidInputError("photoTooManyPixels", message, {"max": MAX_MEGAPIXELS}, field="photo")
+
+
+def reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale 16-bit greyscale to 8 bits: Pillow's own conversion clips it to white."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
+
+
+def decode_upright(file: BinaryIO) -> Image.Image:
+    with Image.open(file, formats=ACCEPTED_FORMATS) as image:
+        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+            raise build_pixel_limit_error()
+        reduced = reduce_bit_depth(image)
+        reduced.thumbnail(STORED_SIZE)
+        return ImageOps.exif_transpose(reduced).convert("RGBA")
+
+
+def reencode_image(file: BinaryIO) -> bytes:
+    """Blocks the calling thread."""
+    try:
+        image = decode_upright(file)
+    except Image.DecompressionBombError as error:
+        raise build_pixel_limit_error() from error
+    except DECODING_ERRORS as error:
+        message = f"photo is not a complete image in one of formats={ACCEPTED_FORMATS}"
+        raise InvalidInputError("notAnImage", message, field="photo") from error
+
+    # A new image carries over no EXIF, XMP or comment, and gives transparent areas a background.
+    flattened = Image.new("RGB", image.size, "white")
+    flattened.paste(image, mask=image)
+    output = BytesIO()
+    flattened.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
