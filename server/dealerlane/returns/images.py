@@ -1,9 +1,10 @@
 """Re-encodes an uploaded image as an upright JPEG without metadata."""
 
+import struct
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from dealerlane.core.errors import InvalidInputError
 
@@ -13,7 +14,17 @@ MAX_MEGAPIXELS = 25
 STORED_SIZE = (2048, 2048)
 JPEG_QUALITY = 82
 # Pillow's decoders report malformed data with any of these.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, struct.error)
+# By EXIF orientation. `ImageOps.exif_transpose` rewrites the EXIF, and raises on a damaged tag.
+TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def build_pixel_limit_error() -> InvalidInputError:
@@ -32,7 +43,9 @@ def decode_upright(file: BinaryIO) -> Image.Image:
             raise build_pixel_limit_error()
         reduced = reduce_bit_depth(image)
         reduced.thumbnail(STORED_SIZE)
-        return ImageOps.exif_transpose(reduced).convert("RGBA")
+        transposition = TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        converted = reduced.convert("RGBA")
+        return converted if transposition is None else converted.transpose(transposition)
 
 
 def reencode_image(file: BinaryIO) -> bytes:

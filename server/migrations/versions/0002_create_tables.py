@@ -10,6 +10,7 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.execute("CREATE SEQUENCE order_number_sequence")
+    op.execute("CREATE SEQUENCE return_number_sequence")
     op.execute("CREATE SEQUENCE shipment_number_sequence")
     op.create_table(
         "crm_department",
@@ -233,6 +234,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_read"),
     )
     op.create_index(op.f("ix_message_user_id_id"), "message", ["user_id", "id"], unique=False)
+    op.create_table(
+        "return_photo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg_content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["app_user.id"], name=op.f("fk_return_photo_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_return_photo")),
+    )
     op.create_table(
         "user_application",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -998,6 +1010,67 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_order_revision_order_id"), "order_revision", ["order_id"], unique=False
+    )
+    op.create_table(
+        "sales_return",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("return_number", sa.String(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("order_number", sa.String(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("received_qty", sa.Integer(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("closing_note", sa.String(), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'credited') = (received_qty IS NOT NULL)",
+            name=op.f("ck_sales_return_credited"),
+        ),
+        sa.CheckConstraint("qty BETWEEN 1 AND 999999", name=op.f("ck_sales_return_qty")),
+        sa.CheckConstraint(
+            "received_qty BETWEEN 1 AND qty", name=op.f("ck_sales_return_received_qty")
+        ),
+        sa.ForeignKeyConstraint(
+            ["closed_by_id"], ["app_user.id"], name=op.f("fk_sales_return_closed_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealer.id"], name=op.f("fk_sales_return_dealer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["sales_order.id"], name=op.f("fk_sales_return_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["return_photo.id"], name=op.f("fk_sales_return_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["process.id"], name=op.f("fk_sales_return_process_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["product.id"], name=op.f("fk_sales_return_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_return")),
+        sa.UniqueConstraint("process_id", name=op.f("uq_sales_return_process_id")),
+    )
+    op.create_index(
+        op.f("ix_sales_return_dealer_id_id"), "sales_return", ["dealer_id", "id"], unique=False
+    )
+    op.create_index(op.f("ix_sales_return_order_id"), "sales_return", ["order_id"], unique=False)
+    op.create_index(op.f("ix_sales_return_photo_id"), "sales_return", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_sales_return_state_id"), "sales_return", ["state", "id"], unique=False)
+    op.create_index(
+        "uq_sales_return_number",
+        "sales_return",
+        ["return_number"],
+        unique=True,
+        postgresql_where=None,
     )
     op.create_table(
         "shipment",

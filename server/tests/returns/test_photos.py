@@ -44,6 +44,15 @@ def test_rotated_photo_is_stored_upright(dealer):
     assert download_image(dealer, upload_photo(dealer, content)).size == (30, 40)
 
 
+def test_photo_with_damaged_exif_tag_is_accepted(dealer):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Artist] = "text"
+    artist_tag, resolution_tag = b"\x01\x3b", b"\x01\x1a"
+    content = encode_image(exif=exif.tobytes().replace(artist_tag, resolution_tag))
+
+    assert download_image(dealer, upload_photo(dealer, content)).size == (30, 40)
+
+
 def test_metadata_is_removed(dealer):
     exif = build_exif(ExifTags.Base.Artist, "private")
     content = encode_image(exif=exif, comment="private", xmp=b"private")
