@@ -1,6 +1,7 @@
 import { Switch } from 'react-native-paper';
 import { Icon } from '../basics/Icon';
 import { ListRow } from '../content/ListRow';
+import { useColors } from '../theme/ThemeProvider';
 
 const ICONS_BY_ROLE = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
@@ -26,6 +27,7 @@ export function CheckRow({ isChecked, onChange, role = 'checkbox', isDisabled, .
 
 /** A ListRow that ends in a switch. */
 export function SwitchRow({ isChecked, onChange, isDisabled, ...rowProps }) {
+  const colors = useColors();
   return (
     <ListRow
       action={
@@ -34,6 +36,7 @@ export function SwitchRow({ isChecked, onChange, isDisabled, ...rowProps }) {
           value={Boolean(isChecked)}
           onValueChange={onChange}
           disabled={isDisabled}
+          trackColor={{ true: colors.primaryMuted, false: colors.controlOutline }}
         />
       }
       {...rowProps}

@@ -5,14 +5,9 @@ import {
   mockApi,
   renderWithProviders,
   setConnected,
+  submitSignIn,
 } from '../../../dev/testing';
 import { Route } from '../../routes';
-
-async function submitSignIn(account, password) {
-  await userEvent.paste(await screen.findByLabelText('Account'), account);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-}
 
 const renderSignIn = () => renderWithProviders(Route.SignIn, { user: null });
 

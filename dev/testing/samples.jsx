@@ -1,0 +1,61 @@
+// A list and a form of made-up parts, for the tests of the shared components.
+import { useNavigation } from '@react-navigation/native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import * as yup from 'yup';
+import { http, usePagedQuery, useWrite } from '../../src/api';
+import {
+  FormScreen,
+  MoneyField,
+  PagedList,
+  RecordCard,
+  Screen,
+  TextField,
+  useValidatedForm,
+} from '../../src/design-system';
+import { moneyRule, textRule } from '../../src/utils';
+
+export const partSource = {
+  queryKey: ['parts'],
+  fetchPage: (params) => http.get('/parts', params),
+};
+
+export const useCreatePart = (options) =>
+  useWrite((body, writeOptions) => http.post('/parts', body, writeOptions), options);
+
+export function PartList({ onCreate }) {
+  const [search, setSearch] = useState('');
+  const query = usePagedQuery({ ...partSource, params: { search } });
+  return (
+    <Screen title="Parts">
+      <PagedList
+        query={query}
+        search={{ value: search, onChange: setSearch }}
+        create={{ label: 'Add part', onPress: onCreate }}
+        renderItem={(part) => <RecordCard title={part.name} />}
+      />
+    </Screen>
+  );
+}
+
+const partSchema = yup.object({ name: textRule(), price: moneyRule() });
+
+export function PartForm() {
+  const navigation = useNavigation();
+  const form = useValidatedForm(partSchema, { name: '', price: '' });
+  const createPart = useCreatePart({
+    successMessage: 'Part saved',
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <FormScreen title="New part" form={form} write={createPart}>
+      <TextField name="name" label="Name" />
+      <MoneyField name="price" label="Price" />
+    </FormScreen>
+  );
+}
+
+export async function fillPartForm({ name = 'Valve', price = '80' } = {}) {
+  await userEvent.paste(await screen.findByLabelText('Name'), name);
+  await userEvent.paste(screen.getByLabelText('Price'), price);
+}
