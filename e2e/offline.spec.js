@@ -1,9 +1,9 @@
 import { createCompany, createOrder, expect, signInUser, test } from './support';
 
-const API_PATTERN = '**/api/**';
+const isApiUrl = (url) => url.pathname.startsWith('/api/');
 
-// `setOffline` would also keep the preview's own page from loading, which a phone has on board.
-const blockApi = (page) => page.route(API_PATTERN, (route) => route.abort('internetdisconnected'));
+// `setOffline` would also block the preview's own bundle, which a phone has installed.
+const blockApi = (page) => page.route(isApiUrl, (route) => route.abort('internetdisconnected'));
 
 function waitUntilCached(page, text) {
   const readCache = () =>
@@ -44,7 +44,7 @@ test('recovers by itself when the server is back', async ({ page, company }) => 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   const laterOrder = await createOrder(company);
 
-  await page.unroute(API_PATTERN);
+  await page.unroute(isApiUrl);
 
   await expect(page.getByText(laterOrder.no)).toBeVisible();
 });
@@ -83,7 +83,7 @@ test('sends a dropped write only when Retry is tapped', async ({ page, company }
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Reconnect to send')).toBeVisible();
 
-  await page.unroute(API_PATTERN);
+  await page.unroute(isApiUrl);
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
   expect(await readName()).toBe(salesperson.name);
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -13,6 +13,10 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+// A glyph is a character, which Testing Library would read as part of a control's name.
+jest.mock('@react-native-vector-icons/material-design-icons/static', () => ({
+  MaterialDesignIcons: () => null,
+}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock(
   'react-native-safe-area-context',
