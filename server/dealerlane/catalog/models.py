@@ -45,6 +45,7 @@ class Authorisation(Record, table=True):
             code="lineAlreadyAuthorised",
             where="revoked_at IS NULL",
         ),
+        Index(None, "valid_to"),
     )
 
     dealer_id: UUID = Field(foreign_key="dealer.id")

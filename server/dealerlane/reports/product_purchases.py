@@ -25,7 +25,7 @@ from dealerlane.pricing.models import PriceSource
 MONTH_COUNT = 12
 PURCHASED_QTY = col(OrderLine.qty) - col(OrderLine.closed_qty)
 PURCHASED_AMOUNT = PURCHASED_QTY * col(OrderLine.unit_price)
-PURCHASES = (
+PURCHASES: AnySelect = (
     select(
         col(Order.id).label("order_id"),
         col(Order.order_number),

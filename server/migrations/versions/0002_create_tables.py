@@ -319,6 +319,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_authorisation")),
     )
+    op.create_index(op.f("ix_authorisation_valid_to"), "authorisation", ["valid_to"], unique=False)
     op.create_index(
         "uq_authorisation_line",
         "authorisation",

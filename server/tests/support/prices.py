@@ -1,11 +1,15 @@
 from datetime import timedelta
 
-from dealerlane.core.clock import get_business_date
+from dealerlane.core.clock import get_business_date, get_current_time, set_current_time
 from tests.support.processes import approve_process
 
 
 def get_date_in(day_count):
     return (get_business_date() + timedelta(days=day_count)).isoformat()
+
+
+def advance_days(day_count):
+    set_current_time(get_current_time() + timedelta(days=day_count))
 
 
 def build_price_body(dealer, product, price, **fields):
