@@ -1,6 +1,7 @@
 """Records and voids invoices. The dealer's lock guards `Shipment.invoice_id`."""
 
 from collections.abc import Sequence
+from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,17 +11,20 @@ from sqlmodel import col, select
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, lock_record
 from dealerlane.access_control.scope import get_scope_filter
-from dealerlane.core.database import insert_rows, save_records
+from dealerlane.core.clock import get_day_start
+from dealerlane.core.database import Session, insert_rows, save_records
 from dealerlane.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dealerlane.core.money import ZERO, round_money
 from dealerlane.core.settings import get_settings
 from dealerlane.core.tables import generate_id
+from dealerlane.dealers.terms.models import TermChange
 from dealerlane.finance.documents import void_document
 from dealerlane.finance.models import Invoice, InvoiceShipment
 from dealerlane.finance.schemas import InvoiceAmountsOutput, InvoiceInput
 from dealerlane.ledger.models import EntryKind
 from dealerlane.ledger.service import post_ledger_entry
 from dealerlane.master_data.dealer import Dealer
+from dealerlane.processes.models import Process, ProcessState
 from dealerlane.shipments.models import Shipment
 
 SHIPMENTS_FIELD = "shipmentIds"
@@ -59,6 +63,23 @@ async def load_uninvoiced_shipments(
     return shipments
 
 
+async def find_term_days(session: Session, dealer: Dealer, day: date) -> int:
+    """Return the terms that held when `day` ended: those that the next approved change replaced."""
+    statement = (
+        select(TermChange.old_term_days)
+        .join(Process)
+        .where(
+            TermChange.dealer_id == dealer.id,
+            Process.state == ProcessState.APPROVED,
+            col(Process.decided_at) >= get_day_start(day + timedelta(days=1)),
+        )
+        .order_by(col(Process.decided_at))
+        .limit(1)
+    )
+    old_term_days = (await session.exec(statement)).first()
+    return dealer.term_days if old_term_days is None else old_term_days
+
+
 async def quote_invoice(context: Context, shipment_ids: set[UUID]) -> InvoiceAmountsOutput:
     shipments = await load_uninvoiced_shipments(context, shipment_ids)
     return calculate_amounts(shipments, get_settings().tax_rate)
@@ -80,6 +101,7 @@ async def record_invoice(context: Context, body: InvoiceInput) -> Invoice:
         body.document_date,
         reference_id=invoice_id,
         reference_number=body.document_number,
+        term_days=await find_term_days(context.session, dealer, body.document_date),
     )
     invoice = Invoice(
         id=invoice_id,

@@ -37,23 +37,23 @@ async def post_ledger_entry(
     reference_id: UUID | None = None,
     reference_number: str = "",
     note: str = "",
+    term_days: int = 0,
     date_field: str = "date",
 ) -> LedgerEntry:
     """`amount` is positive when the dealer owes more. `date_field` names the input for errors."""
     check_entry_date(dealer, entry_date, date_field)
-    is_invoice = kind is EntryKind.INVOICE
     entry = LedgerEntry(
         dealer_id=dealer.id,
         kind=kind,
         amount=amount,
         entry_date=entry_date,
-        due_date=entry_date + timedelta(days=dealer.term_days if is_invoice else 0),
+        due_date=entry_date + timedelta(days=term_days),
         reference_id=reference_id,
         reference_number=reference_number,
         note=note,
         created_by_id=context.user.id,
     )
-    await append_entry(context.session, dealer, entry, is_for_invoice=is_invoice)
+    await append_entry(context.session, dealer, entry, is_for_invoice=kind is EntryKind.INVOICE)
     return entry
 
 
