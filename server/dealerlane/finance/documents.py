@@ -27,8 +27,9 @@ Voider = aliased(User)
 
 
 def select_documents(model: type[Document]) -> AnySelect:
-    dealer_name = col(Dealer.name).label("dealer_name")
-    return select(*get_columns(model), dealer_name).join_from(model, Dealer)
+    return select(*get_columns(model), col(Dealer.name).label("dealer_name")).join_from(
+        model, Dealer
+    )
 
 
 async def fetch_document_page(

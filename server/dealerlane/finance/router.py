@@ -40,7 +40,10 @@ ReadContext = Annotated[Context, require_permission(Permission.FINANCE_READ)]
 RecordContext = Annotated[Context, require_permission(Permission.FINANCE_RECORD)]
 AdjustContext = Annotated[Context, require_permission(Permission.FINANCE_ADJUST)]
 AccountContext = Annotated[
-    Context, require_permission(Permission.FINANCE_RECORD, Permission.FINANCE_ADJUST)
+    Context,
+    require_permission(
+        Permission.FINANCE_READ, Permission.FINANCE_RECORD, Permission.FINANCE_ADJUST
+    ),
 ]
 
 

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Button,
+  Callout,
+  DetailScreen,
+  KeyValue,
+  ReasonSheet,
+  useSheet,
+} from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatDateTime, joinParts } from '../../../utils';
+
+/** A link to the dealer of `record`, for staff. */
+export function DealerLink({ record }) {
+  const { t } = useTranslation('finance');
+  const linkTo = useRouteLink();
+  return useCurrentUser().side === 'dealer' ? null : (
+    <KeyValue
+      label={t('dealer')}
+      value={record.dealerName}
+      onPress={linkTo(Route.DealerDetail, { id: record.dealerId })}
+    />
+  );
+}
+
+export function RecordedBy({ document }) {
+  const { t } = useTranslation('finance');
+  const value = joinParts(document.createdByName, formatDateTime(document.createdAt));
+  return <KeyValue label={t('recordedBy')} value={value} />;
+}
+
+/** The screen of an invoice or a receipt, with voiding. `kind` is 'invoice' or 'receipt'. */
+export function DocumentDetail({ kind, query, voidWrite, children }) {
+  const { t } = useTranslation('finance');
+  const voidSheet = useSheet();
+  const voidLabel = t(`${kind}.void`);
+
+  const renderFooter = ({ allowedActions }) => (
+    <ActionBar>
+      {allowedActions.includes('void') && (
+        <Button
+          label={voidLabel}
+          variant="danger"
+          write={voidWrite}
+          onPress={voidSheet.open}
+          grow
+        />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <>
+      <DetailScreen
+        title={t(`${kind}.title`)}
+        subtitle={query.data?.no}
+        query={query}
+        footer={renderFooter}
+      >
+        {(document) => (
+          <>
+            {document.voidedAt ? (
+              <Callout
+                tone="warning"
+                icon="cancel"
+                title={t('voidedBy', {
+                  name: document.voidedByName,
+                  time: formatDateTime(document.voidedAt),
+                })}
+                message={document.voidReason}
+              />
+            ) : null}
+            {children(document)}
+          </>
+        )}
+      </DetailScreen>
+      <ReasonSheet
+        sheet={voidSheet}
+        title={voidLabel}
+        message={t(`${kind}.voidMessage`)}
+        placeholder={t('reasonIsShown')}
+        submitLabel={t('void')}
+        isDestructive
+        write={voidWrite}
+        toVariables={({ reason }) => ({ id: query.data.id, reason })}
+      />
+    </>
+  );
+}

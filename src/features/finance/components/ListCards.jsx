@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, RecordCard } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney, formatMonth, formatShortDate, joinParts } from '../../../utils';
+import { describeEntry, ENTRY_STYLES, getEntryTarget } from '../entryContent';
+import { PaymentBadge, StatementBadge, TONES_BY_STATEMENT_STATE } from './StateBadges';
+
+function DocumentCard({ document, kind, route, extraDetail, ...cardProps }) {
+  const linkTo = useRouteLink();
+  const isVoided = Boolean(document.voidedAt);
+  return (
+    <RecordCard
+      icon={ENTRY_STYLES[kind].icon}
+      tone={isVoided ? 'neutral' : ENTRY_STYLES[kind].tone}
+      title={document.no}
+      detail={joinParts(formatShortDate(document.date), extraDetail)}
+      amount={formatMoney(document.amount)}
+      amountTone={isVoided ? 'secondary' : undefined}
+      onPress={linkTo(route, { id: document.id })}
+      {...cardProps}
+    />
+  );
+}
+
+export function InvoiceCard({ record: invoice, dealerName }) {
+  const { t } = useTranslation('finance');
+  const isAwaited = ['unpaid', 'partlyPaid'].includes(invoice.paymentState);
+  return (
+    <DocumentCard
+      document={invoice}
+      kind="invoice"
+      route={Route.InvoiceDetail}
+      subtitle={dealerName}
+      badge={<PaymentBadge invoice={invoice} />}
+      extraDetail={isAwaited && t('dueOn', { date: formatShortDate(invoice.dueDate) })}
+    />
+  );
+}
+
+export function ReceiptCard({ record: receipt, dealerName }) {
+  const { t } = useTranslation('finance');
+  return (
+    <DocumentCard
+      document={receipt}
+      kind="receipt"
+      route={Route.ReceiptDetail}
+      subtitle={dealerName}
+      badge={receipt.voidedAt ? <Badge label={t('paymentStates.voided')} /> : null}
+      meta={receipt.voidedAt ? undefined : t(`methods.${receipt.method}`)}
+    />
+  );
+}
+
+export function StatementCard({ record: statement, dealerName }) {
+  const { t } = useTranslation('finance');
+  const linkTo = useRouteLink();
+  return (
+    <RecordCard
+      icon="file-table-outline"
+      tone={TONES_BY_STATEMENT_STATE[statement.state]}
+      title={formatMonth(statement.month)}
+      subtitle={dealerName}
+      badge={<StatementBadge state={statement.state} />}
+      detail={t('closing')}
+      amount={formatMoney(statement.closing)}
+      onPress={linkTo(Route.StatementDetail, { id: statement.id })}
+    />
+  );
+}
+
+export function EntryCard({ record: entry, dealerName }) {
+  const { t } = useTranslation('finance');
+  const linkTo = useRouteLink();
+  const { subtitle, ...content } = describeEntry(entry, t);
+  return (
+    <RecordCard
+      {...content}
+      subtitle={dealerName}
+      detail={subtitle}
+      onPress={linkTo(...getEntryTarget(entry))}
+    />
+  );
+}

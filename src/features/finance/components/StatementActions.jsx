@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Button, ConfirmSheet, ReasonSheet, useSheet } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { useConfirmStatement, useDisputeStatement, useReplyToDispute } from '../hooks';
+
+/** The dealer's Confirm and Dispute, or finance's Reply, each with its sheet. */
+export function StatementActions({ statement }) {
+  const { t } = useTranslation('finance');
+  const { id, dealerId, month, closing, allowedActions } = statement;
+  const openAdjustment = useRouteLink()(Route.AdjustmentForm, { dealerId });
+  const confirmSheet = useSheet();
+  const disputeSheet = useSheet();
+  const replySheet = useSheet();
+  const confirm = useConfirmStatement({ successMessage: t('statement.confirmed') });
+  const dispute = useDisputeStatement({ successMessage: t('statement.disputed') });
+  const reply = useReplyToDispute({ successMessage: t('statement.replied') });
+  const canReply = allowedActions.includes('reply');
+
+  return (
+    <>
+      <ActionBar>
+        {allowedActions.includes('dispute') && (
+          <Button
+            label={t('statement.dispute')}
+            variant="neutral"
+            write={dispute}
+            onPress={disputeSheet.open}
+            grow={2}
+          />
+        )}
+        {allowedActions.includes('confirm') && (
+          <Button
+            label={t('actions.confirm')}
+            icon="check"
+            write={confirm}
+            onPress={confirmSheet.open}
+            grow={3}
+          />
+        )}
+        {canReply && openAdjustment && (
+          <Button label={t('adjust')} variant="neutral" onPress={openAdjustment} grow />
+        )}
+        {canReply && (
+          <Button label={t('statement.reply')} write={reply} onPress={replySheet.open} grow />
+        )}
+      </ActionBar>
+      <ConfirmSheet
+        sheet={confirmSheet}
+        title={t('statement.confirmTitle')}
+        message={t('statement.confirmMessage', { month, closing })}
+        confirmLabel={t('statement.confirmSubmit')}
+        write={confirm}
+        variables={{ id }}
+      />
+      <ReasonSheet
+        sheet={disputeSheet}
+        title={t('statement.disputeTitle')}
+        message={t('statement.disputeMessage')}
+        placeholder={t('statement.disputeHint')}
+        submitLabel={t('statement.disputeSubmit')}
+        write={dispute}
+        toVariables={({ reason }) => ({ id, reason })}
+      />
+      <ReasonSheet
+        sheet={replySheet}
+        name="comment"
+        title={t('statement.replyTitle')}
+        message={t('statement.replyMessage')}
+        label={t('statement.replyLabel')}
+        submitLabel={t('statement.replySubmit')}
+        write={reply}
+        toVariables={({ comment }) => ({ id, comment })}
+      />
+    </>
+  );
+}

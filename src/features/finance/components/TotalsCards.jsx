@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { HeadlineCard } from '../../../design-system';
+import { formatCompactMoney, formatMoney, formatShortMonthName, groupDigits } from '../../../utils';
+import { useStatementStateLabel } from './StateBadges';
+
+export function InvoiceTotals({ totals }) {
+  const { t } = useTranslation('finance');
+  return (
+    <HeadlineCard
+      label={t('totals.invoicedIn', { month: totals.month })}
+      value={formatMoney(totals.invoiced)}
+      figures={[
+        { label: t('segments.invoices'), value: groupDigits(totals.invoiceCount) },
+        { label: t('totals.tax'), value: formatCompactMoney(totals.taxAmount) },
+        { label: t('totals.overdue'), value: formatCompactMoney(totals.overdue) },
+      ]}
+    />
+  );
+}
+
+export function ReceiptTotals({ totals }) {
+  const { t } = useTranslation('finance');
+  return (
+    <HeadlineCard
+      label={t('totals.receivedIn', { month: totals.month })}
+      value={formatMoney(totals.received)}
+      figures={[
+        { label: t('segments.receipts'), value: groupDigits(totals.receiptCount) },
+        { label: t('totals.balance'), value: formatCompactMoney(totals.ledgerBalance) },
+        { label: t('totals.overdue'), value: formatCompactMoney(totals.overdue) },
+      ]}
+    />
+  );
+}
+
+export function StatementTotals({ totals }) {
+  const { t } = useTranslation('finance');
+  const describeState = useStatementStateLabel();
+  const counts = {
+    issued: totals.issuedCount,
+    disputed: totals.disputedCount,
+    confirmed: totals.confirmedCount,
+  };
+  const hasStatements = Object.values(counts).some(Boolean);
+  return (
+    <HeadlineCard
+      label={t('totals.closingOf', { month: totals.statementMonth })}
+      value={hasStatements ? formatMoney(totals.statementClosing) : t('totals.notIssued')}
+      figures={Object.entries(counts).map(([state, count]) => ({
+        label: describeState(state),
+        value: groupDigits(count),
+      }))}
+    />
+  );
+}
+
+export function LedgerTotals({ totals }) {
+  const { t } = useTranslation('finance');
+  const month = formatShortMonthName(totals.month);
+  return (
+    <HeadlineCard
+      label={t('totals.balance')}
+      value={formatMoney(totals.ledgerBalance)}
+      figures={[
+        { label: t('totals.invoiced', { month }), value: formatCompactMoney(totals.invoiced) },
+        { label: t('totals.received', { month }), value: formatCompactMoney(totals.received) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Callout,
+  Card,
+  DetailScreen,
+  HeadlineCard,
+  ListRow,
+  Section,
+} from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney, formatMonth } from '../../../utils';
+import { PagedCard } from '../components/PagedCard';
+import { StatementBadge } from '../components/StateBadges';
+import { StatementActions } from '../components/StatementActions';
+import { StatementHistory } from '../components/StatementHistory';
+import { describeEntry, getEntryTarget } from '../entryContent';
+import { useStatementLineList, useStatementQuery } from '../hooks';
+
+function StatementBody({ statement, lineQuery }) {
+  const { t } = useTranslation('finance');
+  const linkTo = useRouteLink();
+  const isDealer = useCurrentUser().side === 'dealer';
+  // While a dispute is under way, it matters more than the lines.
+  const isUnderDiscussion = statement.state !== 'confirmed' && statement.history.length > 1;
+  return (
+    <>
+      <HeadlineCard
+        label={t('closing')}
+        value={formatMoney(statement.closing)}
+        badge={<StatementBadge state={statement.state} tone="onGradient" />}
+        figures={['opening', 'debits', 'credits'].map((name) => ({
+          label: t(`statement.${name}`),
+          value: formatMoney(statement[name]),
+        }))}
+      />
+      {!isDealer && (
+        <Card isDivided>
+          <ListRow
+            avatarName={statement.dealerName}
+            title={statement.dealerName}
+            onPress={linkTo(Route.DealerDetail, { id: statement.dealerId })}
+          />
+        </Card>
+      )}
+      {isUnderDiscussion && <StatementHistory statement={statement} />}
+      <Section title={t('statement.lineCount', { count: statement.lineCount })}>
+        <PagedCard
+          query={lineQuery}
+          empty={<Callout message={t('statement.noLines')} />}
+          renderRow={(line) => (
+            <ListRow
+              key={line.id}
+              {...describeEntry(line, t)}
+              onPress={linkTo(...getEntryTarget(line))}
+            />
+          )}
+        />
+      </Section>
+      {!isUnderDiscussion && <StatementHistory statement={statement} />}
+    </>
+  );
+}
+
+export function StatementDetailScreen({ route }) {
+  const { t } = useTranslation('finance');
+  const query = useStatementQuery(route.params.id);
+  const lineQuery = useStatementLineList(route.params.id);
+  const month = query.data?.month;
+  return (
+    <DetailScreen
+      title={month ? formatMonth(month) : t('statement.title')}
+      subtitle={month && t('statement.title')}
+      query={query}
+      footer={(statement) => <StatementActions statement={statement} />}
+    >
+      {(statement) => <StatementBody statement={statement} lineQuery={lineQuery} />}
+    </DetailScreen>
+  );
+}
