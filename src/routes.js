@@ -14,7 +14,7 @@ export const Route = {
 
   OrderList: 'OrderList', // dealerId?, status?
   OrderDetail: 'OrderDetail', // id
-  OrderForm: 'OrderForm', // id? (a draft), reorderId?, productId?
+  OrderForm: 'OrderForm', // id? (a draft), reorderId?
   OrderChangeForm: 'OrderChangeForm', // orderId, sourceProcessId?
 
   DealerList: 'DealerList', // filter?

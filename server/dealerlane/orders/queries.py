@@ -82,11 +82,12 @@ def list_allowed_actions(user: Principal, order: Row) -> list[OrderAction]:
     has_remainder = status is OrderStatus.SHIPPED and order["is_partly_shipped"]
     has_shipped = status in (OrderStatus.SHIPPED, OrderStatus.COMPLETED)
     is_live = not is_draft and status is not OrderStatus.CANCELLED
+    is_placed = not is_draft and status is not OrderStatus.OVER_LIMIT_PENDING
     can_order = not order["is_dealer_suspended"]
     rules: list[tuple[OrderAction, Permission, bool]] = [
         ("edit", Permission.ORDER_CREATE, is_draft and can_order),
         ("submit", Permission.ORDER_CREATE, is_draft and can_order),
-        ("reorder", Permission.ORDER_CREATE, not is_draft and can_order),
+        ("reorder", Permission.ORDER_CREATE, is_placed and can_order),
         ("cancel", Permission.ORDER_CREATE, is_draft),
         ("cancel", Permission.ORDER_CANCEL, is_confirmed),
         ("change", Permission.ORDER_CHANGE, is_confirmed),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useIsOnline } from '../../../api';
+import { CustomerField } from '../../../components/CustomerPicker';
 import {
   Callout,
   Card,
@@ -70,6 +71,7 @@ function OrderForm({ title, draftId, formData }) {
   });
   const quote = useQuote({ form, name: 'lines', write: submit });
   const credit = quote.data?.credit ?? formData.credit;
+  const sourceCustomer = { id: formData.source?.customerId, name: formData.source?.customerName };
   const isOverLimit = Boolean(quote.data?.isOverLimit);
 
   const saveDraftAction = {
@@ -113,7 +115,9 @@ function OrderForm({ title, draftId, formData }) {
     >
       <LinesEditor name="lines" quote={quote} header={<FormNotices {...formData} />}>
         {isOverLimit && <OverLimitCallout credit={credit} reviewer={quote.data.reviewer} />}
-        <DeliveryFields addresses={formData.addresses} />
+        <DeliveryFields addresses={formData.addresses}>
+          {formData.hasCustomers && <CustomerField initialRecords={[sourceCustomer]} isOptional />}
+        </DeliveryFields>
         {isOverLimit && (
           <Card>
             <MultilineField

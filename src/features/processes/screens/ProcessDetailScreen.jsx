@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useProcessQuery } from '../../../components/useProcessQuery';
 import { Callout, DetailScreen, Section, useSheet } from '../../../design-system';
-import { useFeatureRegistry, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { FollowUpActions } from '../components/FollowUpActions';
 import { ProcessHistory } from '../components/ProcessHistory';
 import { ReviewerActions } from '../components/ReviewerActions';
+import { useProcessType } from '../useProcessType';
 
 function ProcessBody({ process }) {
   const { t } = useTranslation('processes');
-  const { RecordView } = useFeatureRegistry().processTypes[process.type];
+  const { RecordView } = useProcessType(process.type);
   const lastStep = process.history.at(-1);
   return (
     <>
@@ -29,7 +30,7 @@ function ProcessBody({ process }) {
 
 function ProcessActions({ process, menuSheet }) {
   const linkTo = useRouteLink();
-  const { getApprovalTarget, getReopenTarget } = useFeatureRegistry().processTypes[process.type];
+  const { getApprovalTarget, getReopenTarget } = useProcessType(process.type);
   const linkToTarget = (target) => (target ? linkTo(target.route, target.params) : undefined);
 
   return process.allowedActions.includes('approve') ? (
