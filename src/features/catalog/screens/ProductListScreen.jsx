@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, Stack, Tabs } from '../../../design-system';
+import { ProductLineList } from '../components/ProductLineList';
+import { ProductList } from '../components/ProductList';
+
+export function ProductListScreen() {
+  const { t } = useTranslation('catalog');
+  const [tab, setTab] = useState('products');
+  const options = ['products', 'productLines'].map((value) => ({ value, label: t(value) }));
+  return (
+    <Screen title={t('products')}>
+      <Stack gap="sm" grow>
+        <Tabs options={options} value={tab} onChange={setTab} />
+        {tab === 'products' ? <ProductList /> : <ProductLineList />}
+      </Stack>
+    </Screen>
+  );
+}
