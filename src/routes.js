@@ -34,9 +34,9 @@ export const Route = {
 
   CustomerList: 'CustomerList', // dealerId?
   CustomerDetail: 'CustomerDetail', // id
-  CustomerForm: 'CustomerForm', // id?
-  RegistrationList: 'RegistrationList', // kind
-  RegistrationForm: 'RegistrationForm', // kind, id?, customerId?
+  CustomerForm: 'CustomerForm', // id?, processType? (the review to send again)
+  RegistrationList: 'RegistrationList', // kind?, customerId?
+  RegistrationForm: 'RegistrationForm', // kind, id?, customerId?, predecessorId?, isReopened?
 
   ContractList: 'ContractList',
   ContractDetail: 'ContractDetail', // id
@@ -95,7 +95,7 @@ export const routePermissions = {
   [Route.CustomerList]: 'customer.read',
   [Route.CustomerDetail]: 'customer.read',
   [Route.CustomerForm]: 'customer.manage',
-  [Route.RegistrationList]: 'customer.register',
+  [Route.RegistrationList]: 'customer.read',
   [Route.RegistrationForm]: 'customer.register',
 
   [Route.ContractList]: 'contract.read',

@@ -16,6 +16,7 @@ from dealerlane.customers.models import UNCLAIMED_STATES, CustomerSnapshot
 from dealerlane.customers.registration_queries import fetch_registration_page
 from dealerlane.customers.registration_schemas import RegistrationQuery
 from dealerlane.customers.review_status import (
+    HAS_PENDING_REVIEW,
     IS_IDENTITY_CLAIMED,
     IS_IN_REVIEW,
     PENDING_REGISTRATION_COUNT,
@@ -60,8 +61,8 @@ async def list_customers(context: Context, query: CustomerQuery) -> Page[Custome
     statement = CUSTOMERS.where(get_scope_filter(context.user, Customer))
     if query.state:
         statement = statement.where(col(Customer.state) == query.state)
-    if query.is_in_review is not None:
-        statement = statement.where(IS_IN_REVIEW if query.is_in_review else ~IS_IN_REVIEW)
+    if query.has_pending_review:
+        statement = statement.where(HAS_PENDING_REVIEW)
     if query.is_second_tier is not None:
         statement = statement.where(col(Customer.dealer_id).is_not(None) == query.is_second_tier)
     if query.dealer_id:

@@ -58,7 +58,7 @@ class CustomerReassignInput(InputModel):
 
 class CustomerQuery(PageQuery):
     state: CustomerState | None = None
-    is_in_review: bool | None = None
+    has_pending_review: bool = Field(default=False, description="Of the customer or a product")
     is_second_tier: bool | None = None
     dealer_id: UUID | None = None
 

@@ -33,7 +33,7 @@ from dealerlane.customers.schemas import (
     CustomerReassignInput,
     CustomerReviewInput,
 )
-from dealerlane.master_data.customer import Customer
+from dealerlane.master_data.customer import Customer, CustomerState
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import Side, User
 from dealerlane.processes.models import Process, ProcessType
@@ -124,10 +124,13 @@ async def reassign_customer(
 
     if body.dealer_id:
         customer.owner_id = dealers[body.dealer_id].owner_id
+        # `applied` and `rejected` come from reviews that a second-tier customer does not have.
+        if customer.state is not CustomerState.REGISTERED:
+            customer.state = CustomerState.DRAFT
     else:
         owners = await load_active_staff(context.session, col(User.id) == body.owner_id)
-        if not owners:
-            message = f"ownerId={body.owner_id} is not an active member of staff"
-            raise InvalidInputError("invalidOwner", message, field="ownerId")
+        if not owners or not owners[0].has_permission(Permission.CUSTOMER_READ):
+            message = f"ownerId={body.owner_id} is not an active staff user with customer.read"
+            raise InvalidInputError("invalidCustomerOwner", message, field="ownerId")
         customer.owner_id = owners[0].id
     customer.dealer_id = body.dealer_id

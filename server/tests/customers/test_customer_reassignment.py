@@ -38,6 +38,15 @@ def test_customer_given_to_a_dealer_takes_the_dealer_owner(company, customer):
     assert reload_customer(dealer, customer)["ownerId"] == company.manager.id
 
 
+def test_rejected_customer_given_to_a_dealer_starts_as_a_draft(company, dealer):
+    customer = create_customer(company, processType="customerReg")
+    reject_process(company.manager, customer)
+
+    response = request_reassignment(company.admin, customer, dealerId=dealer.dealer_id)
+
+    assert response.json()["state"] == "draft"
+
+
 def test_second_tier_customer_given_to_a_salesperson_leaves_the_dealer(
     company, dealer, second_tier_customer
 ):
@@ -72,7 +81,15 @@ def test_customer_with_a_pending_review_cannot_leave_its_dealer(
 def test_dealer_user_cannot_own_a_customer(company, dealer, customer):
     response = request_reassignment(company.admin, customer, ownerId=dealer.id)
 
-    assert describe_error(response) == (422, "invalidOwner")
+    assert describe_error(response) == (422, "invalidCustomerOwner")
+
+
+def test_user_who_cannot_read_customers_cannot_own_one(company, customer):
+    warehouse_user = company.create_user("warehouse")
+
+    response = request_reassignment(company.admin, customer, ownerId=warehouse_user.id)
+
+    assert describe_error(response) == (422, "invalidCustomerOwner")
 
 
 def test_reassignment_needs_a_new_holder(company, customer):

@@ -90,7 +90,7 @@ def test_list_filters_by_state(company, customer):
 def test_list_filters_by_pending_review(company, customer):
     in_review = create_customer(company, processType="customerApp")
 
-    assert list_customer_ids(company.salesperson, isInReview=True) == [in_review["id"]]
+    assert list_customer_ids(company.salesperson, hasPendingReview=True) == [in_review["id"]]
 
 
 def test_list_filters_out_second_tier_customers(company, customer, second_tier_customer):

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { describeProducts } from '../../../components/describeProducts';
+import { OrderStatusBadge, ProcessStateBadge } from '../../../components/StatusBadges';
+import {
+  Callout,
+  Card,
+  Headline,
+  KeyValue,
+  Link,
+  ListRow,
+  Note,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney } from '../../../utils';
+import { describeDifference } from '../describeDifference';
+
+const hasChanged = (order) => order.value !== order.submittedValue;
+
+function LinkedOrderRow({ order, onPress }) {
+  const { t } = useTranslation('contracts');
+  return (
+    <ListRow
+      title={order.no}
+      subtitle={describeProducts(order)}
+      amount={formatMoney(order.value)}
+      onPress={onPress}
+    >
+      <Row wrap rowGap="xs">
+        <OrderStatusBadge order={order} />
+        {hasChanged(order) && (
+          <Text variant="caption" tone="warning">
+            {t('submittedValue', { amount: order.submittedValue })}
+          </Text>
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+/** A contract's amount, terms and orders. `children` go under the amount. */
+export function ContractRecord({ contract, hasLinks = true, children }) {
+  const { t } = useTranslation('contracts');
+  const linkTo = useRouteLink();
+  const linkToRecord = (route, id) => (hasLinks ? linkTo(route, { id }) : undefined);
+  const difference = describeDifference(contract.difference, t);
+
+  return (
+    <>
+      <Card>
+        <Stack gap="xs">
+          <Headline
+            label={t('amount')}
+            value={formatMoney(contract.amount)}
+            badge={<ProcessStateBadge state={contract.state} />}
+          />
+          <Link
+            label={contract.dealerName}
+            onPress={linkToRecord(Route.DealerDetail, contract.dealerId)}
+          />
+        </Stack>
+        <Stack gap="sm">
+          <KeyValue label={t('ordersTotal')} amount={formatMoney(contract.ordersTotal)} />
+          <KeyValue
+            label={t('dealerTerms')}
+            value={t('termDays', { count: contract.dealerTermDays })}
+          />
+        </Stack>
+        <Note label={t('paymentClause')} text={contract.paymentClause} />
+        <Note label={t('note')} text={contract.note} />
+      </Card>
+      {children}
+      {difference ? (
+        <Callout
+          tone="warning"
+          title={difference}
+          message={t(contract.orders.some(hasChanged) ? 'ordersChanged' : 'amountEntered')}
+        />
+      ) : null}
+      <Section title={t('orderCount', { count: contract.orders.length })}>
+        <Card isDivided>
+          {contract.orders.map((order) => (
+            <LinkedOrderRow
+              key={order.id}
+              order={order}
+              onPress={linkToRecord(Route.OrderDetail, order.id)}
+            />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export function ContractReviewView({ process, record }) {
+  return <ContractRecord contract={record} hasLinks={process.isRecordInScope} />;
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ReviewCallout } from '../../../components/ReviewCallout';
+import { ActionBar, Button, Card, DetailScreen, ListRow } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatDateTime } from '../../../utils';
+import { ContractRecord } from '../components/ContractRecord';
+import { useContractQuery } from '../hooks';
+
+const OUTCOME_STYLES = {
+  approved: { icon: 'check-decagram-outline', tone: 'success' },
+  withdrawn: { icon: 'undo-variant', tone: 'neutral' },
+};
+
+function ContractReview({ contract }) {
+  const { t } = useTranslation('contracts');
+  const linkTo = useRouteLink();
+  const { processId, state } = contract;
+  const lastStep = contract.history.at(-1);
+
+  return state in OUTCOME_STYLES ? (
+    <Card isDivided>
+      <ListRow
+        title={t(`outcomes.${state}`, { name: lastStep.userName })}
+        subtitle={formatDateTime(lastStep.time)}
+        onPress={linkTo(Route.ProcessDetail, { id: processId })}
+        {...OUTCOME_STYLES[state]}
+      />
+    </Card>
+  ) : (
+    <ReviewCallout
+      processId={processId}
+      state={state}
+      reviewerName={contract.currentReviewerName}
+      comment={lastStep.comment}
+    />
+  );
+}
+
+export function ContractDetailScreen({ route }) {
+  const { t } = useTranslation('contracts');
+  const linkTo = useRouteLink();
+  const query = useContractQuery(route.params.id);
+
+  const renderActions = ({ allowedActions, processId }) => (
+    <ActionBar>
+      {allowedActions.includes('reopen') && (
+        <Button
+          label={t('reopen')}
+          icon="pencil-outline"
+          onPress={linkTo(Route.ContractForm, { sourceProcessId: processId })}
+          grow
+        />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <DetailScreen
+      title={t('contract')}
+      subtitle={query.data?.no}
+      query={query}
+      footer={renderActions}
+    >
+      {(contract) => (
+        <ContractRecord contract={contract}>
+          <ContractReview contract={contract} />
+        </ContractRecord>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProcessStateBadge } from '../../../components/StatusBadges';
+import { Badge, PagedList, RecordCard, Screen } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatDay, formatMoney, joinParts } from '../../../utils';
+import { describeDifference } from '../describeDifference';
+import { useContractList } from '../hooks';
+
+const LIVE_STATES = ['pending', 'approved'];
+const STATES = [...LIVE_STATES, 'rejected', 'withdrawn'];
+
+function ContractCard({ contract, onPress }) {
+  const { t } = useTranslation('contracts');
+  const isLive = LIVE_STATES.includes(contract.state);
+  const difference = isLive && describeDifference(contract.difference, t);
+  return (
+    <RecordCard
+      title={contract.no}
+      badge={<ProcessStateBadge state={contract.state} />}
+      subtitle={contract.dealerName}
+      detail={joinParts(
+        formatDay(contract.createdAt),
+        t('orderCount', { count: contract.orderCount }),
+      )}
+      detailTone="secondary"
+      amount={formatMoney(contract.amount)}
+      onPress={onPress}
+    >
+      {difference ? <Badge label={difference} tone="warning" /> : null}
+    </RecordCard>
+  );
+}
+
+export function ContractListScreen() {
+  const { t } = useTranslation('contracts');
+  const linkTo = useRouteLink();
+  const [search, setSearch] = useState('');
+  const [state, setState] = useState(null);
+  const query = useContractList({ search, state });
+  const stateOptions = STATES.map((value) => ({ value, label: t(`processStates.${value}`) }));
+
+  return (
+    <Screen title={t('contracts')}>
+      <PagedList
+        query={query}
+        search={{ value: search, onChange: setSearch, placeholder: t('searchHint') }}
+        filter={{
+          options: [{ value: null, label: t('all') }, ...stateOptions],
+          value: state,
+          onChange: setState,
+        }}
+        create={{ label: t('newContract'), onPress: linkTo(Route.ContractForm) }}
+        empty={{ icon: 'file-sign', message: t('emptyHint') }}
+        renderItem={(contract) => (
+          <ContractCard
+            contract={contract}
+            onPress={linkTo(Route.ContractDetail, { id: contract.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

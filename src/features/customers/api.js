@@ -1,0 +1,58 @@
+import { http } from '../../api';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const REVIEW_PATHS = { customerApp: 'apply', customerReg: 'register' };
+
+/** @returns {Promise<Schemas['CustomerOutput']>} */
+export const getCustomer = (id) => http.get(`/customers/${id}`);
+
+/**
+ * Creates a customer, or edits the one with `id`. With `processType` it also starts that review.
+ * @param {Partial<Schemas['CustomerInput']> & {id?: string}} customer
+ * @returns {Promise<Schemas['CustomerOutput']>}
+ */
+export function saveCustomer({ id, processType, comment, ...fields }, options) {
+  if (!id) {
+    return http.post('/customers', { ...fields, processType, comment }, options);
+  }
+  return processType
+    ? http.post(`/customers/${id}/${REVIEW_PATHS[processType]}`, { ...fields, comment }, options)
+    : http.patch(`/customers/${id}`, fields);
+}
+
+export const deleteCustomer = (id) => http.delete(`/customers/${id}`);
+
+/** @param {Schemas['CustomerReassignInput'] & {id: string}} assignment */
+export const reassignCustomer = ({ id, ...body }, options) =>
+  http.post(`/customers/${id}/reassign`, body, options);
+
+/** @returns {Promise<{items: Schemas['RegistrationOutput'][], nextCursor: ?string}>} */
+export const listRegistrations = (params) => http.get('/product-registrations', params);
+
+/** @returns {Promise<Schemas['RegistrationOutput']>} */
+export const getRegistration = (id) => http.get(`/product-registrations/${id}`);
+
+/**
+ * Creates a registration, or edits the one with `id`. It is submitted unless `isDraft` is set.
+ * @param {Schemas['RegistrationInput'] & {id?: string}} registration
+ * @returns {Promise<Schemas['RegistrationOutput']>}
+ */
+export function saveRegistration({ id, ...body }, options) {
+  if (!id) {
+    return http.post('/product-registrations', body, options);
+  }
+  const { productId, projectName, qtyPerYear, comment, isDraft } = body;
+  const fields = { productId, projectName, qtyPerYear };
+  return isDraft
+    ? http.patch(`/product-registrations/${id}`, fields)
+    : http.post(`/product-registrations/${id}/submit`, { ...fields, comment }, options);
+}
+
+export const deleteRegistration = (id) => http.delete(`/product-registrations/${id}`);
+
+/** @returns {Promise<{items: Schemas['ProductOutput'][], nextCursor: ?string}>} */
+export const listProducts = (params) => http.get('/products', params);
+
+/** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
+export const listOwners = (params) => http.get('/dealers/owners', params);

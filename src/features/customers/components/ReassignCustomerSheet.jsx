@@ -1,0 +1,69 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { DealerField } from '../../../components/DealerPicker';
+import { ChoiceField, FormSheet, RecordField } from '../../../design-system';
+import { choiceRule } from '../../../utils';
+import { listOwners } from '../api';
+import { useReassignCustomer } from '../hooks';
+
+const OWNER_SOURCE = {
+  queryKey: ['dealers', 'owners'],
+  fetchPage: listOwners,
+  params: { isAssignable: true },
+};
+
+// `holderField` names the one field that the request sends.
+const createHolderRule = (name) =>
+  yup
+    .mixed()
+    .when('holderField', ([holderField]) => choiceRule({ isOptional: holderField !== name }));
+
+const schema = yup.object({
+  holderField: choiceRule(),
+  ownerId: createHolderRule('ownerId'),
+  dealerId: createHolderRule('dealerId'),
+});
+
+function HolderField() {
+  const { t } = useTranslation('customers');
+  return useWatch({ name: 'holderField' }) === 'dealerId' ? (
+    <DealerField hint={t('reassignToDealerHint')} />
+  ) : (
+    <RecordField name="ownerId" label={t('newOwner')} source={OWNER_SOURCE} />
+  );
+}
+
+export function ReassignCustomerSheet({ sheet, customer }) {
+  const { t } = useTranslation('customers');
+  const reassign = useReassignCustomer({
+    successMessage: ({ dealerName, ownerName }) =>
+      t('reassignedTo', { name: dealerName ?? ownerName }),
+  });
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      title={t('reassignCustomer')}
+      message={t('reassignMessage', { name: customer.dealerName ?? customer.ownerName })}
+      schema={schema}
+      defaultValues={{ holderField: 'ownerId', ownerId: null, dealerId: null }}
+      submitLabel={t('reassign')}
+      write={reassign}
+      toVariables={({ holderField, ...ids }) => ({
+        id: customer.id,
+        [holderField]: ids[holderField],
+      })}
+    >
+      <ChoiceField
+        name="holderField"
+        label={t('reassignTo')}
+        options={[
+          { value: 'ownerId', label: t('salesperson') },
+          { value: 'dealerId', label: t('dealerPicker.label') },
+        ]}
+      />
+      <HolderField />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import {
+  Card,
+  CodeField,
+  FormLoader,
+  FormScreen,
+  TextField,
+  useValidatedForm,
+} from '../../../design-system';
+import { usePermission } from '../../../hooks';
+import { Route } from '../../../routes';
+import { choiceRule, taxIdRule, textRule } from '../../../utils';
+import { FormUnavailable } from '../components/FormUnavailable';
+import { RequestFields } from '../components/RequestFields';
+import { useCustomerQuery, useIsDealerUser, useSaveCustomer } from '../hooks';
+import { PROCESS_TYPES_BY_ACTION } from '../reviewTypes';
+
+const schema = yup.object({
+  name: textRule(),
+  taxId: taxIdRule(),
+  region: textRule(),
+  industry: textRule({ isOptional: true }),
+  contact: textRule({ isOptional: true }),
+  processType: choiceRule({ isOptional: true }),
+  comment: textRule({ max: 500, isOptional: true }),
+});
+
+/** The reviews that the form can start for `customer`, or for a new customer. */
+function useProcessTypes(customer) {
+  const isStaff = !useIsDealerUser();
+  const canReviewNewCustomer = usePermission('customer.register') && isStaff;
+  return Object.entries(PROCESS_TYPES_BY_ACTION)
+    .filter(([action]) => customer?.allowedActions.includes(action) ?? canReviewNewCustomer)
+    .map(([, processType]) => processType);
+}
+
+function CustomerForm({ title, customer, preferredProcessType, onSaved }) {
+  const { t } = useTranslation('customers');
+  const processTypes = useProcessTypes(customer);
+  const form = useValidatedForm(schema, {
+    name: customer?.name ?? '',
+    taxId: customer?.taxId ?? '',
+    region: customer?.region ?? '',
+    industry: customer?.industry ?? '',
+    contact: customer?.contact ?? '',
+    processType: processTypes.includes(preferredProcessType) ? preferredProcessType : null,
+    comment: '',
+  });
+  const processType = useWatch({ control: form.control, name: 'processType' });
+  const save = useSaveCustomer({ onSuccess: onSaved });
+  const isIdentityLocked = Boolean(customer?.isIdentityLocked);
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      write={save}
+      toVariables={(values) => ({ id: customer?.id, ...values })}
+      submitLabel={t(processType ? `requests.${processType}.label` : 'actions.save')}
+    >
+      <Card gap="lg">
+        <TextField name="name" label={t('name')} isDisabled={isIdentityLocked} />
+        <CodeField
+          name="taxId"
+          label={t('taxId')}
+          hint={isIdentityLocked ? t('errors.customerIdentityLocked') : undefined}
+          autoCapitalize="characters"
+          isDisabled={isIdentityLocked}
+        />
+        <TextField name="region" label={t('region')} />
+        <TextField name="industry" label={t('industry')} isOptional />
+        <TextField name="contact" label={t('contact')} placeholder={t('contactHint')} isOptional />
+      </Card>
+      {processTypes.length > 0 && <RequestFields processTypes={processTypes} />}
+    </FormScreen>
+  );
+}
+
+export function CustomerFormScreen({ navigation, route }) {
+  const { t } = useTranslation('customers');
+  const { id, processType } = route.params;
+  const query = useCustomerQuery(id);
+  const title = t(id ? 'editCustomer' : 'newCustomer');
+  const isOpenedFromDetail = id && !processType;
+  const leaveForm = (customer) =>
+    isOpenedFromDetail
+      ? navigation.goBack()
+      : navigation.replace(Route.CustomerDetail, { id: customer.id });
+
+  return (
+    <FormLoader title={title} queries={[query]}>
+      {(customer) =>
+        customer?.isInReview ? (
+          <FormUnavailable
+            screenTitle={title}
+            icon="lock-outline"
+            title={t('cannotEdit')}
+            message={t('errors.customerInReview')}
+          />
+        ) : (
+          <CustomerForm
+            title={title}
+            customer={customer}
+            preferredProcessType={id ? processType : 'customerReg'}
+            onSaved={leaveForm}
+          />
+        )
+      }
+    </FormLoader>
+  );
+}

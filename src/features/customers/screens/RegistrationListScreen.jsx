@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PROCESS_TYPE_STYLES } from '../../../components/processTypes';
+import { Note, PagedList, RecordCard, Screen, useSheet } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { joinParts } from '../../../utils';
+import { RegistrationMenu } from '../components/RegistrationMenu';
+import { RegistrationStateBadge } from '../components/StateBadges';
+import { useRegistrationList } from '../hooks';
+import { PROCESS_TYPES_BY_KIND } from '../reviewTypes';
+
+const STATES_BY_STATUS = {
+  inReview: 'applied',
+  registered: 'registered',
+  draft: 'draft',
+  rejected: 'rejected',
+};
+
+function RegistrationCard({ registration, showsKind, onPress }) {
+  const { t } = useTranslation('customers');
+  const isMarkedSecondary = showsKind && registration.kind === 'secondary';
+  return (
+    <RecordCard
+      title={registration.productName}
+      subtitle={joinParts(registration.customerName, isMarkedSecondary && t('secondary'))}
+      badge={<RegistrationStateBadge state={registration.state} />}
+      detail={registration.projectName}
+      amount={t('perYear', registration)}
+      onPress={onPress}
+    >
+      <Note label={t('reviewerComment')} text={registration.rejectionComment} />
+    </RecordCard>
+  );
+}
+
+/** The registrations of one `kind`, of one customer, or all those in the user's scope. */
+export function RegistrationListScreen({ route }) {
+  const { t } = useTranslation('customers');
+  const { kind, customerId } = route.params;
+  const linkTo = useRouteLink();
+  const menuSheet = useSheet();
+  const [search, setSearch] = useState('');
+  const [state, setState] = useState(null);
+  const query = useRegistrationList({ kind, customerId, search, state });
+  const formKind = kind ?? 'first';
+  const stateOptions = Object.entries(STATES_BY_STATUS).map(([status, value]) => ({
+    value,
+    label: t(`statuses.${status}`),
+  }));
+
+  return (
+    <Screen title={t(kind ? `registrationListTitles.${kind}` : 'productRegistrations')}>
+      <PagedList
+        query={query}
+        search={{ value: search, onChange: setSearch, placeholder: t('registrationSearchHint') }}
+        filter={{
+          options: [{ value: null, label: t('all') }, ...stateOptions],
+          value: state,
+          onChange: setState,
+        }}
+        create={{
+          label: t('newRegistration'),
+          onPress: customerId ? undefined : linkTo(Route.RegistrationForm, { kind: formKind }),
+        }}
+        empty={{
+          icon: PROCESS_TYPE_STYLES[PROCESS_TYPES_BY_KIND[formKind]].icon,
+          message: t(`registrationEmptyHints.${formKind}`),
+        }}
+        renderItem={(registration) => (
+          <RegistrationCard
+            registration={registration}
+            showsKind={!kind}
+            onPress={() => menuSheet.open(registration)}
+          />
+        )}
+      />
+      <RegistrationMenu sheet={menuSheet} linksToCustomer />
+    </Screen>
+  );
+}
