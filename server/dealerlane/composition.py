@@ -13,6 +13,7 @@ from dealerlane.customers.router import router as customers_router
 from dealerlane.dealers.process_handlers import PROCESS_HANDLERS as DEALERS_HANDLERS
 from dealerlane.dealers.router import router as dealers_router
 from dealerlane.finance.router import router as finance_router
+from dealerlane.handover.router import router as handover_router
 from dealerlane.notifications.router import router as notifications_router
 from dealerlane.orders.process_handlers import PROCESS_HANDLERS as ORDERS_HANDLERS
 from dealerlane.orders.router import router as orders_router
@@ -48,6 +49,7 @@ ROUTERS = [
     catalog_router,
     organisation_router,
     applications_router,
+    handover_router,
     health_router,
 ]
 

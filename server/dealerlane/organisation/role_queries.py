@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import SQLColumnExpression, case, func, select
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import (
@@ -51,21 +52,22 @@ def describe_role(row: Row) -> Row:
     }
 
 
-async def list_grantable_role_ids(context: Context, sides: list[Side]) -> list[UUID]:
+async def load_grantable_roles(context: Context, sides: list[Side]) -> list[Role]:
     roles = [Role(**row) for row in await fetch_rows(context.session, ROLES)]
-    return [
-        role.id for role in roles if any(can_grant_role(context.user, side, role) for side in sides)
-    ]
+    return [role for role in roles if any(can_grant_role(context.user, s, role) for s in sides)]
 
 
 async def list_roles(context: Context, query: RoleQuery) -> Page[RoleRowOutput]:
     statement = select_roles(context.user)
+    sort_keys: list[SQLColumnExpression[Any]] = [col(Role.name), col(Role.id)]
     if query.side or not context.user.has_permission(Permission.ROLE_MANAGE):
-        sides = [query.side] if query.side else list(Side)
-        statement = statement.where(col(Role.id).in_(await list_grantable_role_ids(context, sides)))
+        roles = await load_grantable_roles(context, [query.side] if query.side else list(Side))
+        suited_ids = [r.id for r in roles if query.side in list_suited_sides(r.permissions)]
+        statement = statement.where(col(Role.id).in_([role.id for role in roles]))
+        sort_keys.insert(0, case((col(Role.id).in_(suited_ids), 0), else_=1))
     if query.search:
         statement = statement.where(build_search_filter(query.search, [col(Role.name)]))
-    page = await fetch_page(context.session, statement, query, [col(Role.name), col(Role.id)])
+    page = await fetch_page(context.session, statement, query, sort_keys)
     page["items"] = [describe_role(row) for row in page["items"]]
     return Page[RoleRowOutput].model_validate(page)
 

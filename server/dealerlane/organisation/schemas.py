@@ -62,7 +62,8 @@ class RolePatch(InputModel):
 
 class RoleQuery(PageQuery):
     side: Side | None = Field(
-        default=None, description="Only the roles that the caller may grant to a user of this side"
+        default=None,
+        description="The roles that the caller may grant on this side, suited first",
     )
 
 

@@ -80,6 +80,16 @@ def test_salesperson_lists_only_the_roles_that_they_may_grant(company):
     assert role_ids == {company.get_preset_role_id("salesperson")}
 
 
+def test_roles_that_suit_the_side_come_first_across_pages(company):
+    dealer_role_id = company.get_preset_role_id("dealer")
+
+    first_page = company.admin.get("/roles", side="dealer", limit=1)
+    next_page = company.admin.get("/roles", side="dealer", cursor=first_page["nextCursor"])
+
+    assert first_page["items"][0]["id"] == dealer_role_id
+    assert next_page["items"][0]["name"] == "Administrator"
+
+
 def test_role_within_own_permissions_can_be_created(role_manager):
     role = role_manager.post("/roles", {"name": "Viewer", "permissions": ["order.read"]})
 

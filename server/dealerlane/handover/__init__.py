@@ -1,0 +1,1 @@
+"""Passes a leaving user's dealers and customers to a colleague."""
