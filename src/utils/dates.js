@@ -61,6 +61,9 @@ export const formatDate = (value) => formatAs(value, 'date');
 /** 'Fri 22 Jan 2027' */
 export const formatWeekdayDate = (value) => formatAs(value, 'weekdayDate');
 
+/** '2027' */
+export const formatYear = (value) => format(parseValue(value), 'yyyy');
+
 /** 'January 2027' */
 export const formatMonth = (value) => formatAs(value, 'month');
 

@@ -60,13 +60,14 @@ function TimelineStep({ step, isLast }) {
         ) : null}
         {step.note ? <Text variant="bodySmall">{step.note}</Text> : null}
       </OptionalTouchable>
+      {step.action}
     </Row>
   );
 }
 
 /**
  * A vertical track of `{title, subtitle?, note?, amount?, state?, icon?, tone?, onPress?}` steps.
- * `state` is 'done' (the default), 'current', 'failed' or 'upcoming'.
+ * `state` is 'done' (the default), 'current', 'failed' or 'upcoming'. `action` is a control at the end.
  */
 export function Timeline({ steps }) {
   return (

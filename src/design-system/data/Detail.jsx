@@ -4,16 +4,21 @@ import { hasVisibleData, QueryFallback, StaleDataBanner, useRefreshControl } fro
 
 /**
  * The scrolling body of one record, in every state of its `query`. `children` and `footer` are
- * functions of the record. `header` is an element that shows in every state.
+ * functions of the record. `header` is an element that shows in every state, and `stickyHeader`
+ * one below it that stays at the top once it has scrolled there.
  */
-export function Detail({ query, header, footer, children }) {
+export function Detail({ query, header, stickyHeader, footer, children }) {
   const queryClient = useQueryClient();
   const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }));
   const hasData = hasVisibleData(query);
   return (
     <>
-      <ScrollBody refreshControl={refreshControl}>
+      <ScrollBody
+        refreshControl={refreshControl}
+        stickyHeaderIndices={stickyHeader && [header ? 1 : 0]}
+      >
         {header}
+        {stickyHeader}
         <StaleDataBanner query={query} />
         {hasData ? children(query.data) : <QueryFallback query={query} hasHeadline rowCount={2} />}
       </ScrollBody>

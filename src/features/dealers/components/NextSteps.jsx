@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../../../design-system';
+import { isPositiveMoney } from '../../../utils';
+import { describeExpiries } from '../wording';
+
+function StepCard({ steps }) {
+  const shownSteps = steps.filter(Boolean);
+  return shownSteps.length === 0 ? null : (
+    <Card isDivided>
+      {shownSteps.map((step) => (
+        <ListRow key={step.title} {...step} />
+      ))}
+    </Card>
+  );
+}
+
+/** What stands between the dealer and its next order. `userCount` is undefined while it loads. */
+export function OrderObstacles({ dealer, userCount, actions }) {
+  const { t } = useTranslation('dealers');
+  const describeStep = (name, { icon, onPress }) => ({
+    icon,
+    onPress,
+    title: t(`obstacles.${name}`),
+    subtitle: t(`obstacles.${name}Hint`),
+  });
+  const needsTerms = !isPositiveMoney(dealer.creditLimit) && !dealer.hasTermsInReview;
+  return (
+    <StepCard
+      steps={[
+        !dealer.hasAuthorisation && describeStep('noLine', actions.authorise),
+        needsTerms && describeStep('noCredit', actions.requestTerms),
+        userCount === 0 && describeStep('noUser', { icon: 'account-plus-outline' }),
+      ]}
+    />
+  );
+}
+
+/** `linkToTab(tab)` gives an `onPress`, or undefined for a tab that the user does not have. */
+export function Reminders({ dealer, linkToTab }) {
+  const { t } = useTranslation('dealers');
+  return (
+    <StepCard
+      steps={[
+        dealer.expiryDates.length > 0 && {
+          icon: 'calendar-alert-outline',
+          tone: 'warning',
+          title: describeExpiries(dealer, t),
+          subtitle: t('expiry.hint'),
+          onPress: linkToTab('products'),
+        },
+        dealer.hasTermsInReview && {
+          icon: 'calendar-clock-outline',
+          tone: 'info',
+          title: t('attention.termsInReview'),
+          subtitle: t('terms.inReviewHint'),
+          onPress: linkToTab('terms'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
+import { useCurrentUser } from '../../../hooks';
+import { DealerActionSheets } from '../components/DealerActionSheets';
+import { useDealerQuery } from '../hooks';
+import { ActivityTab } from '../tabs/ActivityTab';
+import { OverviewTab } from '../tabs/OverviewTab';
+import { TermsTab } from '../tabs/TermsTab';
+import { useDealerActions } from '../useDealerActions';
+import { useTabs } from '../useTabs';
+import { MyInfoScreen } from './MyInfoScreen';
+
+const TABS = [
+  { value: 'overview', Body: OverviewTab },
+  { value: 'terms', Body: TermsTab },
+  { value: 'activity', Body: ActivityTab },
+];
+
+const listMenuActions = (actions) => [
+  actions.edit,
+  actions.requestTerms,
+  actions.finance,
+  actions.adjustBalance,
+  actions.transfer,
+  actions.resume,
+  { ...actions.suspend, isDestructive: true },
+];
+
+function StaffDealerScreen({ route }) {
+  const { t } = useTranslation('dealers');
+  const { id, tab } = route.params;
+  const query = useDealerQuery(id);
+  const dealer = hasVisibleData(query) ? query.data : undefined;
+  const { actions, sheets } = useDealerActions(dealer);
+  const { activeTab, linkToTab, tabBarProps } = useTabs(TABS, tab);
+  const menuSheet = useSheet();
+
+  const isOverview = activeTab.value === 'overview';
+  const tabBar = <Tabs {...tabBarProps} />;
+  const menuActions = listMenuActions(actions);
+  const hasMenu = menuActions.some((action) => action.onPress);
+
+  return (
+    <Screen
+      title={dealer && !isOverview ? dealer.name : t('dealerPicker.label')}
+      actions={[
+        hasMenu && { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open },
+      ]}
+    >
+      {!isOverview && tabBar}
+      <activeTab.Body
+        dealerId={id}
+        dealerQuery={query}
+        actions={actions}
+        tabBar={tabBar}
+        linkToTab={linkToTab}
+      />
+      <MenuSheet sheet={menuSheet} title={dealer?.name} actions={menuActions} />
+      {dealer && <DealerActionSheets dealer={dealer} sheets={sheets} />}
+    </Screen>
+  );
+}
+
+/** A dealer's own user who follows a link to their company gets My info. */
+export function DealerDetailScreen({ route }) {
+  return useCurrentUser().side === 'dealer' ? (
+    <MyInfoScreen route={route} />
+  ) : (
+    <StaffDealerScreen key={route.params.id} route={route} />
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
+import { useCurrentUser, usePermission } from '../../../hooks';
+import { Route } from '../../../routes';
+import { OpeningTermsFields } from '../components/OpeningTermsFields';
+import { OwnerField } from '../components/OwnerPicker';
+import { ProfileFields } from '../components/ProfileFields';
+import {
+  newDealerSchema,
+  pickChangedFields,
+  profileSchema,
+  toDealerBody,
+  toProfileValues,
+} from '../dealerForm';
+import { useCreateDealer, useDealerQuery, useUpdateDealer } from '../hooks';
+
+function NewDealerForm({ navigation }) {
+  const { t } = useTranslation('dealers');
+  const user = useCurrentUser();
+  const isHeadOffice = user.side === 'admin';
+  const canChooseOwner = usePermission('dealer.transfer') || isHeadOffice;
+  const form = useValidatedForm(newDealerSchema, {
+    ...toProfileValues(),
+    ownerId: isHeadOffice ? null : user.id,
+    creditLimit: '',
+    termDays: '',
+    openingBalance: '',
+    openingDate: null,
+  });
+  const create = useCreateDealer({
+    successMessage: t('created'),
+    onSuccess: ({ id }) => navigation.replace(Route.DealerDetail, { id }),
+  });
+
+  return (
+    <FormScreen
+      title={t('newDealer')}
+      submitLabel={t('createDealer')}
+      form={form}
+      write={create}
+      toVariables={toDealerBody}
+    >
+      <ProfileFields>{canChooseOwner && <OwnerField initialRecords={[user]} />}</ProfileFields>
+      {isHeadOffice ? <OpeningTermsFields /> : <Callout message={t('startsWithoutCredit')} />}
+    </FormScreen>
+  );
+}
+
+function EditDealerForm({ dealer, navigation }) {
+  const { t } = useTranslation('dealers');
+  // A refetch may bring a colleague's edit; only what this user changed is sent.
+  const [initialDealer] = useState(dealer);
+  const form = useValidatedForm(profileSchema, toProfileValues(initialDealer));
+  const update = useUpdateDealer({
+    successMessage: t('saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t('dealerActions.edit')}
+      submitLabel={t('actions.save')}
+      form={form}
+      write={update}
+      toVariables={(values) => ({
+        id: initialDealer.id,
+        ...pickChangedFields(toDealerBody(values), initialDealer),
+      })}
+    >
+      <ProfileFields />
+    </FormScreen>
+  );
+}
+
+export function DealerFormScreen({ route, navigation }) {
+  const { t } = useTranslation('dealers');
+  const query = useDealerQuery(route.params.id);
+  return route.params.id ? (
+    <FormLoader title={t('dealerActions.edit')} queries={[query]}>
+      {(dealer) => <EditDealerForm dealer={dealer} navigation={navigation} />}
+    </FormLoader>
+  ) : (
+    <NewDealerForm navigation={navigation} />
+  );
+}

@@ -1,0 +1,129 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { ReviewerNotice } from '../../../components/ReviewerNotice';
+import { useProcessQuery } from '../../../components/useProcessQuery';
+import {
+  Callout,
+  Card,
+  Chip,
+  FormLoader,
+  FormScreen,
+  IntegerField,
+  MoneyField,
+  MultilineField,
+  Row,
+  useValidatedForm,
+} from '../../../design-system';
+import { useDebouncedValue } from '../../../hooks';
+import { groupDigits, reasonRule } from '../../../utils';
+import { LimitOutcome } from '../components/LimitOutcome';
+import { creditLimitRule, termDaysRule } from '../dealerForm';
+import { useDealerQuery, useLimitPreview, useRequestTermChange } from '../hooks';
+
+const COMMON_TERM_DAYS = ['0', '30', '45', '60', '90'];
+const limitRule = creditLimitRule();
+const schema = yup.object({
+  creditLimit: limitRule,
+  termDays: termDaysRule(),
+  reason: reasonRule(),
+});
+
+function TermDaysChips() {
+  const { t } = useTranslation('dealers');
+  const { setValue } = useFormContext();
+  const typedDays = useWatch({ name: 'termDays' });
+  return (
+    <Row wrap>
+      {COMMON_TERM_DAYS.map((days) => (
+        <Chip
+          key={days}
+          label={days}
+          accessibilityLabel={t('terms.days', { count: Number(days) })}
+          isSelected={typedDays === days}
+          onPress={() => setValue('termDays', days, { shouldDirty: true, shouldValidate: true })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function TypedLimitOutcome({ dealer }) {
+  const text = useDebouncedValue(useWatch({ name: 'creditLimit' }));
+  const creditLimit = limitRule.isValidSync(text) ? limitRule.cast(text) : undefined;
+  const { data: preview } = useLimitPreview(dealer.id, creditLimit);
+  return (
+    <LimitOutcome
+      credit={dealer.credit}
+      creditLimit={creditLimit ?? dealer.creditLimit}
+      preview={preview}
+    />
+  );
+}
+
+function PaymentTermsForm({ dealer, source, navigation }) {
+  const { t } = useTranslation('dealers');
+  const { creditLimit, termDays, reason = '' } = source ?? dealer;
+  const form = useValidatedForm(schema, {
+    creditLimit: groupDigits(creditLimit),
+    termDays: String(termDays),
+    reason,
+  });
+  const request = useRequestTermChange({
+    successMessage: (change) => t('terms.sent', { name: change.currentReviewerName }),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t('terms.title')}
+      subtitle={dealer.name}
+      submitLabel={t('terms.submit')}
+      form={form}
+      write={request}
+      toVariables={(values) => ({ dealerId: dealer.id, ...values })}
+      isSubmitDisabled={dealer.hasTermsInReview}
+    >
+      {dealer.hasTermsInReview && <Callout tone="warning" message={t('terms.alreadyInReview')} />}
+      <Card>
+        <MoneyField
+          name="creditLimit"
+          label={t('credit.limit')}
+          hint={t('terms.currentLimit', { amount: dealer.creditLimit })}
+          selectTextOnFocus
+        />
+        <TypedLimitOutcome dealer={dealer} />
+      </Card>
+      <Card>
+        <IntegerField
+          name="termDays"
+          label={t('terms.daysField')}
+          hint={t('terms.currentDays', { count: dealer.termDays })}
+          selectTextOnFocus
+        />
+        <TermDaysChips />
+      </Card>
+      <Card>
+        <MultilineField
+          name="reason"
+          label={t('form.reason')}
+          placeholder={t('terms.reasonPlaceholder')}
+        />
+      </Card>
+      <ReviewerNotice />
+    </FormScreen>
+  );
+}
+
+export function PaymentTermsFormScreen({ route, navigation }) {
+  const { t } = useTranslation('dealers');
+  const dealerQuery = useDealerQuery(route.params.dealerId);
+  const sourceQuery = useProcessQuery(route.params.sourceProcessId);
+  return (
+    <FormLoader title={t('terms.title')} queries={[dealerQuery, sourceQuery]}>
+      {(dealer, process) => (
+        <PaymentTermsForm dealer={dealer} source={process?.record} navigation={navigation} />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,102 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  ConfirmSheet,
+  IconButton,
+  Note,
+  PagedList,
+  Text,
+  Timeline,
+  useSheet,
+} from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { formatTime, joinParts } from '../../../utils';
+import { describeActivity, groupByDay } from '../activityContent';
+import { useActivityList, useDeleteNote } from '../hooks';
+
+const PERMISSIONS_BY_CATEGORY = {
+  notes: 'dealer.read',
+  orders: 'order.read',
+  reviews: 'dealer.read',
+  payments: 'finance.read',
+  changes: 'dealer.read',
+};
+
+function DayCard({ group, onDeleteNote }) {
+  const { t } = useTranslation('dealers');
+  const user = useCurrentUser();
+  const linkTo = useRouteLink();
+
+  const steps = group.entries.map((entry) => {
+    const { route, detail, ...step } = describeActivity(entry, t);
+    const canDelete = onDeleteNote && entry.kind === 'note' && entry.userId === user.id;
+    return {
+      ...step,
+      subtitle: joinParts(detail, entry.userName, formatTime(entry.createdAt)),
+      note: entry.comment,
+      onPress: route && linkTo(route, { id: entry.recordId }),
+      action: canDelete && (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('note.delete')}
+          onPress={() => onDeleteNote(entry)}
+          isPlain
+        />
+      ),
+    };
+  });
+  return (
+    <Card>
+      <Text variant="label" tone="secondary" role="heading">
+        {group.day}
+      </Text>
+      <Timeline steps={steps} />
+    </Card>
+  );
+}
+
+export function ActivityTab({ dealerId, actions }) {
+  const { t } = useTranslation('dealers');
+  const { permissions } = useCurrentUser();
+  const [search, setSearch] = useState('');
+  const [category, setCategory] = useState(null);
+  const query = useActivityList(dealerId, { search, category });
+  const groups = useMemo(() => groupByDay(query.items), [query.items]);
+  const deleteSheet = useSheet();
+  const deleteNote = useDeleteNote({ successMessage: t('note.deleted') });
+
+  const categoryOptions = Object.entries(PERMISSIONS_BY_CATEGORY)
+    .filter(([, permission]) => permissions.includes(permission))
+    .map(([value]) => ({ value, label: t(`activity.categories.${value}`) }));
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={groups}
+        search={{ value: search, onChange: setSearch, placeholder: t('activity.searchHint') }}
+        filter={{
+          options: [{ value: null, label: t('all') }, ...categoryOptions],
+          value: category,
+          onChange: setCategory,
+        }}
+        create={actions.addNote}
+        empty={{ icon: 'history' }}
+        renderItem={(group) => (
+          <DayCard group={group} onDeleteNote={actions.addNote.onPress && deleteSheet.open} />
+        )}
+      />
+      <ConfirmSheet
+        sheet={deleteSheet}
+        title={t('note.deleteTitle')}
+        confirmLabel={t('actions.delete')}
+        write={deleteNote}
+        variables={{ id: dealerId, noteId: deleteSheet.value?.id }}
+        isDestructive
+      >
+        <Note text={deleteSheet.value?.comment} />
+      </ConfirmSheet>
+    </>
+  );
+}

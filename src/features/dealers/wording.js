@@ -1,0 +1,27 @@
+import { countDaysUntil, formatShortDate } from '../../utils';
+
+const RECENT_DAY_COUNT = 60;
+
+export const describeTermDays = (termDays, t) =>
+  termDays > 0 ? t('credit.termDays', { count: termDays }) : t('credit.dueOnInvoice');
+
+/** 'ordered today', 'ordered 9 days ago', and the date once the dealer has gone quiet. */
+export function describeLastOrder({ lastOrderAt }, t) {
+  if (!lastOrderAt) {
+    return t('lastOrder.never');
+  }
+  const dayCount = -countDaysUntil(lastOrderAt);
+  if (dayCount <= 0) {
+    return t('lastOrder.today');
+  }
+  return dayCount <= RECENT_DAY_COUNT
+    ? t('lastOrder.daysAgo', { count: dayCount })
+    : t('lastOrder.onDate', { date: formatShortDate(lastOrderAt) });
+}
+
+/** '1 line expires in 12 days' or '3 lines expiring, the first today'. */
+export function describeExpiries({ expiryDates }, t) {
+  const dayCount = countDaysUntil(expiryDates[0]);
+  const when = dayCount > 0 ? t('expiry.inDays', { count: dayCount }) : t('expiry.today');
+  return t('expiry.lines', { count: expiryDates.length, when });
+}
