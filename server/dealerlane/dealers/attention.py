@@ -6,24 +6,20 @@ They are built once: each date is a parameter that reads the clock when the stat
 from datetime import timedelta
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, Date, DateTime, bindparam, func, select
+from sqlalchemy import ColumnElement, DateTime, bindparam, func, select
 from sqlmodel import col
 
 from dealerlane.catalog.models import Authorisation
-from dealerlane.core.clock import get_business_date, get_current_time
+from dealerlane.catalog.validity import TODAY, build_expiring_filter
+from dealerlane.core.clock import get_current_time
 from dealerlane.dealers.schemas import DealerFilter
 from dealerlane.ledger.models import OpenDebt
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.processes.models import Process, ProcessState
 
 NEAR_LIMIT_RATIO = Decimal("0.8")
-EXPIRY_WARNING_PERIOD = timedelta(days=30)
 INACTIVITY_PERIOD = timedelta(days=60)
 
-TODAY = bindparam("today", type_=Date, callable_=get_business_date)
-EXPIRY_HORIZON = bindparam(
-    "expiry_horizon", type_=Date, callable_=lambda: get_business_date() + EXPIRY_WARNING_PERIOD
-)
 INACTIVITY_CUTOFF = bindparam(
     "inactivity_cutoff",
     type_=DateTime(timezone=True),
@@ -42,7 +38,9 @@ VALID_AUTHORISATIONS = select(col(Authorisation.valid_to)).where(
     col(Authorisation.revoked_at).is_(None),
     col(Authorisation.valid_to) >= TODAY,
 )
-EXPIRING_AUTHORISATIONS = VALID_AUTHORISATIONS.where(col(Authorisation.valid_to) <= EXPIRY_HORIZON)
+EXPIRING_AUTHORISATIONS = VALID_AUTHORISATIONS.where(
+    build_expiring_filter(col(Authorisation.valid_to))
+)
 
 # Only a `termChange` process refers to a dealer.
 HAS_TERMS_IN_REVIEW = (

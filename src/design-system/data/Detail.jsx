@@ -4,8 +4,8 @@ import { hasVisibleData, QueryFallback, StaleDataBanner, useRefreshControl } fro
 
 /**
  * The scrolling body of one record, in every state of its `query`. `children` and `footer` are
- * functions of the record. `header` is an element that shows in every state, and `stickyHeader`
- * one below it that stays at the top once it has scrolled there.
+ * functions of the record. `header` is an element that shows in every state. With a `header`,
+ * `stickyHeader` is an element below it that stays at the top once it has scrolled there.
  */
 export function Detail({ query, header, stickyHeader, footer, children }) {
   const queryClient = useQueryClient();
@@ -13,10 +13,7 @@ export function Detail({ query, header, stickyHeader, footer, children }) {
   const hasData = hasVisibleData(query);
   return (
     <>
-      <ScrollBody
-        refreshControl={refreshControl}
-        stickyHeaderIndices={stickyHeader && [header ? 1 : 0]}
-      >
+      <ScrollBody refreshControl={refreshControl} stickyHeaderIndices={stickyHeader && [1]}>
         {header}
         {stickyHeader}
         <StaleDataBanner query={query} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { OrderList } from '../../orders';
 import { DealerActionSheets } from '../components/DealerActionSheets';
 import { useDealerQuery } from '../hooks';
 import { ActivityTab } from '../tabs/ActivityTab';
@@ -13,6 +14,7 @@ import { MyInfoScreen } from './MyInfoScreen';
 const TABS = [
   { value: 'overview', Body: OverviewTab },
   { value: 'terms', Body: TermsTab },
+  { value: 'orders', Body: OrderList, permission: 'order.read' },
   { value: 'activity', Body: ActivityTab },
 ];
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, Tabs } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { OrderList } from '../../orders';
 import { AuthorisationsTab } from '../tabs/AuthorisationsTab';
 import { OwnProfileTab } from '../tabs/OwnProfileTab';
 import { useTabs } from '../useTabs';
@@ -8,6 +9,7 @@ import { useTabs } from '../useTabs';
 const TABS = [
   { value: 'profile', Body: OwnProfileTab },
   { value: 'authorisations', Body: AuthorisationsTab },
+  { value: 'orders', Body: OrderList, permission: 'order.read' },
 ];
 
 export function MyInfoScreen({ route }) {
