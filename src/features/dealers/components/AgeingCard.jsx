@@ -1,6 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, KeyValue, Meter, Row, Stack, Text } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Meter, Row, Stack, Text } from '../../../design-system';
 import { formatMoney, isPositiveMoney } from '../../../utils';
+
+function AgeingBucket({ bucket, total, tone }) {
+  const { t } = useTranslation('dealers');
+  const { fromDays, toDays, amount } = bucket;
+  return (
+    <Stack gap="xxs" style={styles.bucket}>
+      <Text variant="caption" tone="secondary">
+        {toDays ? t('ageing.range', bucket) : t('ageing.beyond', { count: fromDays - 1 })}
+      </Text>
+      <Text variant="amount" tone={isPositiveMoney(amount) ? 'text' : 'secondary'}>
+        {formatMoney(amount)}
+      </Text>
+      <Meter segments={[{ value: amount, tone }]} total={total} />
+    </Stack>
+  );
+}
 
 /** The overdue amount by age. Nothing shows while nothing is overdue. */
 export function AgeingCard({ ageing, credit }) {
@@ -16,25 +33,20 @@ export function AgeingCard({ ageing, credit }) {
         </Text>
         <Badge label={t('ageing.oldest', { count: credit.overdueDays })} tone="error" />
       </Row>
-      {ageing.map(({ fromDays, toDays, amount }, index) => (
-        <Stack key={fromDays} gap="xs">
-          <KeyValue
-            label={
-              toDays
-                ? t('ageing.range', { fromDays, toDays })
-                : t('ageing.beyond', { count: fromDays - 1 })
-            }
-            amount={formatMoney(amount)}
-            tone={isPositiveMoney(amount) ? undefined : 'secondary'}
+      <Row gap="lg" rowGap="md" align="flex-start" wrap>
+        {ageing.map((bucket, index) => (
+          <AgeingBucket
+            key={bucket.fromDays}
+            bucket={bucket}
+            total={credit.overdue}
+            tone={index === 0 ? 'warning' : 'error'}
           />
-          {isPositiveMoney(amount) && (
-            <Meter
-              segments={[{ value: amount, tone: index === 0 ? 'warning' : 'error' }]}
-              total={credit.overdue}
-            />
-          )}
-        </Stack>
-      ))}
+        ))}
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  bucket: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
@@ -36,6 +37,7 @@ function StaffDealerScreen({ route }) {
   const { actions, sheets } = useDealerActions(dealer);
   const { activeTab, linkToTab, tabBarProps } = useTabs(TABS, tab);
   const menuSheet = useSheet();
+  const [isNameHidden, setIsNameHidden] = useState(false);
 
   const isOverview = activeTab.value === 'overview';
   const tabBar = <Tabs {...tabBarProps} />;
@@ -44,7 +46,7 @@ function StaffDealerScreen({ route }) {
 
   return (
     <Screen
-      title={dealer && !isOverview ? dealer.name : t('dealerPicker.label')}
+      title={dealer && (!isOverview || isNameHidden) ? dealer.name : t('dealerPicker.label')}
       actions={[
         hasMenu && { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open },
       ]}
@@ -56,6 +58,7 @@ function StaffDealerScreen({ route }) {
         actions={actions}
         tabBar={tabBar}
         linkToTab={linkToTab}
+        onNameHiddenChange={setIsNameHidden}
       />
       <MenuSheet sheet={menuSheet} title={dealer?.name} actions={menuActions} />
       {dealer && <DealerActionSheets dealer={dealer} sheets={sheets} />}

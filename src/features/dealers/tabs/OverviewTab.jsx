@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -19,6 +20,9 @@ import { DealerUsers, SecondTierCustomers, TopProducts } from '../components/Rel
 import { SalesChart } from '../components/SalesChart';
 import { useOverviewQuery } from '../hooks';
 
+// Past this offset, the dealer's name has scrolled out of view.
+const NAME_SCROLL_OFFSET = 40;
+
 function SuspensionNotice({ reason, resume }) {
   const { t } = useTranslation('dealers');
   return (
@@ -38,11 +42,20 @@ function SuspensionNotice({ reason, resume }) {
 }
 
 /** The one tab that shows the dealer's name and quick actions. They scroll away above `tabBar`. */
-export function OverviewTab({ dealerId, dealerQuery, actions, tabBar, linkToTab }) {
+export function OverviewTab({
+  dealerId,
+  dealerQuery,
+  actions,
+  tabBar,
+  linkToTab,
+  onNameHiddenChange,
+}) {
   const colors = useColors();
   const overviewQuery = useOverviewQuery(dealerId);
   const overview = hasVisibleData(overviewQuery) ? overviewQuery.data : undefined;
   const hasDealer = hasVisibleData(dealerQuery);
+
+  useEffect(() => () => onNameHiddenChange(false), [onNameHiddenChange]);
 
   const header = hasDealer && (
     <Stack gap="lg">
@@ -55,7 +68,14 @@ export function OverviewTab({ dealerId, dealerQuery, actions, tabBar, linkToTab 
   );
 
   return (
-    <Detail query={dealerQuery} header={header} stickyHeader={hasDealer ? stickyTabBar : undefined}>
+    <Detail
+      query={dealerQuery}
+      onScroll={({ nativeEvent }) =>
+        onNameHiddenChange(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+      }
+      header={header}
+      stickyHeader={hasDealer ? stickyTabBar : undefined}
+    >
       {(dealer) => (
         <>
           {dealer.isSuspended && (
