@@ -28,7 +28,7 @@ export const Route = {
   ExpiringList: 'ExpiringList',
   PriceList: 'PriceList',
   PriceDetail: 'PriceDetail', // id
-  PriceForm: 'PriceForm', // kind?, dealerId?, productId?, sourceProcessId?
+  PriceForm: 'PriceForm', // kind?, dealerId?, productId?, sourceProcessId?, sourcePriceId?
   ProductList: 'ProductList',
   ProductForm: 'ProductForm', // id?
 

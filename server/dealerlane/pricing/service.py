@@ -41,7 +41,7 @@ async def load_offered_product(session: Session, dealer_id: UUID, product_id: UU
         raise NotFoundError(Product, product_id, field="productId")
     if product_id not in offered_ids:
         message = f"productId={product_id} is not on offer to dealer_id={dealer_id}"
-        raise InvalidInputError("productNotOnOffer", message, field="productId")
+        raise InvalidInputError("pricedProductNotOnOffer", message, field="productId")
     return products[product_id]
 
 

@@ -113,7 +113,7 @@ def test_product_that_is_not_on_offer_is_refused(company, dealer):
 
     response = send_request(dealer, product, "80")
 
-    assert get_field_error_code(response, "productId") == "productNotOnOffer"
+    assert get_field_error_code(response, "productId") == "pricedProductNotOnOffer"
 
 
 def test_suspended_dealer_cannot_request_a_price(api, dealer, product):

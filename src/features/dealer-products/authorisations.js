@@ -1,0 +1,5 @@
+export const TONES_BY_AUTHORISATION_STATUS = { expiring: 'warning', expired: 'error' };
+
+// The lengths that one tap gives a new or renewed authorisation, in months.
+export const AUTHORISATION_MONTH_COUNTS = [6, 12, 24];
+export const DEFAULT_MONTH_COUNT = 12;

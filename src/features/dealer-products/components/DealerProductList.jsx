@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../api';
+import { ActionBar, Button, PagedList, useSheet } from '../../../design-system';
+import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { groupCatalogRows } from '../catalogItems';
+import { useAuthorisationList, useCatalog } from '../hooks';
+import { CardSegment } from './CardSegment';
+import { LineHeading } from './LineHeading';
+import { LineMenu } from './LineMenu';
+import { ProductRow } from './ProductRow';
+import { RenewalSheet } from './RenewalSheet';
+
+const DEALER_FILTERS = ['lines', 'ownPrice', 'inReview', 'purchased'];
+const STAFF_FILTERS = [...DEALER_FILTERS, 'excluded'];
+
+const getItemType = (item) => item.type;
+
+/** The 'lines' filter shows the authorisations alone, which a large catalogue spreads far apart. */
+function useCatalogItems({ dealerId, search, filter, canManage }) {
+  const showsLines = filter === 'lines';
+  const catalogParams = { search, filter: showsLines ? null : filter };
+  const catalog = useCatalog(dealerId, catalogParams, { enabled: !showsLines });
+  const lines = useAuthorisationList(
+    { dealerId, search: showsLines ? search : '' },
+    { enabled: showsLines || canManage },
+  );
+  const items = useMemo(() => {
+    const lineRows = lines.items.map((authorisation) => ({ authorisation }));
+    return groupCatalogRows(showsLines ? lineRows : catalog.items);
+  }, [showsLines, lines.items, catalog.items]);
+  return { query: showsLines ? lines : catalog, items, authorisations: lines.items };
+}
+
+/** A dealer's products by authorised line. It fills a tab, under `header`. */
+export function DealerProductList({ dealerId, header }) {
+  const { t } = useTranslation('dealer-products');
+  const linkTo = useRouteLink();
+  const isOnline = useIsOnline();
+  const isDealerUser = useCurrentUser().side === 'dealer';
+  const canManage = usePermission('authorisation.manage');
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState(null);
+  const { query, items, authorisations } = useCatalogItems({ dealerId, search, filter, canManage });
+  const menuSheet = useSheet();
+  const renewalSheet = useSheet();
+  const openRenewal = (authorisation) => renewalSheet.open([authorisation]);
+
+  const filterOptions = (isDealerUser ? DEALER_FILTERS : STAFF_FILTERS).map((value) => ({
+    value,
+    label: t(`filters.${value}`),
+  }));
+
+  const renderItem = ({ authorisation, product, isLast }) => (
+    <CardSegment isFirst={!product} isLast={isLast}>
+      {product ? (
+        <ProductRow
+          product={product}
+          isLineExpired={authorisation.status === 'expired'}
+          onPress={linkTo(Route.DealerProductDetail, { dealerId, productId: product.id })}
+        />
+      ) : (
+        <LineHeading
+          authorisation={authorisation}
+          onRenew={() => openRenewal(authorisation)}
+          onOpenMenu={canManage ? () => menuSheet.open(authorisation) : undefined}
+        />
+      )}
+    </CardSegment>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={items}
+        header={header}
+        search={{ value: search, onChange: setSearch, placeholder: t('productSearchHint') }}
+        filter={{
+          options: [{ value: null, label: t('all') }, ...filterOptions],
+          value: filter,
+          onChange: setFilter,
+        }}
+        empty={{
+          icon: 'shield-check-outline',
+          message: t(isDealerUser ? 'dealerEmptyHint' : 'emptyHint'),
+        }}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        isDense
+      />
+      {canManage && (
+        <>
+          <ActionBar>
+            <Button
+              label={t('authorise.open')}
+              icon="plus"
+              isDisabled={!isOnline}
+              onPress={linkTo(Route.AuthorisationForm, { dealerId })}
+              grow
+            />
+          </ActionBar>
+          <LineMenu sheet={menuSheet} onRenew={openRenewal} />
+          <RenewalSheet sheet={renewalSheet} candidates={authorisations} />
+        </>
+      )}
+    </>
+  );
+}

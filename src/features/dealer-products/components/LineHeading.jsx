@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { IconButton, ListRow, Row, spacing, Text } from '../../../design-system';
+import { describeExpiry } from '../../prices';
+import { TONES_BY_AUTHORISATION_STATUS } from '../authorisations';
+import { RenewButton } from './RenewButton';
+
+// Below this width, the line's name needs the room of its icon.
+const MIN_WIDTH_FOR_ICON = 360;
+
+/** An authorised line at the top of its card. Without `onOpenMenu` it is read-only. */
+export function LineHeading({ authorisation, onRenew, onOpenMenu }) {
+  const { t } = useTranslation('dealer-products');
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const { productLineName, region, status } = authorisation;
+  const tone = TONES_BY_AUTHORISATION_STATUS[status];
+  const icon = status === 'expired' ? 'shield-off-outline' : 'shield-check-outline';
+  const actions = onOpenMenu && (
+    <Row gap="none" style={styles.actions}>
+      {status !== 'valid' && <RenewButton name={productLineName} onPress={onRenew} />}
+      <IconButton
+        icon="dots-vertical"
+        label={t('lineActions', authorisation)}
+        onPress={onOpenMenu}
+        isPlain
+      />
+    </Row>
+  );
+
+  return (
+    <ListRow
+      icon={hasIcon ? icon : undefined}
+      tone={status === 'expired' ? 'neutral' : 'primary'}
+      title={productLineName}
+      action={actions}
+    >
+      <Row gap="xs" rowGap="none" wrap>
+        <Text variant="caption" tone="secondary">
+          {region}
+        </Text>
+        <Text variant="caption" tone={tone ?? 'secondary'}>
+          {describeExpiry(authorisation)}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginRight: -spacing.lg },
+});

@@ -1,0 +1,46 @@
+import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import * as api from './api';
+
+// The most that the server renews in one request.
+const AUTHORISATION_PAGE_SIZE = 100;
+
+export const PRODUCT_LINE_SOURCE = { queryKey: ['productLines'], fetchPage: api.listProductLines };
+
+export const useCatalog = (dealerId, params, options) =>
+  usePagedQuery({
+    queryKey: ['dealers', dealerId, 'catalog'],
+    fetchPage: (pageParams) => api.listCatalog(dealerId, pageParams),
+    params,
+    ...options,
+  });
+
+export const useDealerProductQuery = (ids) =>
+  useScreenQuery({ queryKey: ['dealerProducts', ids], queryFn: () => api.getDealerProduct(ids) });
+
+export const usePurchaseList = (ids, options) =>
+  usePagedQuery({
+    queryKey: ['dealerProducts', ids, 'purchases'],
+    fetchPage: (params) => api.listPurchases(ids, params),
+    ...options,
+  });
+
+export const useAuthorisationList = (params, options) =>
+  usePagedQuery({
+    queryKey: ['authorisations'],
+    fetchPage: api.listAuthorisations,
+    params: { ...params, limit: AUTHORISATION_PAGE_SIZE },
+    ...options,
+  });
+
+export const useExpiryList = (params) =>
+  usePagedQuery({ queryKey: ['expiries'], fetchPage: api.listExpiries, params });
+
+export const useAuthoriseLines = (options) => useWrite(api.authoriseLines, options);
+
+export const useRenewLines = (options) => useWrite(api.renewLines, options);
+
+export const useRevokeLine = (options) => useWrite(api.revokeLine, options);
+
+export const useExcludeProduct = (options) => useWrite(api.excludeProduct, options);
+
+export const useRestoreProduct = (options) => useWrite(api.restoreProduct, options);

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../api';
+import { ActionBar, Button, PagedList, Screen, useSheet } from '../../../design-system';
+import { ExpiringLineCard, ExpiringPriceCard } from '../components/ExpiryCards';
+import { RenewalSheet } from '../components/RenewalSheet';
+import { useAuthorisationList, useExpiryList } from '../hooks';
+
+const KINDS = ['authorisation', 'price'];
+
+export function ExpiringListScreen() {
+  const { t } = useTranslation('dealer-products');
+  const isOnline = useIsOnline();
+  const [search, setSearch] = useState('');
+  const [kind, setKind] = useState(null);
+  const query = useExpiryList({ search, kind });
+  const lines = useAuthorisationList({ isExpiring: true }).items;
+  const renewalSheet = useSheet();
+  const canRenewAll = lines.length > 1 && kind !== 'price' && !search;
+
+  const kindOptions = KINDS.map((value) => ({
+    value,
+    label: t(`expiring.kinds.${value}`),
+    count: query.firstPage?.kindCounts[value],
+  }));
+  const footer = (
+    <ActionBar>
+      {canRenewAll && (
+        <Button
+          label={t('renewal.all', { count: lines.length })}
+          icon="autorenew"
+          isDisabled={!isOnline}
+          onPress={() => renewalSheet.open(lines)}
+          grow
+        />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <Screen title={t('expiring.title')} subtitle={t('expiring.subtitle')} footer={footer}>
+      <PagedList
+        query={query}
+        search={{ value: search, onChange: setSearch, placeholder: t('expiring.searchHint') }}
+        filter={{
+          options: [{ value: null, label: t('all') }, ...kindOptions],
+          value: kind,
+          onChange: setKind,
+        }}
+        empty={{ icon: 'calendar-check-outline', message: t('expiring.emptyHint') }}
+        renderItem={({ authorisation, price }) =>
+          authorisation ? (
+            <ExpiringLineCard
+              authorisation={authorisation}
+              onRenew={() => renewalSheet.open([authorisation])}
+            />
+          ) : (
+            <ExpiringPriceCard price={price} />
+          )
+        }
+      />
+      <RenewalSheet sheet={renewalSheet} candidates={lines} showsDealer />
+    </Screen>
+  );
+}
