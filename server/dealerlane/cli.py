@@ -16,6 +16,7 @@ from dealerlane.core.database_errors import translate_database_errors
 from dealerlane.core.errors import ApiError
 from dealerlane.core.fields import Account, Name, Password
 from dealerlane.core.schemas import InputModel
+from dealerlane.finance.ledger_check import find_ledger_differences
 from dealerlane.main import app
 from dealerlane.organisation.users import create_administrator
 
@@ -77,6 +78,20 @@ def migrate_database() -> None:
     config = Config()
     config.set_main_option("script_location", str(Path(__file__).parent.parent / "migrations"))
     command.upgrade(config, "head")
+
+
+@cli.command("check-ledger")
+def check_ledger() -> None:
+    """Recompute every dealer's credit figures from the records. Exits with 1 on a difference."""
+    differences = run_in_transaction(find_ledger_differences)
+    for item in differences:
+        typer.echo(
+            f"dealer_id={item.dealer_id} name={item.dealer_name!r} {item.figure_name}: "
+            f"stored={item.stored:.2f} expected={item.expected:.2f}"
+        )
+    if differences:
+        exit_with_error(f"Figures differ from the records: difference_count={len(differences)}")
+    typer.echo("Every dealer's figures match the records")
 
 
 @cli.command("export-openapi")

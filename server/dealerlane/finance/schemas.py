@@ -124,8 +124,6 @@ class InvoiceShipmentOutput(ApiModel):
     shipment_number: str = Field(alias="no")
     order_id: UUID
     order_number: str
-    first_product_name: str
-    line_count: int
     amount: Money
     created_at: datetime
 
