@@ -1,0 +1,24 @@
+import { createDigits, expect, signInUser, test } from './support';
+import { getButton } from './support/orders';
+
+test.use({ hasEmptyDatabase: true });
+
+test('an administrator adds the first product together with its line', async ({ page, admin }) => {
+  const code = `SD-${createDigits(4)}`;
+  await signInUser(page, admin);
+  await getButton(page, 'Products').click();
+  await getButton(page, 'Add product').click();
+
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Servo drive');
+  await page.getByRole('textbox', { name: 'Code', exact: true }).fill(code);
+  await page.getByRole('textbox', { name: 'List price' }).fill('1,880');
+  await getButton(page, 'Add product line').click();
+  await page.getByRole('textbox', { name: 'Product line name' }).fill('Servo systems');
+  await getButton(page.getByRole('dialog'), 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('button', { name: `${code} · Servo systems` })).toContainText(
+    '¥1,880.00',
+  );
+});
