@@ -1,8 +1,12 @@
 import axios from 'axios';
 import { expireSession, useSessionStore } from '../stores/session';
 import { toApiError } from './ApiError';
+import { decodeFileResponse } from './fileResponse';
 
 const TIMEOUT_MS = 15_000;
+const FILE_TIMEOUT_MS = 60_000;
+// Without it, axios labels a phone's FormData as URL-encoded, which Android refuses to send.
+const MULTIPART_HEADERS = { 'Content-Type': 'multipart/form-data' };
 const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
 const client = axios.create({
@@ -54,6 +58,24 @@ function sendPost(url, data, { idempotencyKey, ...config } = {}) {
 /** Each method resolves to the response body, or rejects with an ApiError. */
 export const http = {
   get: (url, params, config) => sendRequest({ ...config, method: 'get', url, params }),
+  /** Resolves to a `data:` URI, which an <Image> shows without writing it to its disk cache. */
+  getDataUri: (url) =>
+    sendRequest({
+      timeout: FILE_TIMEOUT_MS,
+      method: 'get',
+      url,
+      responseType: 'arraybuffer',
+      transformResponse: decodeFileResponse,
+    }),
+  /** Uploads `formData`. The API keeps no idempotency key for an upload. */
+  postFile: (url, formData) =>
+    sendRequest({
+      timeout: FILE_TIMEOUT_MS,
+      method: 'post',
+      url,
+      data: formData,
+      headers: MULTIPART_HEADERS,
+    }),
   post: sendPost,
   /** For a POST that is safe to repeat, such as a quote. */
   postWithoutKey: (url, data, config) => sendRequest({ ...config, method: 'post', url, data }),
@@ -61,12 +83,6 @@ export const http = {
   patch: (url, data) => sendRequest({ method: 'patch', url, data }),
   delete: (url) => sendRequest({ method: 'delete', url }),
 };
-
-/** The `source` of an <Image> that the API serves to the signed-in user at `path`. */
-export function createImageSource(path) {
-  const { token } = useSessionStore.getState();
-  return { uri: client.getUri({ url: path }), headers: createAuthHeaders(token) };
-}
 
 /** Resolves to whether the API answers its health check within `timeoutMs`. */
 export function checkHealth(timeoutMs) {

@@ -1,5 +1,5 @@
 export { ApiError } from './ApiError';
 export { useIsOnline } from './connectivity';
-export { createImageSource, http } from './http';
+export { http } from './http';
 export { usePagedQuery, useScreenQuery } from './queries';
 export { useWrite } from './useWrite';

@@ -9,6 +9,7 @@ from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row
 from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.errors import InvalidInputError
 from dealerlane.master_data.organisation import User
 from dealerlane.orders.lines import load_lines
 from dealerlane.orders.models import Order, OrderLine
@@ -120,7 +121,8 @@ async def prepare_return_form(context: Context, query: ReturnFormQuery) -> Retur
         source = await get_return(context, process.ref_id)
     order_id = source.order_id if source else query.order_id
     if order_id is None:
-        return ReturnFormOutput(order=None, lines=[], source=None)
+        message = "orderId or sourceProcessId is required"
+        raise InvalidInputError("required", message, field="orderId")
     order = await load_row(context, ORDER_ROWS, Order, order_id)
     lines = [line for line in await load_lines(context.session, order_id) if line.returnable_qty]
     return ReturnFormOutput.model_validate({"order": order, "lines": lines, "source": source})

@@ -99,6 +99,6 @@ class ReturnOutput(ReturnRowOutput):
 class ReturnFormOutput(ApiModel):
     """Everything that the return form shows for one order."""
 
-    order: OrderRowOutput | None
+    order: OrderRowOutput
     lines: list[OrderLineOutput] = Field(description="The lines that have a returnable quantity")
     source: ReturnOutput | None

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Callout, QuantityField, SelectField, Text } from '../../../design-system';
+import { joinParts } from '../../../utils';
+
+/** The product and the quantity, among the order's returnable `lines`. */
+export function ReturnLineFields({ lines }) {
+  const { t } = useTranslation('returns');
+  const { setValue } = useFormContext();
+  const productId = useWatch({ name: 'productId' });
+  const selectedLine = lines.find((line) => line.productId === productId);
+  const isProductGone = Boolean(productId) && !selectedLine;
+  const describeMaximum = (line) => t('returnable', { qty: line.returnableQty, unit: line.unit });
+
+  useEffect(() => {
+    if (isProductGone) {
+      setValue('productId', null);
+    }
+  }, [isProductGone, setValue]);
+
+  if (lines.length === 0) {
+    return <Callout tone="warning" message={t('nothingReturnable')} />;
+  }
+  const options = lines.map((line) => ({
+    value: line.productId,
+    label: line.productName,
+    description: joinParts(line.productCode, describeMaximum(line)),
+  }));
+
+  return (
+    <>
+      <SelectField
+        name="productId"
+        label={t('product')}
+        options={options}
+        hint={selectedLine && t('creditedAt', { amount: selectedLine.unitPrice })}
+      />
+      {selectedLine ? (
+        <QuantityField name="qty" label={t('quantity')} max={selectedLine.returnableQty}>
+          <Text variant="label">{t('quantity')}</Text>
+          <Text variant="caption" tone="secondary">
+            {describeMaximum(selectedLine)}
+          </Text>
+        </QuantityField>
+      ) : null}
+    </>
+  );
+}

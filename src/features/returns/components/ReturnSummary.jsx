@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney } from '../../../utils';
+import { ReturnPhoto } from './ReturnPhoto';
+import { isDeclined, ReturnStateBadge } from './ReturnStateBadge';
+
+function getAmountLabelKey(record) {
+  if (record.state === 'credited') {
+    return 'credited';
+  }
+  return isDeclined(record) ? 'notCredited' : 'toBeCredited';
+}
+
+/** What is returned, for how much and why. `children` are further KeyValue rows. */
+export function ReturnSummary({ record, isInScope = true, children }) {
+  const { t } = useTranslation('returns');
+  const linkTo = useRouteLink();
+  const isStaff = useCurrentUser().side !== 'dealer';
+  const linkInScope = (route, id) => (isInScope ? linkTo(route, { id }) : undefined);
+
+  return (
+    <Card gap="lg">
+      <Row gap="md" align="flex-start">
+        <IconChip icon="package-variant" />
+        <Stack gap="xxs" grow>
+          <Row justify="space-between" rowGap="xs" wrap>
+            <Text variant="bodyStrong">
+              {t('productTimesQty', { productName: record.productName, qty: record.qty })}
+            </Text>
+            <ReturnStateBadge state={record.state} />
+          </Row>
+          <Text variant="caption" tone="secondary">
+            {t('shippedOnOrder', {
+              code: record.productCode,
+              qty: record.shippedQty,
+              unit: record.unit,
+            })}
+          </Text>
+        </Stack>
+      </Row>
+      <Stack>
+        <KeyValue label={t('unitPrice')} amount={formatMoney(record.unitPrice)} />
+        <KeyValue
+          label={t(getAmountLabelKey(record))}
+          amount={formatMoney(record.amount)}
+          tone={{ credited: 'success', notCredited: 'secondary' }[getAmountLabelKey(record)]}
+        />
+        <KeyValue
+          label={t('order')}
+          value={record.orderNo}
+          onPress={linkInScope(Route.OrderDetail, record.orderId)}
+        />
+        {isStaff && (
+          <KeyValue
+            label={t('dealer')}
+            value={record.dealerName}
+            onPress={linkInScope(Route.DealerDetail, record.dealerId)}
+          />
+        )}
+        {children}
+      </Stack>
+      <Note text={record.reason} />
+      {record.photoPath ? <ReturnPhoto photoPath={record.photoPath} /> : null}
+    </Card>
+  );
+}
+
+export function ReturnRecordView({ process, record }) {
+  const { t } = useTranslation('returns');
+  const linkTo = useRouteLink();
+  const openTrack = process.isRecordInScope && linkTo(Route.ReturnDetail, { id: record.id });
+  return (
+    <ReturnSummary record={record} isInScope={process.isRecordInScope}>
+      {openTrack && process.state === 'approved' ? (
+        <KeyValue label={t('track')} value={record.no} onPress={openTrack} />
+      ) : null}
+    </ReturnSummary>
+  );
+}

@@ -1,0 +1,37 @@
+import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import * as api from './api';
+
+const PHOTO_MEMORY_TIME_MS = 5 * 60 * 1000;
+
+export const RETURNABLE_ORDER_SOURCE = {
+  queryKey: ['returns', 'orders'],
+  fetchPage: api.listReturnableOrders,
+};
+
+export const useReturnList = (params) =>
+  usePagedQuery({ queryKey: ['returns'], fetchPage: api.listReturns, params });
+
+export const useReturnQuery = (id) =>
+  useScreenQuery({ queryKey: ['returns', id], queryFn: () => api.getReturn(id) });
+
+export const useReturnFormQuery = ({ orderId, sourceProcessId }) =>
+  useScreenQuery({
+    queryKey: ['returns', 'form', orderId, sourceProcessId],
+    queryFn: () => api.getReturnForm({ orderId, sourceProcessId }),
+    enabled: Boolean(orderId || sourceProcessId),
+  });
+
+/** A photo never changes, and is held in memory only, so it is gone after sign-out. */
+export const usePhotoQuery = (photoPath) =>
+  useScreenQuery({
+    queryKey: ['returns', 'photos', photoPath],
+    queryFn: () => api.getPhoto(photoPath),
+    staleTime: 'static',
+    gcTime: PHOTO_MEMORY_TIME_MS,
+    meta: { isPersisted: false },
+  });
+
+export const useRequestReturn = (options) => useWrite(api.requestReturn, options);
+export const useReceiveReturn = (options) => useWrite(api.receiveReturn, options);
+export const useCancelReturn = (options) => useWrite(api.cancelReturn, options);
+export const useUploadPhoto = (options) => useWrite(api.uploadPhoto, options);

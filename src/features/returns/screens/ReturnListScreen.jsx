@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, RecordCard, Screen } from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatDay, formatMoney, joinParts } from '../../../utils';
+import { isDeclined, ReturnStateBadge, TONES_BY_STATE } from '../components/ReturnStateBadge';
+import { useReturnList } from '../hooks';
+
+export function ReturnListScreen({ route }) {
+  const { t } = useTranslation('returns');
+  const linkTo = useRouteLink();
+  const { orderId } = route.params;
+  const showsDealer = useCurrentUser().side !== 'dealer' && !orderId;
+  const [search, setSearch] = useState('');
+  const [state, setState] = useState(null);
+  const query = useReturnList({ orderId, search, state });
+
+  const stateOptions = [
+    { value: null, label: t('all') },
+    ...Object.keys(TONES_BY_STATE).map((value) => ({ value, label: t(`returnStates.${value}`) })),
+  ];
+  const renderReturn = (record) => (
+    <RecordCard
+      title={record.no}
+      badge={<ReturnStateBadge state={record.state} />}
+      subtitle={joinParts(
+        showsDealer && record.dealerName,
+        t('productTimesQty', {
+          productName: record.productName,
+          qty: record.receivedQty ?? record.qty,
+        }),
+      )}
+      detail={formatDay(record.createdAt)}
+      detailTone="secondary"
+      amount={formatMoney(record.amount)}
+      amountTone={isDeclined(record) ? 'secondary' : undefined}
+      onPress={linkTo(Route.ReturnDetail, { id: record.id })}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} subtitle={orderId && query.firstPage?.items[0]?.orderNo}>
+      <PagedList
+        query={query}
+        search={{
+          value: search,
+          onChange: setSearch,
+          placeholder: t(showsDealer ? 'staffSearchHint' : 'searchHint'),
+        }}
+        filter={{ options: stateOptions, value: state, onChange: setState }}
+        create={{ label: t('newReturn'), onPress: linkTo(Route.ReturnForm, { orderId }) }}
+        empty={{ icon: 'package-variant', message: t('emptyHint') }}
+        renderItem={renderReturn}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/context';
+import { describeError } from '../../utils';
+import { useUploadPhoto } from './hooks';
+
+/**
+ * Takes or chooses a photo, uploads it at once, and puts its path in `photoPath` of `form`.
+ * `problem` is `{tone, message}`; it never blocks the form, because the photo is optional.
+ */
+export function usePhotoUpload(form) {
+  const { t } = useTranslation('returns');
+  const { camera } = useServices();
+  const [problem, setProblem] = useState(null);
+
+  const setPhotoPath = (photoPath) =>
+    form.setValue('photoPath', photoPath, { shouldDirty: true, shouldValidate: true });
+
+  const write = useUploadPhoto({
+    onSuccess: ({ photoPath }) => setPhotoPath(photoPath),
+    onError: (error) => {
+      if (!error.isRefusal) {
+        return false;
+      }
+      const message = error.code === 'bodyTooLarge' ? t('photoTooLarge') : describeError(error);
+      setProblem({ tone: 'error', message });
+      return true;
+    },
+  });
+
+  async function uploadFrom(pickPhoto) {
+    setProblem(null);
+    const { status, photo } = await pickPhoto();
+    if (status === 'picked') {
+      await write.send(photo);
+    } else if (status !== 'cancelled') {
+      setProblem({ tone: 'warning', message: t(`cameraProblems.${status}`) });
+    }
+  }
+
+  return {
+    write,
+    problem,
+    takePhoto: () => uploadFrom(camera.takePhoto),
+    choosePhoto: () => uploadFrom(camera.choosePhoto),
+    removePhoto: () => setPhotoPath(null),
+  };
+}

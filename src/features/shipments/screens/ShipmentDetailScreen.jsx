@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DetailScreen,
+  KeyValue,
+  ListRow,
+  MenuSheet,
+  ReasonSheet,
+  Section,
+  useSheet,
+} from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney, formatWeekdayDate, groupDigits, joinParts } from '../../../utils';
+import { LogisticsTimeline } from '../components/LogisticsTimeline';
+import { ShipmentActionBar } from '../components/ShipmentActionBar';
+import { TrackingCard } from '../components/TrackingCard';
+import { useShipmentQuery, useVoidShipment } from '../hooks';
+
+function OrderFactsCard({ shipment }) {
+  const { t } = useTranslation('shipments');
+  const linkTo = useRouteLink();
+  const isStaff = useCurrentUser().side !== 'dealer';
+  return (
+    <Card gap="lg">
+      <KeyValue
+        label={t('order')}
+        value={shipment.orderNo}
+        onPress={linkTo(Route.OrderDetail, { id: shipment.orderId })}
+      />
+      {isStaff && (
+        <KeyValue
+          label={t('dealer')}
+          value={shipment.dealerName}
+          onPress={linkTo(Route.DealerDetail, { id: shipment.dealerId })}
+        />
+      )}
+      <KeyValue label={t('deliverTo')} value={shipment.deliveryAddress} />
+      <KeyValue label={t('requestedDate')} value={formatWeekdayDate(shipment.requestedDate)} />
+      <KeyValue label={t('value')} amount={formatMoney(shipment.amount)} />
+      {shipment.status !== 'voided' && (
+        <KeyValue
+          label={t('invoice')}
+          value={t(shipment.invoiceId ? 'invoiced' : 'notInvoiced')}
+          onPress={shipment.invoiceId && linkTo(Route.InvoiceDetail, { id: shipment.invoiceId })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ShipmentBody({ shipment }) {
+  const { t } = useTranslation('shipments');
+  return (
+    <>
+      <TrackingCard shipment={shipment} />
+      <Section title={t('logistics')}>
+        <LogisticsTimeline shipment={shipment} />
+      </Section>
+      <Section title={t('productCount', { count: shipment.lines.length })}>
+        <Card isDivided>
+          {shipment.lines.map((line) => (
+            <ListRow
+              key={line.productId}
+              title={line.productName}
+              subtitle={joinParts(line.productCode, formatMoney(line.unitPrice))}
+              amount={`${groupDigits(line.qty)} ${line.unit}`}
+            />
+          ))}
+        </Card>
+      </Section>
+      <OrderFactsCard shipment={shipment} />
+    </>
+  );
+}
+
+export function ShipmentDetailScreen({ route }) {
+  const { t } = useTranslation('shipments');
+  const { id } = route.params;
+  const query = useShipmentQuery(id);
+  const [menuSheet, voidSheet] = [useSheet(), useSheet()];
+  const voidShipment = useVoidShipment({ successMessage: t('shipmentVoided') });
+  const menuAction = { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open };
+
+  return (
+    <>
+      <DetailScreen
+        title={t('shipment')}
+        subtitle={query.data?.no}
+        actions={[query.data?.allowedActions.includes('void') && menuAction]}
+        query={query}
+        footer={(shipment) => <ShipmentActionBar shipment={shipment} />}
+      >
+        {(shipment) => <ShipmentBody shipment={shipment} />}
+      </DetailScreen>
+      <MenuSheet
+        sheet={menuSheet}
+        actions={[
+          {
+            label: t('voidShipment'),
+            description: t('voidHint'),
+            icon: 'truck-remove-outline',
+            isDestructive: true,
+            onPress: voidSheet.open,
+          },
+        ]}
+      />
+      <ReasonSheet
+        sheet={voidSheet}
+        title={t('voidTitle')}
+        message={t('voidMessage')}
+        submitLabel={t('voidShipment')}
+        write={voidShipment}
+        toVariables={({ reason }) => ({ id, reason })}
+        isDestructive
+      />
+    </>
+  );
+}
