@@ -1,3 +1,5 @@
+/* global btoa */
+
 // Keeps each call of String.fromCharCode within the engine's limit on arguments.
 const CHUNK_BYTE_COUNT = 8192;
 
