@@ -90,3 +90,14 @@ test('sends a dropped write only when Retry is tapped', async ({ page, company }
 
   await expect.poll(readName).toBe('Sun Min');
 });
+
+test('offers Retry when a write gets no answer in 15 seconds', async ({ page, company }) => {
+  await signInUser(page, company.salesperson);
+  await fillProfileName(page, 'Sun Min');
+  await page.route('**/api/auth/me', () => undefined);
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  const toast = page.getByRole('alert').filter({ hasText: 'The server took too long to answer.' });
+  await expect(toast.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 25_000 });
+});

@@ -19,7 +19,8 @@ function omitBlankParams(params) {
 /**
  * Reads a keyset-paged list. `fetchPage({...params, limit, cursor})` resolves to
  * `{items, nextCursor}`; blank params are left out. The result is the infinite query with `items`
- * (the rows of all pages) and `firstPage` (for fields such as counts, kept while params change).
+ * (the rows of all pages), `firstPage` (for fields such as counts, kept while params change) and
+ * `listKey` (which changes with the params).
  */
 export function usePagedQuery({ queryKey, fetchPage, params = {}, ...options }) {
   const activeParams = omitBlankParams(params);
@@ -35,5 +36,6 @@ export function usePagedQuery({ queryKey, fetchPage, params = {}, ...options }) 
   });
   const pages = query.isPlaceholderData ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { ...query, items, firstPage: query.data?.pages[0] };
+  const listKey = JSON.stringify([queryKey, activeParams]);
+  return { ...query, items, firstPage: query.data?.pages[0], listKey };
 }

@@ -134,3 +134,14 @@ it('offers to start again after a screen crashes', async () => {
 
   expect(await screen.findByText('Something went wrong')).toBeVisible();
 });
+
+it('reloads the profile after a 403', async () => {
+  mockApi('post', '/parts', failWith(403, 'passwordChangeRequired'));
+  await renderWithProviders(<PartForm />);
+  await fillPartForm();
+  mockApi('get', '/auth/me', createUser({ mustChangePassword: true }));
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Choose your password')).toBeVisible();
+});

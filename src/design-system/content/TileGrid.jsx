@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
@@ -6,8 +6,12 @@ import { spacing } from '../theme/tokens';
 import { CountBadge } from './Badge';
 import { IconChip } from './IconChip';
 
+// Below this width, a word such as "Applications" no longer fits a quarter of a card.
+const NARROW_WINDOW_WIDTH = 360;
+
 /** `{icon, label, tone?, count?, onPress}` tiles, four to a row. One without `onPress` is left out. */
 export function TileGrid({ tiles }) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <Row gap="none" rowGap="lg" align="flex-start" wrap style={styles.grid}>
       {tiles
@@ -23,7 +27,12 @@ export function TileGrid({ tiles }) {
               <IconChip icon={icon} tone={tone} size={44} />
               <CountBadge count={count} style={styles.count} />
             </View>
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+              style={isNarrow && styles.narrowLabel}
+            >
               {label}
             </Text>
           </Touchable>
@@ -35,5 +44,6 @@ export function TileGrid({ tiles }) {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md },
   tile: { width: '25%', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.2 },
   count: { position: 'absolute', top: -8, right: -10 },
 });

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api';
 import { isAccessError } from '../../api/ApiError';
@@ -67,6 +68,15 @@ export function PagedList({
   const createProps = create?.onPress ? { ...create, isDisabled: !isOnline } : undefined;
   const isCompact = Boolean(header || summary || isDense);
 
+  // Another search or filter starts from its first row, unless its controls scroll with the rows.
+  const listRef = useRef(null);
+  const hasPinnedControls = !header;
+  useEffect(() => {
+    if (hasPinnedControls) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [query.listKey, hasPinnedControls]);
+
   function clearFilters() {
     search?.onChange('');
     filter?.onChange(unfilteredValue);
@@ -92,8 +102,9 @@ export function PagedList({
 
   return (
     <View style={styles.fill}>
-      {header ? null : <Stack style={styles.pinnedControls}>{controls}</Stack>}
+      {hasPinnedControls && <Stack style={styles.pinnedControls}>{controls}</Stack>}
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={keyExtractor}
         renderItem={({ item, index }) => renderItem(item, index)}

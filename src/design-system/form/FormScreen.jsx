@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
-import { hasVisibleData, QueryFallback } from '../data/QueryStates';
 import { ActionBar } from '../screen/ActionBar';
 import { Banner } from '../screen/Banner';
 import { Screen, ScrollBody } from '../screen/Screen';
@@ -86,30 +84,4 @@ export function FormScreen({
       <LeaveGuard form={form} />
     </FormProvider>
   );
-}
-
-/**
- * Holds back a prefilled form until its `queries` have fresh data, or cached data when that is all
- * there is. Disabled queries are skipped. `children` is a function of their data, in order; once
- * shown it stays mounted, so that nothing typed is lost.
- */
-export function FormLoader({ title, queries, children }) {
-  const [isShown, setIsShown] = useState(false);
-  const isLoaded = (query) =>
-    !query.isEnabled || (hasVisibleData(query) && (query.isFetchedAfterMount || !query.isFetching));
-  const pendingQuery = queries.find((query) => !isLoaded(query));
-
-  if (!pendingQuery && !isShown) {
-    setIsShown(true);
-  }
-  if (pendingQuery && !isShown) {
-    return (
-      <Screen title={title}>
-        <ScrollBody>
-          <QueryFallback query={pendingQuery} rowCount={3} />
-        </ScrollBody>
-      </Screen>
-    );
-  }
-  return children(...queries.map((query) => query.data));
 }

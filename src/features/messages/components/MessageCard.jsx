@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RecordCard, useColors } from '../../../design-system';
-import { formatRelativeTime, joinParts } from '../../../utils';
+import { formatRelativeTime } from '../../../utils';
 import { describeMessage } from '../messageContent';
 
 function UnreadDot() {
@@ -12,7 +12,7 @@ function UnreadDot() {
       accessible
       role="img"
       aria-label={t('unread')}
-      style={[styles.dot, { backgroundColor: colors.primary }]}
+      style={[styles.dot, { backgroundColor: colors.primary, borderColor: colors.surface }]}
     />
   );
 }
@@ -23,14 +23,25 @@ export function MessageCard({ message, onPress }) {
   return (
     <RecordCard
       {...content}
-      badge={message.isRead ? null : <UnreadDot />}
-      detail={joinParts(actorName, formatRelativeTime(message.createdAt))}
-      detailTone="secondary"
+      meta={formatRelativeTime(message.createdAt)}
+      metaTone={message.isRead ? 'secondary' : 'primary'}
+      detail={actorName}
       onPress={onPress}
-    />
+    >
+      {message.isRead ? null : <UnreadDot />}
+    </RecordCard>
   );
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 10, height: 10, borderRadius: 5 },
+  // On the top right corner of the icon chip.
+  dot: {
+    position: 'absolute',
+    top: 10,
+    left: 46,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+  },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatRelativeTime } from '../../../utils';
+import { countDaysUntil } from '../../../utils';
 
 export function WaitingReviewsCard({ count, oldestAt }) {
   const { t } = useTranslation('workbench');
@@ -16,7 +16,7 @@ export function WaitingReviewsCard({ count, oldestAt }) {
         icon="clipboard-clock-outline"
         tone="warning"
         title={t('waitingReviews', { count })}
-        subtitle={oldestAt && t('oldestReview', { count, time: formatRelativeTime(oldestAt) })}
+        subtitle={oldestAt && t('oldestReview', { count: -countDaysUntil(oldestAt) })}
         onPress={linkTo(Route.ProcessCentre, { tab: 'pending' })}
       />
     </Card>
