@@ -13,9 +13,18 @@ const proxy = {
   },
 };
 
+// Vite watches files outside its root one by one, and loses any that git replaces.
+const watchSourcePlugin = {
+  name: 'watch-source',
+  configureServer(server) {
+    server.watcher.add(resolvePath('../../src'));
+  },
+};
+
 export default defineConfig({
   root: resolvePath('.'),
   plugins: [
+    watchSourcePlugin,
     rnw({
       // Animations silently do nothing unless the libraries that hold worklets pass through Babel.
       // The dev server serves its own copies of them, from .vite/deps.
