@@ -11,7 +11,7 @@ from sqlmodel import Field, SQLModel, col
 from dealerlane.access_control.principals import PRINCIPALS, Principal, build_principal
 from dealerlane.core.clock import get_current_time
 from dealerlane.core.database import Session, fetch_row, save_records
-from dealerlane.core.user_events import publish_user_event
+from dealerlane.core.user_events import publish_user_events
 from dealerlane.master_data.organisation import User, UserStatus
 
 IDLE_TIMEOUT = timedelta(hours=2)
@@ -77,4 +77,4 @@ async def find_session_user(session: Session, token: str, *, is_activity: bool) 
 async def end_sessions(session: Session, user_id: UUID, *filters: ColumnElement[bool]) -> None:
     """End the user's matching sessions, and with them their push sockets."""
     await session.exec(delete(UserSession).where(col(UserSession.user_id) == user_id, *filters))
-    await publish_user_event(session, user_id)
+    await publish_user_events(session, [(user_id, None)])

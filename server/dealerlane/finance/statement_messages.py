@@ -1,19 +1,16 @@
-import json
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, literal
-from sqlmodel import col, func, select
+from sqlalchemy import ARRAY, Uuid, any_, literal
+from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, load_principals
-from dealerlane.core.database import save_records
-from dealerlane.core.user_events import USER_EVENT_CHANNEL
 from dealerlane.finance.models import Statement
 from dealerlane.master_data.organisation import User
-from dealerlane.notifications.models import Message, MessageKind, RecordType
-from dealerlane.notifications.schemas import MessageOutput, MessageParams
-from dealerlane.notifications.service import send_message
+from dealerlane.notifications.models import MessageKind, RecordType
+from dealerlane.notifications.schemas import MessageParams
+from dealerlane.notifications.service import build_message, deliver_messages, send_message
 
 
 def build_params(context: Context, statement: Statement, dealer_name: str | None) -> MessageParams:
@@ -47,20 +44,8 @@ async def announce_statements(context: Context, statements: Sequence[Statement])
         if user.is_active and user.has_permission(Permission.FINANCE_READ):
             statement = statements_by_dealer[user.dealer_id]
             params = build_params(context, statement, None)
-            message = Message(
-                user_id=user.id,
-                kind=MessageKind.STATEMENT_ISSUED,
-                record_type=RecordType.STATEMENT,
-                record_id=statement.id,
-                params=params.model_dump(mode="json", exclude_none=True),
+            kind = MessageKind.STATEMENT_ISSUED
+            messages.append(
+                build_message(user.id, kind, RecordType.STATEMENT, statement.id, params)
             )
-            messages.append(message)
-    await save_records(context.session, *messages)
-
-    payloads = literal([format_push_payload(message) for message in messages], ARRAY(Text))
-    await context.session.exec(select(func.pg_notify(USER_EVENT_CHANNEL, func.unnest(payloads))))
-
-
-def format_push_payload(message: Message) -> str:
-    output = MessageOutput.model_validate(message).model_dump(mode="json")
-    return json.dumps({"userId": str(message.user_id), "message": output}, ensure_ascii=False)
+    await deliver_messages(context.session, messages)

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
@@ -11,7 +11,7 @@ from dealerlane.core.database import Session, save_records
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_search_filter
 from dealerlane.core.tables import get_columns
-from dealerlane.core.user_events import publish_user_event
+from dealerlane.core.user_events import publish_user_events
 from dealerlane.master_data.organisation import User
 from dealerlane.notifications.models import Message, MessageKind, RecordType
 from dealerlane.notifications.schemas import MessageOutput, MessageParams, MessageQuery
@@ -22,6 +22,32 @@ SEARCHED_PARAMS = [
 ]
 
 
+def build_message(
+    user_id: UUID,
+    kind: MessageKind,
+    record_type: RecordType,
+    record_id: UUID,
+    params: MessageParams,
+) -> Message:
+    return Message(
+        user_id=user_id,
+        kind=kind,
+        record_type=record_type,
+        record_id=record_id,
+        params=params.model_dump(mode="json", exclude_none=True),
+    )
+
+
+async def deliver_messages(session: Session, messages: Sequence[Message]) -> None:
+    """Store `messages`. They are pushed when the transaction commits."""
+    await save_records(session, *messages)
+    events = [
+        (message.user_id, MessageOutput.model_validate(message).model_dump(mode="json"))
+        for message in messages
+    ]
+    await publish_user_events(session, events)
+
+
 async def send_message(
     session: Session,
     user_ids: Iterable[UUID],
@@ -30,21 +56,10 @@ async def send_message(
     record_id: UUID,
     params: MessageParams,
 ) -> None:
-    """Store a message for each user. It is pushed when the transaction commits."""
     messages = [
-        Message(
-            user_id=user_id,
-            kind=kind,
-            record_type=record_type,
-            record_id=record_id,
-            params=params.model_dump(mode="json", exclude_none=True),
-        )
-        for user_id in set(user_ids)
+        build_message(user_id, kind, record_type, record_id, params) for user_id in set(user_ids)
     ]
-    await save_records(session, *messages)
-    for message in messages:
-        output = MessageOutput.model_validate(message).model_dump(mode="json")
-        await publish_user_event(session, message.user_id, output)
+    await deliver_messages(session, messages)
 
 
 async def find_dealer_recipients(
