@@ -58,11 +58,12 @@ export const Route = {
   AdjustmentForm: 'AdjustmentForm', // dealerId?
   StatementDetail: 'StatementDetail', // id
 
-  UserList: 'UserList', // tab?
+  UserList: 'UserList', // tab?, role? ({id, name})
   UserDetail: 'UserDetail', // id
   UserForm: 'UserForm', // id?
   ApplicationList: 'ApplicationList',
   ApplicationDetail: 'ApplicationDetail', // id
+  ApplicationForm: 'ApplicationForm', // id
   RoleList: 'RoleList',
   RoleForm: 'RoleForm', // id?
   DepartmentTree: 'DepartmentTree',
@@ -123,6 +124,7 @@ export const routePermissions = {
   [Route.UserForm]: 'user.manage',
   [Route.ApplicationList]: 'application.review',
   [Route.ApplicationDetail]: 'application.review',
+  [Route.ApplicationForm]: 'application.review',
   [Route.RoleList]: 'role.manage',
   [Route.RoleForm]: 'role.manage',
   [Route.DepartmentTree]: 'dept.manage',

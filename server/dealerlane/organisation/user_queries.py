@@ -125,7 +125,7 @@ async def describe_user(context: Context, user_id: UUID) -> UserOutput:
             "role_ids": [role["id"] for role in roles],
             "customers": customers,
             "customer_ids": [customer["id"] for customer in customers],
-            "permissions": sorted(user.permissions),
+            "permissions": [item for item in Permission if item in user.permissions],
             "is_administrator": user.is_administrator,
             "allowed_actions": await list_allowed_actions(context, user),
         }

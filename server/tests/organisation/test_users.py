@@ -63,7 +63,7 @@ def test_detail_adds_up_the_permissions_of_all_roles(company):
 
     user = company.create_user("salesperson", roleIds=[role["id"] for role in roles]).user
 
-    assert user["permissions"] == ["contract.read", "contract.request", "order.read"]
+    assert user["permissions"] == ["order.read", "contract.read", "contract.request"]
 
 
 def test_patch_changes_only_the_fields_sent(company):

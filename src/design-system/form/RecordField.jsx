@@ -14,6 +14,7 @@ import { useField } from './useField';
  * @param {object} props
  * @param {object} props.source usePagedQuery's `{queryKey, fetchPage, params?}`
  * @param {object[]} [props.initialRecords] the records of prefilled ids, for their names
+ * @param {Function} [props.isPreselectable] whether a record counts as an option to start with
  * @param {Function} [props.onSelect] `(record, isSelected)`, after the value has changed
  */
 export function RecordField({
@@ -22,6 +23,7 @@ export function RecordField({
   describeRecord = describeByName,
   initialRecords = [],
   isMultiple,
+  isPreselectable = () => true,
   onSelect,
   searchPlaceholder,
   empty,
@@ -35,8 +37,9 @@ export function RecordField({
   const selectedIds = [field.value].flat().filter(Boolean);
 
   // A cached list may be out of date, so only a fresh one proves that there is a sole option.
-  const hasSoleOption = query.isFetchedAfterMount && query.items.length === 1;
-  const soleRecord = hasSoleOption && !chooserProps.isOptional ? query.items[0] : undefined;
+  const options = query.items.filter(isPreselectable);
+  const hasSoleOption = query.isFetchedAfterMount && options.length === 1;
+  const soleRecord = hasSoleOption && !chooserProps.isOptional ? options[0] : undefined;
   usePreselection(name, soleRecord?.id, () => onSelect?.(soleRecord, true));
 
   function selectRecord(record, isSelected) {

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, RecordCard } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatRelativeTime, joinParts } from '../../../utils';
+import { useApplicationList } from '../hooks';
+
+const STATES = ['pending', 'approved', 'rejected'];
+const DETAIL_TONES = { approved: 'success', rejected: 'error' };
+
+/** The body of a screen or a tab. It opens on the pending applications. */
+export function ApplicationList() {
+  const { t } = useTranslation('applications');
+  const linkTo = useRouteLink();
+  const [search, setSearch] = useState('');
+  const [state, setState] = useState(STATES[0]);
+  const query = useApplicationList({ search, state });
+
+  const renderApplication = (application) => (
+    <RecordCard
+      avatarName={application.name}
+      title={application.name}
+      meta={formatRelativeTime(application.createdAt)}
+      subtitle={joinParts(application.company, application.mobile)}
+      detail={
+        application.state === 'pending'
+          ? t(`accountKinds.${application.side}`)
+          : t(`decidedBy.${application.state}`, { name: application.handledByName })
+      }
+      detailTone={DETAIL_TONES[application.state]}
+      onPress={linkTo(Route.ApplicationDetail, { id: application.id })}
+    />
+  );
+
+  return (
+    <PagedList
+      query={query}
+      search={{ value: search, onChange: setSearch, placeholder: t('searchHint') }}
+      filter={{
+        options: STATES.map((value) => ({ value, label: t(`filters.${value}`) })),
+        value: state,
+        onChange: setState,
+      }}
+      empty={{ icon: 'account-plus-outline', message: t('emptyHint') }}
+      renderItem={renderApplication}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
+import {
+  ApplicantFields,
+  applicantSchema,
+  getApplicantDefaults,
+} from '../components/ApplicantFields';
+import { useApplicationQuery, useUpdateApplication } from '../hooks';
+
+function ApplicationForm({ application, onSave }) {
+  const { t } = useTranslation('applications');
+  const form = useValidatedForm(applicantSchema, getApplicantDefaults(application));
+  const save = useUpdateApplication({ successMessage: t('saved'), onSuccess: onSave });
+  return (
+    <FormScreen
+      title={t('editDetails')}
+      form={form}
+      write={save}
+      toVariables={(values) => ({ id: application.id, ...values })}
+      submitLabel={t('actions.save')}
+    >
+      <ApplicantFields />
+    </FormScreen>
+  );
+}
+
+export function ApplicationFormScreen({ route, navigation }) {
+  const { t } = useTranslation('applications');
+  const query = useApplicationQuery(route.params.id);
+  return (
+    <FormLoader title={t('editDetails')} queries={[query]}>
+      {(application) => (
+        <ApplicationForm application={application} onSave={() => navigation.goBack()} />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,65 @@
+import { http } from '../../api';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const MAX_PAGE_SIZE = 100;
+
+/** Returns a request that patches the record when its variables hold an `id`, and else creates one. */
+function createSaveRequest(path) {
+  return ({ id, ...body }, options) =>
+    id ? http.patch(`${path}/${id}`, body) : http.post(path, body, options);
+}
+
+/** @returns {Promise<{items: Schemas['UserRowOutput'][], nextCursor: ?string}>} */
+export const listUsers = (params) => http.get('/users', params);
+
+/** @returns {Promise<Schemas['UserOutput']>} */
+export const getUser = (id) => http.get(`/users/${id}`);
+
+/** @returns {Promise<Schemas['HoldingsOutput']>} */
+export const getHoldings = (id) => http.get(`/users/${id}/holdings`);
+
+/** @type {(variables: Schemas['UserInput'] | Schemas['UserPatch'], options: object) => Promise} */
+export const saveUser = createSaveRequest('/users');
+
+/** @returns {Promise<Schemas['UserWithPasswordOutput']>} */
+export const resetPassword = (id, options) =>
+  http.post(`/users/${id}/reset-password`, undefined, options);
+
+/** @param {{id: string} & Partial<Schemas['HandoverInput']>} variables no `ownerId`, no handover */
+export const disableUser = ({ id, ...handover }, options) =>
+  handover.ownerId
+    ? http.post(`/users/${id}/handover`, handover, options)
+    : saveUser({ id, status: 'disabled' });
+
+/** @returns {Promise<Schemas['PermissionCatalogOutput']>} */
+export const getPermissionCatalog = () => http.get('/permissions');
+
+/** @returns {Promise<Schemas['RoleOutput']>} */
+export const getRole = (id) => http.get(`/roles/${id}`);
+
+/** @type {(variables: Schemas['RoleInput'], options: object) => Promise<Schemas['RoleOutput']>} */
+export const saveRole = createSaveRequest('/roles');
+
+export const deleteRole = (id) => http.delete(`/roles/${id}`);
+
+/** @returns {Promise<{items: Schemas['DepartmentOutput'][], nextCursor: ?string}>} */
+export const listDepartments = (params) => http.get('/departments', params);
+
+/** @type {(variables: Schemas['DepartmentPatch'], options: object) => Promise} */
+export const saveDepartment = createSaveRequest('/departments');
+
+/** @returns {Promise<{items: Schemas['CrmDepartmentOutput'][], nextCursor: ?string}>} */
+export const listCrmDepartments = (params) => http.get('/crm-departments', params);
+
+/** Reads every page, for the platform's picker, which cannot load more as it scrolls. */
+export async function listAllCrmDepartments(cursor) {
+  const { items, nextCursor } = await listCrmDepartments({ limit: MAX_PAGE_SIZE, cursor });
+  return nextCursor ? [...items, ...(await listAllCrmDepartments(nextCursor))] : items;
+}
+
+/** @returns {Promise<Schemas['CrmDepartmentOutput']>} */
+export const getCrmDepartment = (id) => http.get(`/crm-departments/${id}`);
+
+/** @type {(variables: Schemas['CrmDepartmentInput'], options: object) => Promise} */
+export const saveCrmDepartment = createSaveRequest('/crm-departments');

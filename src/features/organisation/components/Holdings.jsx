@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../../../design-system';
+
+const HOLDING_STYLES = {
+  dealers: { icon: 'storefront-outline', tone: 'primary' },
+  customers: { icon: 'domain', tone: 'info' },
+  pendingReviews: { icon: 'clipboard-clock-outline', tone: 'warning' },
+};
+
+export const listHeldKinds = (holdings) =>
+  Object.keys(HOLDING_STYLES).filter((kind) => holdings[kind].count > 0);
+
+/** The dealers, customers and pending reviews that depend on a user. */
+export function Holdings({ holdings }) {
+  const { t } = useTranslation('organisation');
+
+  function describeNames({ count, names }) {
+    const name = names.join(', ');
+    return count > names.length
+      ? t('holdings.andMore', { name, count: count - names.length })
+      : name;
+  }
+
+  return (
+    <Card isDivided>
+      {listHeldKinds(holdings).map((kind) => (
+        <ListRow
+          key={kind}
+          title={t(`holdings.${kind}`, { count: holdings[kind].count })}
+          subtitle={describeNames(holdings[kind])}
+          {...HOLDING_STYLES[kind]}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, Screen, Text, useSheet } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { DepartmentCard } from '../components/DepartmentCard';
+import { DepartmentSheet } from '../components/DepartmentSheet';
+import { TreeRow } from '../components/TreeRow';
+import { useAllCrmDepartments, useDepartmentList, useSaveDepartment } from '../hooks';
+
+export function DepartmentTreeScreen() {
+  const { t } = useTranslation('organisation');
+  const linkTo = useRouteLink();
+  const [search, setSearch] = useState('');
+  const query = useDepartmentList({ search });
+  const crmOptions = useAllCrmDepartments().data?.map(({ id, name, code }) => ({
+    value: id,
+    label: `${name} (${code})`,
+  }));
+  const sheet = useSheet();
+  const map = useSaveDepartment({ successMessage: t('departments.mapped') });
+
+  // The picker keeps the user's choice until the list has the saved one.
+  const isMapping = map.isPending || (query.isFetching && !map.error);
+  const applyChoice = (department) =>
+    isMapping && map.variables?.id === department.id
+      ? { ...department, ...map.variables }
+      : department;
+
+  const renderDepartment = (department) => (
+    <TreeRow depth={search ? 0 : department.depth}>
+      <DepartmentCard
+        department={applyChoice(department)}
+        crmOptions={crmOptions}
+        onMap={(crmDeptId) => map.send({ id: department.id, crmDeptId })}
+        onAddChild={() => sheet.open({ parentId: department.id, parentName: department.name })}
+        onEdit={() => sheet.open(department)}
+      />
+    </TreeRow>
+  );
+  const explanation = (
+    <Text variant="caption" tone="secondary">
+      {t('departments.explanation')}
+    </Text>
+  );
+  const crmAction = {
+    icon: 'sitemap-outline',
+    label: t('crm.title'),
+    onPress: linkTo(Route.CrmDepartmentList),
+  };
+
+  return (
+    <Screen title={t('departments.title')} actions={[crmAction]}>
+      <PagedList
+        query={query}
+        search={{ value: search, onChange: setSearch, placeholder: t('departments.searchHint') }}
+        summary={query.items.length > 0 ? explanation : undefined}
+        create={{ label: t('departments.add'), onPress: () => sheet.open({}) }}
+        empty={{ icon: 'file-tree-outline', message: t('departments.emptyHint') }}
+        renderItem={renderDepartment}
+      />
+      <DepartmentSheet sheet={sheet} />
+    </Screen>
+  );
+}

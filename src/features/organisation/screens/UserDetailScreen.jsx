@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CredentialsScreen } from '../../../components/CredentialsScreen';
+import { DetailScreen, Section, useSheet } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { DisableUserSheet, useTransferableKinds } from '../components/DisableUserSheet';
+import { Holdings, listHeldKinds } from '../components/Holdings';
+import { PermissionSummary } from '../components/PermissionSummary';
+import { UserActions } from '../components/UserActions';
+import { LinkedCustomers, PasswordNotice, UserProfile } from '../components/UserProfile';
+import { useHoldingsQuery, useUserQuery } from '../hooks';
+
+function HoldingsSection({ user, holdings, onTransfer }) {
+  const { t } = useTranslation('organisation');
+  const canTransfer =
+    useTransferableKinds(holdings).length > 0 && user.allowedActions.includes('enable');
+  return holdings && listHeldKinds(holdings).length > 0 ? (
+    <Section
+      title={t('holdings.title')}
+      action={canTransfer && { label: t('handover.submit'), onPress: onTransfer }}
+    >
+      <Holdings holdings={holdings} />
+    </Section>
+  ) : null;
+}
+
+export function UserDetailScreen({ route }) {
+  const { t } = useTranslation('organisation');
+  const { id } = route.params;
+  const query = useUserQuery(id);
+  const holdingsQuery = useHoldingsQuery(id);
+  const disableSheet = useSheet();
+  const openForm = useRouteLink()(Route.UserForm, { id });
+  const [userWithPassword, setUserWithPassword] = useState(null);
+  const editAction = { icon: 'pencil-outline', label: t('users.edit'), onPress: openForm };
+
+  if (userWithPassword) {
+    return <CredentialsScreen user={userWithPassword} onDone={() => setUserWithPassword(null)} />;
+  }
+  return (
+    <DetailScreen
+      title={t('users.user')}
+      query={query}
+      actions={[query.data?.allowedActions.includes('edit') && editAction]}
+      footer={(user) => (
+        <>
+          <UserActions
+            user={user}
+            onDisable={disableSheet.open}
+            onResetPassword={setUserWithPassword}
+          />
+          <DisableUserSheet sheet={disableSheet} user={user} holdingsQuery={holdingsQuery} />
+        </>
+      )}
+    >
+      {(user) => (
+        <>
+          <UserProfile user={user} />
+          <PasswordNotice user={user} />
+          <HoldingsSection
+            user={user}
+            holdings={holdingsQuery.data}
+            onTransfer={disableSheet.open}
+          />
+          <LinkedCustomers customers={user.customers} />
+          <PermissionSummary user={user} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}
