@@ -1,13 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import { EXTERNAL_PREVIEW_URL, findChromium } from './e2e/support/settings';
+import { findChromium } from './e2e/support/settings';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildPreview.js',
-  fullyParallel: true,
-  // Each worker runs its own API, and an external preview proxies to only one.
-  workers: EXTERNAL_PREVIEW_URL ? 1 : '50%',
+  // Vite runs one preview server for a project, and a test may reset the database behind it.
+  workers: 1,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -4,7 +4,7 @@ import { createSession } from './apiClient';
 import { createErrorCollector } from './browserErrors';
 import { createCompany } from './factories';
 import { ADMINISTRATOR, startApi, startPreview } from './servers';
-import { EXTERNAL_PREVIEW_URL, getWorkerSettings } from './settings';
+import { EXTERNAL_PREVIEW_URL, getServerSettings } from './settings';
 import { signInUser } from './signIn';
 
 const SERVER_TIMEOUT_MS = 180_000;
@@ -13,10 +13,10 @@ export const test = baseTest.extend({
   /** With `test.use({ hasEmptyDatabase: true })`, each test starts with only the administrator. */
   hasEmptyDatabase: [false, { option: true }],
 
-  /** The worker's own database, API and preview. */
+  /** The database, the API and the preview. */
   servers: [
-    async ({}, use, { parallelIndex }) => {
-      const settings = getWorkerSettings(parallelIndex);
+    async ({}, use) => {
+      const settings = getServerSettings();
       let api = await startApi(settings);
       let preview;
       try {
