@@ -1,9 +1,8 @@
-import { describeProducts } from '../../components/describeProducts';
 import { formatMoney, formatShortDate, joinParts } from '../../utils';
 
 /** Words a shipment of an invoice as the props of a row. */
 export const describeShipment = (shipment) => ({
-  title: shipment.orderNumber,
-  subtitle: joinParts(formatShortDate(shipment.createdAt), describeProducts(shipment)),
+  title: shipment.no,
+  subtitle: joinParts(formatShortDate(shipment.createdAt), shipment.orderNumber),
   amount: formatMoney(shipment.amount),
 });

@@ -1,53 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, ConfirmSheet, IconButton, QueryContent, Row, Text } from '../../../design-system';
+import {
+  Button,
+  Callout,
+  IconButton,
+  QueryContent,
+  Row,
+  Sheet,
+  Text,
+} from '../../../design-system';
 import { formatMonth, getCurrentMonth, shiftMonth } from '../../../utils';
 import { useIssuePreview, useIssueStatements } from '../hooks';
 
-function IssuePreview({ month }) {
+function IssuePreview({ month, newCount, existingCount }) {
   const { t } = useTranslation('finance');
+  if (newCount === 0) {
+    const reasonKey = existingCount > 0 ? 'issue.existingCount' : 'issue.noBalances';
+    return (
+      <Callout title={t('issue.nothingNew')} message={t(reasonKey, { count: existingCount })} />
+    );
+  }
   return (
-    <QueryContent query={useIssuePreview(month)}>
-      {({ newCount, existingCount }) =>
-        newCount > 0 ? (
-          <Callout
-            tone="warning"
-            icon="lock-outline"
-            title={t('issue.newCount', { count: newCount })}
-            message={t('issue.closesMonth', { month })}
-          />
-        ) : (
-          <Callout
-            title={t('issue.nothingNew')}
-            message={
-              existingCount > 0
-                ? t('issue.existingCount', { count: existingCount })
-                : t('issue.noBalances')
-            }
-          />
-        )
-      }
-    </QueryContent>
+    <Callout
+      tone="warning"
+      icon="lock-outline"
+      title={t('issue.newCount', { count: newCount })}
+      message={t('issue.closesMonth', { month })}
+    />
   );
 }
 
-/** Chooses a finished month, shows what issuing it would do, and issues it. */
-export function IssueSheet({ sheet }) {
+function IssueControls({ issue, onIssued }) {
   const { t } = useTranslation('finance');
   const lastFinishedMonth = shiftMonth(getCurrentMonth(), -1);
   const [month, setMonth] = useState(lastFinishedMonth);
-  const issue = useIssueStatements({
-    successMessage: ({ newCount }) =>
-      newCount > 0 ? t('issue.done', { count: newCount }) : t('issue.nothingNew'),
-  });
+  const previewQuery = useIssuePreview(month);
   return (
-    <ConfirmSheet
-      sheet={sheet}
-      title={t('issue.title')}
-      confirmLabel={t('issue.submit')}
-      write={issue}
-      variables={{ month }}
-    >
+    <>
       <Row>
         <IconButton
           icon="chevron-left"
@@ -64,7 +53,27 @@ export function IssueSheet({ sheet }) {
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </Row>
-      <IssuePreview month={month} />
-    </ConfirmSheet>
+      <QueryContent query={previewQuery}>{(preview) => <IssuePreview {...preview} />}</QueryContent>
+      <Button
+        label={t('issue.submit')}
+        write={issue}
+        isDisabled={!previewQuery.data?.newCount}
+        onPress={() => issue.send({ month }, { onSuccess: onIssued })}
+      />
+    </>
+  );
+}
+
+/** Chooses a finished month, shows what issuing it would do, and issues it. */
+export function IssueSheet({ sheet }) {
+  const { t } = useTranslation('finance');
+  const issue = useIssueStatements({
+    successMessage: ({ newCount }) =>
+      newCount > 0 ? t('issue.done', { count: newCount }) : t('issue.nothingNew'),
+  });
+  return (
+    <Sheet sheet={sheet} title={t('issue.title')}>
+      <IssueControls issue={issue} onIssued={sheet.close} />
+    </Sheet>
   );
 }

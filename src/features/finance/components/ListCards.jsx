@@ -55,12 +55,13 @@ export function ReceiptCard({ record: receipt, dealerName }) {
 export function StatementCard({ record: statement, dealerName }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
+  const month = formatMonth(statement.month);
   return (
     <RecordCard
       icon="file-table-outline"
       tone={TONES_BY_STATEMENT_STATE[statement.state]}
-      title={formatMonth(statement.month)}
-      subtitle={dealerName}
+      title={dealerName ?? month}
+      subtitle={dealerName && month}
       badge={<StatementBadge state={statement.state} />}
       detail={t('closing')}
       amount={formatMoney(statement.closing)}

@@ -29,7 +29,7 @@ function getSearchHintKey(hasNumbers, isDealer) {
  *
  * @param {object} props
  * @param {Function} props.RecordView a component of `{record, dealerName}`
- * @param {Function} props.TotalsView a component of `{totals}`
+ * @param {Function} props.TotalsView a component of `{totals, isOneDealer}`
  * @param {object} [props.children] the chip of the segment's own filter
  * @param {boolean} [props.hasNumbers] whether the records have numbers to search for
  */
@@ -59,7 +59,9 @@ export function SegmentList({
   // The totals ignore the search, so beside its results they would mislead.
   const totals = search ? null : (
     <>
-      {hasVisibleData(totalsQuery) && <TotalsView totals={totalsQuery.data} />}
+      {hasVisibleData(totalsQuery) && (
+        <TotalsView totals={totalsQuery.data} isOneDealer={isDealer || Boolean(dealerId)} />
+      )}
       {totalsQuery.isLoading && <Skeleton hasHeadline rowCount={0} />}
     </>
   );

@@ -1,25 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, ConfirmSheet, ReasonSheet, useSheet } from '../../../design-system';
+import { ActionBar, Button, ReasonSheet, Text, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { useConfirmStatement, useDisputeStatement, useReplyToDispute } from '../hooks';
 
-/** The dealer's Confirm and Dispute, or finance's Reply, each with its sheet. */
+/** The dealer's Confirm and Dispute, or finance's Reply. */
 export function StatementActions({ statement }) {
   const { t } = useTranslation('finance');
-  const { id, dealerId, month, closing, allowedActions } = statement;
+  const { id, dealerId, allowedActions } = statement;
   const openAdjustment = useRouteLink()(Route.AdjustmentForm, { dealerId });
-  const confirmSheet = useSheet();
   const disputeSheet = useSheet();
   const replySheet = useSheet();
   const confirm = useConfirmStatement({ successMessage: t('statement.confirmed') });
   const dispute = useDisputeStatement({ successMessage: t('statement.disputed') });
   const reply = useReplyToDispute({ successMessage: t('statement.replied') });
+  const canConfirm = allowedActions.includes('confirm');
   const canReply = allowedActions.includes('reply');
+  const confirmNotice = (
+    <Text variant="caption" tone="secondary" align="center">
+      {t('statement.confirmIsFinal')}
+    </Text>
+  );
 
   return (
     <>
-      <ActionBar>
+      <ActionBar summary={canConfirm && confirmNotice}>
         {allowedActions.includes('dispute') && (
           <Button
             label={t('statement.dispute')}
@@ -29,12 +34,12 @@ export function StatementActions({ statement }) {
             grow={2}
           />
         )}
-        {allowedActions.includes('confirm') && (
+        {canConfirm && (
           <Button
             label={t('actions.confirm')}
             icon="check"
             write={confirm}
-            onPress={confirmSheet.open}
+            onPress={() => confirm.send({ id })}
             grow={3}
           />
         )}
@@ -45,14 +50,6 @@ export function StatementActions({ statement }) {
           <Button label={t('statement.reply')} write={reply} onPress={replySheet.open} grow />
         )}
       </ActionBar>
-      <ConfirmSheet
-        sheet={confirmSheet}
-        title={t('statement.confirmTitle')}
-        message={t('statement.confirmMessage', { month, closing })}
-        confirmLabel={t('statement.confirmSubmit')}
-        write={confirm}
-        variables={{ id }}
-      />
       <ReasonSheet
         sheet={disputeSheet}
         title={t('statement.disputeTitle')}

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { HeadlineCard } from '../../../design-system';
 import { formatCompactMoney, formatMoney, formatShortMonthName, groupDigits } from '../../../utils';
-import { useStatementStateLabel } from './StateBadges';
+
+const listBalanceFigures = ({ ledgerBalance, overdue }, t) => [
+  { label: t('totals.balance'), value: formatCompactMoney(ledgerBalance) },
+  { label: t('totals.overdue'), value: formatCompactMoney(overdue) },
+];
 
 export function InvoiceTotals({ totals }) {
   const { t } = useTranslation('finance');
@@ -26,30 +30,29 @@ export function ReceiptTotals({ totals }) {
       value={formatMoney(totals.received)}
       figures={[
         { label: t('segments.receipts'), value: groupDigits(totals.receiptCount) },
-        { label: t('totals.balance'), value: formatCompactMoney(totals.ledgerBalance) },
-        { label: t('totals.overdue'), value: formatCompactMoney(totals.overdue) },
+        ...listBalanceFigures(totals, t),
       ]}
     />
   );
 }
 
-export function StatementTotals({ totals }) {
+export function StatementTotals({ totals, isOneDealer }) {
   const { t } = useTranslation('finance');
-  const describeState = useStatementStateLabel();
   const counts = {
     issued: totals.issuedCount,
     disputed: totals.disputedCount,
     confirmed: totals.confirmedCount,
   };
   const hasStatements = Object.values(counts).some(Boolean);
+  const countFigures = Object.entries(counts).map(([state, count]) => ({
+    label: t(`statementStates.${state}`),
+    value: groupDigits(count),
+  }));
   return (
     <HeadlineCard
       label={t('totals.closingOf', { month: totals.statementMonth })}
       value={hasStatements ? formatMoney(totals.statementClosing) : t('totals.notIssued')}
-      figures={Object.entries(counts).map(([state, count]) => ({
-        label: describeState(state),
-        value: groupDigits(count),
-      }))}
+      figures={isOneDealer ? listBalanceFigures(totals, t) : countFigures}
     />
   );
 }
