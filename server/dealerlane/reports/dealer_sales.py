@@ -2,18 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlmodel import col
 
 from dealerlane.catalog.models import Product
-from dealerlane.core.clock import add_months, get_business_date, get_day_start
+from dealerlane.core.clock import get_day_start
 from dealerlane.core.database import Row, Session, fetch_rows
 from dealerlane.core.money import ZERO
 from dealerlane.core.schemas import ApiModel, Money, NamedReference
-from dealerlane.core.settings import get_settings
 from dealerlane.orders.models import COMMITTED_STATUSES, Order, OrderLine
+from dealerlane.reports.product_purchases import (
+    PURCHASED_AMOUNT,
+    PURCHASED_QTY,
+    build_order_month,
+    list_recent_months,
+    select_recent_purchases,
+)
 
-MONTH_COUNT = 12
 TOP_PRODUCT_COUNT = 5
 
 
@@ -37,21 +42,31 @@ class SalesOutput(ApiModel):
     top_products: list[TopProductOutput]
 
 
-async def sum_orders_by_month(session: Session, is_sale: ColumnElement[bool]) -> dict[str, Row]:
-    local_time = func.timezone(get_settings().business_time_zone.key, Order.confirmed_at)
-    month = func.to_char(local_time, "YYYY-MM").label("month")
-    totals = (func.sum(Order.total).label("total"), func.count().label("order_count"))
-    rows = await fetch_rows(session, select(month, *totals).where(is_sale).group_by(month))
-    return {row["month"]: row for row in rows}
+async def sum_orders_by_month(session: Session, dealer_id: UUID) -> list[MonthSalesOutput]:
+    first_days = list_recent_months()
+    statement = (
+        select(
+            build_order_month(),
+            func.sum(Order.total).label("total"),
+            func.count().label("order_count"),
+        )
+        .where(
+            col(Order.dealer_id) == dealer_id,
+            col(Order.status).in_(COMMITTED_STATUSES),
+            col(Order.confirmed_at) >= get_day_start(first_days[0]),
+        )
+        .group_by("month")
+    )
+    rows_by_month = {row["month"]: row for row in await fetch_rows(session, statement)}
+    months = [f"{first_day:%Y-%m}" for first_day in first_days]
+    return [MonthSalesOutput(**rows_by_month.get(month, {"month": month})) for month in months]
 
 
-async def list_top_products(session: Session, is_sale: ColumnElement[bool]) -> list[Row]:
-    qty = col(OrderLine.qty) - col(OrderLine.closed_qty)
-    amount = func.sum(qty * col(OrderLine.unit_price)).label("amount")
+async def list_top_products(session: Session, dealer_id: UUID) -> list[Row]:
+    amount = func.sum(PURCHASED_AMOUNT).label("amount")
     purchases = (
-        select(col(OrderLine.product_id), func.sum(qty).label("qty"), amount)
-        .join_from(OrderLine, Order)
-        .where(is_sale, qty > 0)
+        select_recent_purchases(dealer_id)
+        .with_only_columns(col(OrderLine.product_id), func.sum(PURCHASED_QTY).label("qty"), amount)
         .group_by(col(OrderLine.product_id))
         .order_by(amount.desc(), col(OrderLine.product_id))
         .limit(TOP_PRODUCT_COUNT)
@@ -66,18 +81,10 @@ async def list_top_products(session: Session, is_sale: ColumnElement[bool]) -> l
 
 
 async def summarize_sales(session: Session, dealer_id: UUID) -> SalesOutput:
-    first_day = add_months(get_business_date(), 1 - MONTH_COUNT)
-    is_sale = (
-        (col(Order.dealer_id) == dealer_id)
-        & col(Order.status).in_(COMMITTED_STATUSES)
-        & (col(Order.confirmed_at) >= get_day_start(first_day))
-    )
-    rows_by_month = await sum_orders_by_month(session, is_sale)
-    month_keys = [f"{add_months(first_day, index):%Y-%m}" for index in range(MONTH_COUNT)]
-    months = [MonthSalesOutput(**rows_by_month.get(key, {"month": key})) for key in month_keys]
+    months = await sum_orders_by_month(session, dealer_id)
     return SalesOutput(
         total=sum(month.total for month in months),
         order_count=sum(month.order_count for month in months),
         months=months,
-        top_products=await list_top_products(session, is_sale),
+        top_products=await list_top_products(session, dealer_id),
     )

@@ -8,7 +8,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Label, func, select
 from sqlmodel import col
 
 from dealerlane.access_control.principals import Context
@@ -70,6 +70,12 @@ def list_recent_months() -> list[date]:
     return [add_months(today, -offset) for offset in reversed(range(MONTH_COUNT))]
 
 
+def build_order_month() -> Label[str]:
+    """The business month, as YYYY-MM, in which an order was confirmed."""
+    local_time = func.timezone(str(get_settings().business_time_zone), Order.confirmed_at)
+    return func.to_char(local_time, "YYYY-MM").label("month")
+
+
 def select_recent_purchases(dealer_id: UUID) -> AnySelect:
     period_start = get_day_start(list_recent_months()[0])
     return PURCHASES.where(
@@ -92,11 +98,10 @@ async def sum_purchased_quantities(
 async def summarize_purchases(
     session: Session, dealer_id: UUID, product_id: UUID
 ) -> PurchaseSummaryOutput:
-    local_time = func.timezone(str(get_settings().business_time_zone), Order.confirmed_at)
     statement = (
         select_recent_purchases(dealer_id)
         .with_only_columns(
-            func.to_char(local_time, "YYYY-MM").label("month"),
+            build_order_month(),
             func.sum(PURCHASED_QTY).label("qty"),
             func.sum(PURCHASED_AMOUNT).label("amount"),
             func.count().label("order_count"),

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import set_clock
+from tests.support.customers import create_customer
 from tests.support.dealers import create_indebted_dealer, get_dealer, get_overview
 from tests.support.orders import submit_order
 
@@ -77,6 +78,15 @@ def test_overview_lists_only_users_of_that_dealer(company, dealer):
     users = get_overview(company.salesperson, dealer)["users"]
 
     assert [user["id"] for user in users["items"]] == [dealer.id]
+
+
+def test_overview_counts_all_customers_and_lists_newest_three(company, dealer):
+    customer_ids = [create_customer(company, dealer)["id"] for _ in range(4)]
+
+    customers = get_overview(company.salesperson, dealer)["customers"]
+
+    assert customers["total"] == 4
+    assert [customer["id"] for customer in customers["items"]] == customer_ids[:0:-1]
 
 
 def test_sections_follow_permissions(company, dealer):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.customers import create_customer
 from tests.support.dealers import (
     add_note,
     authorise_new_line,
@@ -17,6 +18,7 @@ def add_rows(company, dealer):
     authorise_new_line(company, dealer, valid_day_count=5)
     submit_order(dealer, company.create_product(), 1)
     reject_process(company.manager, request_terms(company.salesperson, dealer))
+    create_customer(company, dealer)
     add_note(company.salesperson, dealer)
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import describe_error, get_field_error_code, run_concurrently
+from tests.support.customers import create_customer, list_customer_ids
 from tests.support.dealers import get_dealer, list_dealer_ids, request_terms, request_transfer
 from tests.support.orders import submit_order
 from tests.support.processes import get_process
@@ -16,6 +17,23 @@ def test_transfer_moves_dealer_between_lists(company, dealer, colleague):
 
     assert list_dealer_ids(colleague) == [dealer.dealer_id]
     assert list_dealer_ids(company.salesperson) == []
+
+
+def test_transfer_moves_only_second_tier_customers(company, dealer, colleague):
+    second_tier, direct = create_customer(company, dealer), create_customer(company)
+
+    request_transfer(company.admin, dealer, colleague)
+
+    assert list_customer_ids(colleague) == [second_tier["id"]]
+    assert list_customer_ids(company.salesperson) == [direct["id"]]
+
+
+def test_manager_transfers_within_department(company, dealer, colleague):
+    department = company.admin.post("/crm-departments", {"code": "EAST", "name": "East"})
+    for user in (company.manager, company.salesperson, colleague):
+        company.admin.patch(f"/users/{user.id}", {"crmDeptId": department["id"]})
+
+    assert request_transfer(company.manager, dealer, colleague).json()["ownerId"] == colleague.id
 
 
 def test_transfer_moves_pending_review(company, dealer, product, colleague):
