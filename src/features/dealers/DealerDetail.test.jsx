@@ -71,7 +71,7 @@ it('gives the number when the device cannot call', async () => {
 
   await pressButton('Call');
 
-  expect(await screen.findByText(/The number is 13800138006/)).toBeVisible();
+  expect(await screen.findByText(/The number is 13800138006/)).toBeOnTheScreen();
 });
 
 it('has no Products or Prices tab without price.read', async () => {

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
+import { PriceList } from '../../prices';
 import { DealerActionSheets } from '../components/DealerActionSheets';
 import { useDealerQuery } from '../hooks';
 import { ActivityTab } from '../tabs/ActivityTab';
@@ -14,6 +16,8 @@ import { MyInfoScreen } from './MyInfoScreen';
 
 const TABS = [
   { value: 'overview', Body: OverviewTab },
+  { value: 'products', Body: DealerProductList, permission: 'price.read' },
+  { value: 'prices', Body: PriceList, permission: 'price.read' },
   { value: 'terms', Body: TermsTab },
   { value: 'orders', Body: OrderList, permission: 'order.read' },
   { value: 'activity', Body: ActivityTab },

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, Tabs } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
+import { PriceList } from '../../prices';
 import { AuthorisationsTab } from '../tabs/AuthorisationsTab';
 import { OwnProfileTab } from '../tabs/OwnProfileTab';
 import { useTabs } from '../useTabs';
@@ -9,6 +11,8 @@ import { useTabs } from '../useTabs';
 const TABS = [
   { value: 'profile', Body: OwnProfileTab },
   { value: 'authorisations', Body: AuthorisationsTab },
+  { value: 'products', Body: DealerProductList, permission: 'price.read' },
+  { value: 'prices', Body: PriceList, permission: 'price.read' },
   { value: 'orders', Body: OrderList, permission: 'order.read' },
 ];
 
