@@ -1,0 +1,17 @@
+import openapi from '../../../server/openapi.json';
+import { getModuleKey, MODULE_ICONS } from './grants';
+import en from './locales/en.json';
+
+const PERMISSIONS = openapi.components.schemas.Permission.enum;
+
+it("words each of the server's permissions", () => {
+  const wordedPermissions = Object.entries(en.permissions).flatMap(([moduleKey, labels]) =>
+    Object.keys(labels).map((action) => `${moduleKey}.${action}`),
+  );
+
+  expect(new Set(wordedPermissions)).toEqual(new Set(PERMISSIONS));
+});
+
+it("has an icon for each of the server's modules", () => {
+  expect(new Set(Object.keys(MODULE_ICONS))).toEqual(new Set(PERMISSIONS.map(getModuleKey)));
+});
