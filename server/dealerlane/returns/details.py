@@ -124,5 +124,5 @@ async def prepare_return_form(context: Context, query: ReturnFormQuery) -> Retur
         message = "orderId or sourceProcessId is required"
         raise InvalidInputError("required", message, field="orderId")
     order = await load_row(context, ORDER_ROWS, Order, order_id)
-    lines = [line for line in await load_lines(context.session, order_id) if line.returnable_qty]
+    lines = [line for line in await load_lines(context.session, order_id) if line.shipped_qty]
     return ReturnFormOutput.model_validate({"order": order, "lines": lines, "source": source})

@@ -100,5 +100,5 @@ class ReturnFormOutput(ApiModel):
     """Everything that the return form shows for one order."""
 
     order: OrderRowOutput
-    lines: list[OrderLineOutput] = Field(description="The lines that have a returnable quantity")
+    lines: list[OrderLineOutput] = Field(description="The lines that have a shipped quantity")
     source: ReturnOutput | None

@@ -120,7 +120,11 @@ def test_reopened_form_is_prefilled_from_withdrawn_request(dealer, shipment):
     assert (form["order"]["id"], form["source"]["qty"]) == (shipment["orderId"], 6)
 
 
-def test_form_omits_fully_returned_line(dealer, shipment):
-    submit_return(dealer, shipment, 10)
+def test_form_omits_unshipped_line(dealer, product):
+    order = submit_order(dealer, product, 10)
 
-    assert dealer.get("/returns/form", orderId=shipment["orderId"])["lines"] == []
+    assert dealer.get("/returns/form", orderId=order["id"])["lines"] == []
+
+
+def test_form_needs_order_or_source(dealer):
+    assert get_field_error_code(dealer.request("GET", "/returns/form"), "orderId") == "required"

@@ -1,5 +1,6 @@
 from tests.support.api import describe_error, get_field_error_code, run_concurrently
-from tests.support.orders import reload_order
+from tests.support.orders import reload_order, submit_order
+from tests.support.prices import create_special_price, get_remaining_quota
 from tests.support.shipments import close_order, deliver_shipment, request_shipment, ship_order
 
 
@@ -13,6 +14,16 @@ def test_closing_releases_credit_of_remainder(company, warehouse, dealer, order,
     close_order(company.salesperson, order)
 
     assert company.get_outstanding(dealer) == "600.00"
+
+
+def test_closing_releases_quota_of_remainder(company, warehouse, dealer, product):
+    special_price = create_special_price(company, dealer, product, "80.00", quota=12)
+    order = submit_order(dealer, product, 10)
+    ship_order(warehouse, order, (product, 6))
+
+    close_order(company.salesperson, order)
+
+    assert get_remaining_quota(dealer, special_price) == 6
 
 
 def test_closing_after_delivery_completes_order(company, warehouse, order, product):

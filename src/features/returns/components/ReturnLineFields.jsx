@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, QuantityField, SelectField, Text } from '../../../design-system';
 import { joinParts } from '../../../utils';
 
-/** The product and the quantity, among the order's returnable `lines`. */
+/** The product and the quantity, among the order's shipped `lines`. */
 export function ReturnLineFields({ lines }) {
   const { t } = useTranslation('returns');
   const { setValue } = useFormContext();
@@ -19,10 +19,13 @@ export function ReturnLineFields({ lines }) {
     }
   }, [isProductGone, setValue]);
 
-  if (lines.length === 0) {
+  // The chosen product stays, even if another request took the last of it: otherwise a sole
+  // remaining product would be preselected in its place.
+  const offeredLines = lines.filter((line) => line.returnableQty > 0 || line === selectedLine);
+  if (offeredLines.length === 0) {
     return <Callout tone="warning" message={t('nothingReturnable')} />;
   }
-  const options = lines.map((line) => ({
+  const options = offeredLines.map((line) => ({
     value: line.productId,
     label: line.productName,
     description: joinParts(line.productCode, describeMaximum(line)),

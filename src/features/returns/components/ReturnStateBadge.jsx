@@ -10,8 +10,6 @@ export const TONES_BY_STATE = {
   cancelled: 'neutral',
 };
 
-export const isDeclined = ({ state }) => ['rejected', 'withdrawn', 'cancelled'].includes(state);
-
 export function ReturnStateBadge({ state }) {
   const { t } = useTranslation('returns');
   return <Badge label={t(`returnStates.${state}`)} tone={TONES_BY_STATE[state]} />;

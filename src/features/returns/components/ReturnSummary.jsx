@@ -3,8 +3,9 @@ import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../desig
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
+import { describeGoods, isDeclined } from '../returnValues';
 import { ReturnPhoto } from './ReturnPhoto';
-import { isDeclined, ReturnStateBadge } from './ReturnStateBadge';
+import { ReturnStateBadge } from './ReturnStateBadge';
 
 function getAmountLabelKey(record) {
   if (record.state === 'credited') {
@@ -26,9 +27,7 @@ export function ReturnSummary({ record, isInScope = true, children }) {
         <IconChip icon="package-variant" />
         <Stack gap="xxs" grow>
           <Row justify="space-between" rowGap="xs" wrap>
-            <Text variant="bodyStrong">
-              {t('productTimesQty', { productName: record.productName, qty: record.qty })}
-            </Text>
+            <Text variant="bodyStrong">{describeGoods(record, t)}</Text>
             <ReturnStateBadge state={record.state} />
           </Row>
           <Text variant="caption" tone="secondary">

@@ -46,6 +46,7 @@ function ReturnForm({ presetQuery }) {
   const orderId = useWatch({ control: form.control, name: 'orderId' });
   const pickedQuery = useReturnFormQuery(presetOrder || !orderId ? {} : { orderId });
   const orderQuery = presetOrder ? presetQuery : pickedQuery;
+  const hasReturnableLine = orderQuery.data?.lines.some((line) => line.returnableQty > 0);
   const upload = usePhotoUpload(form);
   const submit = useRequestReturn({
     successMessage: t('sentForReview'),
@@ -73,7 +74,7 @@ function ReturnForm({ presetQuery }) {
       form={form}
       write={submit}
       submitLabel={t('requestReturn')}
-      isSubmitDisabled={upload.write.isPending || (orderId && !orderQuery.data?.lines.length)}
+      isSubmitDisabled={upload.write.isPending || (orderId && !hasReturnableLine)}
     >
       <Card gap="lg">
         <RecordField

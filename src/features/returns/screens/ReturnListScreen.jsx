@@ -4,8 +4,9 @@ import { PagedList, RecordCard, Screen } from '../../../design-system';
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
-import { isDeclined, ReturnStateBadge, TONES_BY_STATE } from '../components/ReturnStateBadge';
+import { ReturnStateBadge, TONES_BY_STATE } from '../components/ReturnStateBadge';
 import { useReturnList } from '../hooks';
+import { describeGoods, isDeclined } from '../returnValues';
 
 export function ReturnListScreen({ route }) {
   const { t } = useTranslation('returns');
@@ -24,13 +25,7 @@ export function ReturnListScreen({ route }) {
     <RecordCard
       title={record.no}
       badge={<ReturnStateBadge state={record.state} />}
-      subtitle={joinParts(
-        showsDealer && record.dealerName,
-        t('productTimesQty', {
-          productName: record.productName,
-          qty: record.receivedQty ?? record.qty,
-        }),
-      )}
+      subtitle={joinParts(showsDealer && record.dealerName, describeGoods(record, t))}
       detail={formatDay(record.createdAt)}
       detailTone="secondary"
       amount={formatMoney(record.amount)}

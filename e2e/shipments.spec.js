@@ -1,0 +1,83 @@
+import { createOrder, createUser, expect, signInUser, test } from './support';
+import { getButton, getVisibleText, openOrder } from './support/orders';
+import { createShipment, openListRow } from './support/shipments';
+
+async function openAsWarehouse(page, admin, tileName, orderNumber) {
+  await signInUser(page, await createUser(admin, 'warehouse'));
+  await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
+  // The warehouse also sees the orders of other tests.
+  await page.getByPlaceholder(/order/).fill(orderNumber);
+  await expect(page.getByRole('button', { name: /SO-\d/ })).toHaveCount(1);
+  await page.getByRole('button', { name: orderNumber }).click();
+}
+
+test('ships part of a waiting order', async ({ page, admin, company, openSignedInPage }) => {
+  const order = await createOrder(company, { qty: 10 });
+  await openAsWarehouse(page, admin, 'To ship', order.no);
+
+  await page.getByRole('textbox', { name: 'Carrier' }).fill('Deppon');
+  await page.getByRole('textbox', { name: 'Tracking number' }).fill('dpk 3001');
+  await page.getByRole('textbox', { name: /^Quantity of/ }).fill('6');
+  await getButton(page, 'Record shipment').click();
+  await expect(getVisibleText(page, 'DPK3001')).toBeVisible();
+
+  const dealerPage = await openSignedInPage(company.dealerUser);
+  await openOrder(dealerPage, order);
+  await expect(dealerPage.getByText('6 of 10 shipped')).toBeVisible();
+});
+
+test('adds a logistics event to the timeline', async ({ page, admin, company }) => {
+  const shipment = await createShipment(admin, company);
+  await openAsWarehouse(page, admin, 'Shipments', shipment.orderNo);
+
+  await getButton(page, 'Add event').click();
+  await page.getByRole('radio', { name: 'Out for delivery' }).click();
+  await page.getByRole('textbox', { name: 'Place' }).fill('Yinzhou');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/^Yinzhou · /)).toBeVisible();
+});
+
+test('returns the order to confirmed when its shipment is voided', async ({
+  page,
+  admin,
+  company,
+}) => {
+  const shipment = await createShipment(admin, company);
+  await openAsWarehouse(page, admin, 'Shipments', shipment.orderNo);
+
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: 'entered by mistake' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong order');
+  await getButton(page, 'Void shipment').click();
+
+  await expect(getVisibleText(page, 'Voided')).toBeVisible();
+  expect((await admin.api.get(`/orders/${shipment.orderId}`)).status).toBe('confirmed');
+});
+
+test('completes the order when the dealer confirms delivery', async ({ page, admin, company }) => {
+  const shipment = await createShipment(admin, company);
+  await signInUser(page, company.dealerUser);
+  await openListRow(page, 'Shipments', shipment.carrier);
+
+  await getButton(page, 'Confirm delivery').click();
+  await getButton(page, 'Yes, they arrived').click();
+
+  await expect(getVisibleText(page, 'Delivery confirmed')).toBeVisible();
+  expect((await admin.api.get(`/orders/${shipment.orderId}`)).status).toBe('completed');
+});
+
+test('lets the salesperson close a remainder', async ({ page, admin, company }) => {
+  const shipment = await createShipment(admin, company, { qty: 10, shippedQty: 6 });
+  await signInUser(page, company.salesperson);
+  await openListRow(page, 'Orders', shipment.orderNo);
+
+  await page.getByRole('button', { name: /^Close / }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('No longer needed');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Close / })
+    .click();
+
+  await expect(page.getByText('6 of 10 shipped · 4 closed')).toBeVisible();
+});

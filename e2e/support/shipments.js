@@ -1,0 +1,38 @@
+import { createOrder } from './factories';
+
+/** Submits an order for `qty` of the company's product, and ships `shippedQty` of it. */
+export async function createShipment(admin, company, { qty = 10, shippedQty = qty } = {}) {
+  const order = await createOrder(company, { qty });
+  return admin.api.post('/shipments', {
+    orderId: order.id,
+    carrier: 'SF Express',
+    trackingNo: 'SF1400000001',
+    lines: [{ productId: company.product.id, qty: shippedQty }],
+  });
+}
+
+/** Requests a return as the company's dealer user. */
+export function createReturn({ dealerUser, product }, shipment, qty) {
+  const body = { orderId: shipment.orderId, productId: product.id, qty, reason: 'Arrived damaged' };
+  return dealerUser.api.post('/returns', body);
+}
+
+export async function createApprovedReturn(company, shipment, qty) {
+  const record = await createReturn(company, shipment, qty);
+  await company.salesperson.api.post(`/processes/${record.processId}/approve`);
+  return record;
+}
+
+/** From Workbench, opens the list behind `tileName` and then the row that holds `rowText`. */
+export async function openListRow(page, tileName, rowText) {
+  await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
+  await page.getByRole('button', { name: rowText }).click();
+}
+
+/** From Workbench, opens the return form of the shipment's order and fills it in. */
+export async function fillReturnForm(page, shipment, qty) {
+  await openListRow(page, 'Orders', shipment.orderNo);
+  await page.getByRole('button', { name: 'Return goods' }).click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill(String(qty));
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The screens are cracked');
+}
