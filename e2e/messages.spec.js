@@ -1,13 +1,9 @@
-import { createOrder, expect, signInUser, test } from './support';
+import { createOrder, expect, signInAndWaitForPush, signInUser, test } from './support';
 
 const OVER_LIMIT_QTY = 101;
 
 test('pushes a new review to its reviewer over the WebSocket', async ({ page, company }) => {
-  const socketReady = page
-    .waitForEvent('websocket', (socket) => socket.url().endsWith('/api/push'))
-    .then((socket) => socket.waitForEvent('framereceived'));
-  await signInUser(page, company.salesperson);
-  await socketReady;
+  await signInAndWaitForPush(page, company.salesperson);
 
   const order = await createOrder(company, { qty: OVER_LIMIT_QTY });
 

@@ -1,4 +1,4 @@
-import { createUser, expect, signInUser, test } from './support';
+import { createUser, expect, signInAndWaitForPush, signInUser, test } from './support';
 import { getButton, getVisibleText } from './support/orders';
 import {
   createApprovedReturn,

@@ -72,12 +72,9 @@ test('lets the salesperson close a remainder', async ({ page, admin, company }) 
   await signInUser(page, company.salesperson);
   await openListRow(page, 'Orders', shipment.orderNo);
 
-  await page.getByRole('button', { name: /^Close / }).click();
+  await getButton(page, 'Close remainder').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('No longer needed');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Close / })
-    .click();
+  await getButton(page.getByRole('dialog'), 'Close remainder').click();
 
   await expect(page.getByText('6 of 10 shipped · 4 closed')).toBeVisible();
 });

@@ -13,3 +13,12 @@ export async function signInUser(page, user) {
   await submitSignIn(page, user);
   await expect(page.getByRole('tab', { name: 'Workbench' })).toBeVisible();
 }
+
+/** Signs in, and waits until the server has accepted the page's push connection. */
+export async function signInAndWaitForPush(page, user) {
+  const socketReady = page
+    .waitForEvent('websocket', (socket) => socket.url().endsWith('/api/push'))
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await signInUser(page, user);
+  await socketReady;
+}

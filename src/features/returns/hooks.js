@@ -1,7 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
-
-const PHOTO_MEMORY_TIME_MS = 5 * 60 * 1000;
 
 export const RETURNABLE_ORDER_SOURCE = {
   queryKey: ['returns', 'orders'],
@@ -21,13 +20,13 @@ export const useReturnFormQuery = ({ orderId, sourceProcessId }) =>
     enabled: Boolean(orderId || sourceProcessId),
   });
 
-/** A photo never changes, and is held in memory only, so it is gone after sign-out. */
+/** A photo never changes. It is held in memory only, and only while a screen shows it. */
 export const usePhotoQuery = (photoPath) =>
-  useScreenQuery({
+  useQuery({
     queryKey: ['returns', 'photos', photoPath],
     queryFn: () => api.getPhoto(photoPath),
     staleTime: 'static',
-    gcTime: PHOTO_MEMORY_TIME_MS,
+    gcTime: 0,
     meta: { isPersisted: false },
   });
 
