@@ -1,0 +1,30 @@
+import { createPrice } from '../../../dev/testing/prices';
+import { getToday, shiftDate } from '../../utils';
+import { getPeriodEnd } from './periods';
+import { copyPriceValues } from './priceForm';
+
+it.each([
+  ['2027-01-01', 12, '2027-12-31'],
+  ['2028-02-01', 1, '2028-02-29'],
+  ['2027-11-15', 3, '2028-02-14'],
+])('ends a period from %s of %i months on %s', (startDate, monthCount, expected) => {
+  expect(getPeriodEnd(startDate, monthCount)).toBe(expected);
+});
+
+it('starts the renewal of a price in force on the day after it ends', () => {
+  const values = copyPriceValues(createPrice({ daysLeft: 10 }));
+
+  expect(values.validFrom).toBe(shiftDate(getToday(), 11));
+});
+
+it('starts the renewal of an expired price today', () => {
+  const values = copyPriceValues(createPrice({ status: 'expired', daysLeft: -10 }));
+
+  expect(values).toMatchObject({ validFrom: getToday(), validTo: getPeriodEnd(getToday(), 12) });
+});
+
+it('keeps the end date of a rejected request', () => {
+  const price = createPrice({ status: 'rejected' });
+
+  expect(copyPriceValues(price)).toMatchObject({ validFrom: getToday(), validTo: price.validTo });
+});
