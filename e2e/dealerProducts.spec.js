@@ -46,14 +46,12 @@ test('authorises two lines at once', async ({ page, admin, company }) => {
   await openProductsTab(page, company);
 
   await getButton(page, 'Authorise a product line').click();
-  await getButton(page, 'Product lines').click();
   for (const { name } of lines) {
-    await page.getByRole('dialog').getByPlaceholder('Product line name').fill(name);
+    await page.getByPlaceholder('Product line name').fill(name);
     await expect(page.getByRole('checkbox')).toHaveCount(1);
     await page.getByRole('checkbox', { name }).click();
   }
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Authorise').click();
+  await getButton(page, 'Authorise 2 lines').click();
 
   await expect(getButton(page, `More actions for ${lines[0].name}`)).toBeVisible();
   await expect(page.getByRole('button', { name: product.name })).toBeVisible();
@@ -76,8 +74,10 @@ test('excludes a product and restores it', async ({ page, company }) => {
   await openProductsTab(page, company);
   await page.getByRole('button', { name: company.product.name }).click();
 
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Exclude product').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Exclude product' }).click();
+  const sheet = page.getByRole('dialog', { name: `Exclude ${company.product.name}?` });
+  await sheet.getByRole('button', { name: 'Exclude product' }).click();
   await expect(page.getByText('It is excluded for this dealer.')).toBeVisible();
   expect(await listOfferedNames(company)).toEqual([]);
 

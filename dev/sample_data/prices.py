@@ -52,7 +52,7 @@ PRICES = [
                 quota=60, is_from_dealer=True, first_order_qty=8),
     SamplePrice(33, "Shanghai", "EC-05", "79", 150, "Sold with every motor.",
                 outcome="withdraw", is_from_dealer=True),
-    SamplePrice(18, "Shanghai", "PX-32", "1150", 72, "Bottling line retrofit, 100 stations.",
+    SamplePrice(8, "Shanghai", "PX-32", "1150", 72, "Bottling line retrofit, 100 stations.",
                 quota=100, is_from_dealer=True, first_order_qty=18),
     SamplePrice(4, "Shanghai", "PX-16", "799", 200, "Agreed for the next quarter onwards.",
                 start_offset=21),

@@ -38,6 +38,7 @@ export const createComparison = (fields) => ({
   discountPercent: null,
   difference: null,
   quotaSaving: null,
+  prevailingPrice: null,
   isAboveList: false,
   ...fields,
 });

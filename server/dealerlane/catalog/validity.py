@@ -8,7 +8,7 @@ from dealerlane.core.clock import get_business_date
 
 EXPIRY_NOTICE_DAYS = 30
 
-# Evaluated at each execution, so module-level statements can hold it.
+# Evaluated at each execution, so module-level statements can hold it. A parameter overrides it.
 TODAY = bindparam("business_date", callable_=get_business_date, type_=Date)
 
 

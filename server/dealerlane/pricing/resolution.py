@@ -3,12 +3,15 @@
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 
+from dealerlane.catalog.validity import TODAY
+from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import Session
 from dealerlane.pricing.models import PriceKind, PriceRequest, PriceSource
 from dealerlane.pricing.status import IS_REPLACED, IS_VALID_TODAY
@@ -35,10 +38,14 @@ class ResolvedPrice:
 
 
 async def load_prices_in_force(
-    session: Session, dealer_id: UUID, product_ids: Collection[UUID]
+    session: Session, dealer_id: UUID, product_ids: Collection[UUID], day: date | None = None
 ) -> defaultdict[UUID, list[PriceRequest]]:
-    """Return today's prices by product, including special prices whose quota is used up."""
-    params = {"dealer_id": dealer_id, "product_ids": list(product_ids)}
+    """Return the prices of `day` (default today) by product, with used-up special prices."""
+    params = {
+        "dealer_id": dealer_id,
+        "product_ids": list(product_ids),
+        TODAY.key: day or get_business_date(),
+    }
     prices_by_product: defaultdict[UUID, list[PriceRequest]] = defaultdict(list)
     for price in await session.exec(VALID_PRICES, params=params):
         prices_by_product[price.product_id].append(price)

@@ -35,12 +35,18 @@ class PriceQuery(PageQuery):
     status: PriceStatus | None = None
 
 
-class PricePreviewQuery(ApiModel):
+class PriceTerms(ApiModel):
+    """As much of a request as has been entered."""
+
     kind: PriceKind = PriceKind.STANDING
-    dealer_id: UUID | None = None
-    product_id: UUID
     price: PositiveAmount | None = None
     qty: Quantity | None = None
+    valid_from: BusinessDate | None = None
+
+
+class PricePreviewQuery(PriceTerms):
+    dealer_id: UUID | None = None
+    product_id: UUID
 
 
 class PriceRowOutput(ApiModel):
@@ -87,7 +93,7 @@ class PriceOutput(PriceRowOutput):
 
 
 class PriceComparisonOutput(ApiModel):
-    """A requested price beside what the dealer pays today."""
+    """A requested price beside what the dealer pays today, and its effect on its first day."""
 
     list_price: Money
     current_price: Money
@@ -96,6 +102,9 @@ class PriceComparisonOutput(ApiModel):
     discount_percent: Percent | None = None
     difference: Money | None = Field(default=None, description="Requested minus current price")
     quota_saving: Money | None = Field(default=None, description="What the whole quota saves")
+    prevailing_price: Money | None = Field(
+        default=None, description="The price that applies without it, if that is no higher"
+    )
     is_above_list: bool = False
 
 

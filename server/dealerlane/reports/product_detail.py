@@ -23,7 +23,7 @@ from dealerlane.reports.product_figures import (
 )
 from dealerlane.reports.product_purchases import PurchaseSummaryOutput, summarize_purchases
 
-ProductAction = Literal["order", "requestPrice", "exclude", "restore"]
+ProductAction = Literal["order", "requestPrice", "renew", "exclude", "restore"]
 
 
 class DealerProductDetailOutput(DealerProductOutput):
@@ -36,12 +36,15 @@ class DealerProductDetailOutput(DealerProductOutput):
     allowed_actions: list[ProductAction]
 
 
-def list_allowed_actions(user: Principal, dealer: Dealer, product: Row) -> list[ProductAction]:
+def list_allowed_actions(
+    user: Principal, dealer: Dealer, product: Row, has_authorisation: bool
+) -> list[ProductAction]:
     is_orderable = product["is_on_offer"] and dealer.suspension_reason is None
     may_manage = user.has_permission(Permission.AUTHORISATION_MANAGE)
     is_allowed: dict[ProductAction, bool] = {
         "order": is_orderable and user.has_permission(Permission.ORDER_CREATE),
         "requestPrice": is_orderable and user.has_permission(Permission.PRICE_REQUEST),
+        "renew": may_manage and has_authorisation,
         "exclude": may_manage and product["is_on_offer"],
         "restore": may_manage and product["is_excluded"],
     }
@@ -84,5 +87,5 @@ async def get_dealer_product(
         is_on_offer=product["is_on_offer"],
         authorisation=authorisations[0] if authorisations else None,
         purchases=await summarize_purchases(context.session, dealer_id, product_id),
-        allowed_actions=list_allowed_actions(context.user, dealer, product),
+        allowed_actions=list_allowed_actions(context.user, dealer, product, bool(authorisations)),
     )

@@ -9,7 +9,7 @@ from dealerlane.core.database import fetch_rows
 from dealerlane.pricing.comparison import compare_price
 from dealerlane.pricing.models import PriceRequest
 from dealerlane.pricing.queries import build_price_output, select_price_details
-from dealerlane.pricing.schemas import PriceComparisonOutput, PriceOutput
+from dealerlane.pricing.schemas import PriceComparisonOutput, PriceOutput, PriceTerms
 from dealerlane.pricing.service import approve_price, decline_price
 from dealerlane.processes.handlers import ProcessHandler, ProcessHandlers
 from dealerlane.processes.models import Process, ProcessState, ProcessType
@@ -29,9 +29,8 @@ async def load_price_review(context: Context, process: Process) -> PriceReviewOu
     comparison = None
     if process.state is ProcessState.PENDING:
         product = await session.get_one(Product, price.product_id)
-        comparison = await compare_price(
-            session, price.dealer_id, product, price.kind, price.price, price.qty
-        )
+        terms = PriceTerms.model_validate(price)
+        comparison = await compare_price(session, price.dealer_id, product, terms)
     purchases = await summarize_purchases(session, price.dealer_id, price.product_id)
     return PriceReviewOutput(**dict(price), comparison=comparison, purchases=purchases)
 

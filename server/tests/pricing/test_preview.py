@@ -1,5 +1,10 @@
 from tests.support.api import get_field_error_code
-from tests.support.prices import create_standing_price, request_price
+from tests.support.prices import (
+    create_special_price,
+    create_standing_price,
+    get_date_in,
+    request_price,
+)
 
 PATH = "/price-requests/preview"
 
@@ -37,6 +42,21 @@ def test_price_of_the_same_minimum_is_named_as_replaced(company, dealer, product
     create_standing_price(company, dealer, product, "85", qty=10)
 
     assert preview_price(dealer, product, price="80", qty=10)["replacedPrice"] == "85.00"
+
+
+def test_price_that_would_not_be_the_lowest_is_flagged(company, dealer, product):
+    create_special_price(company, dealer, product, "70", quota=10)
+
+    assert preview_price(dealer, product, price="80")["prevailingPrice"] == "70.00"
+
+
+def test_renewal_neither_replaces_nor_loses_to_the_price_that_it_follows(company, dealer, product):
+    create_standing_price(company, dealer, product, "80", validTo=get_date_in(10))
+
+    preview = preview_price(dealer, product, price="80", validFrom=get_date_in(11))
+
+    assert preview["currentPrice"] == "80.00"
+    assert (preview["replacedPrice"], preview["prevailingPrice"]) == (None, None)
 
 
 def test_request_in_review_is_named(dealer, product):

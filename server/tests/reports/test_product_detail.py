@@ -61,14 +61,17 @@ def test_price_lists_only_the_lines_that_took_it(company, dealer, product):
 def test_each_side_gets_its_own_actions(company, dealer, product):
     salesperson_detail = get_detail(company.salesperson, dealer, product)
 
-    assert salesperson_detail["allowedActions"] == ["requestPrice", "exclude"]
+    assert salesperson_detail["allowedActions"] == ["requestPrice", "renew", "exclude"]
     assert get_detail(dealer, dealer, product)["allowedActions"] == ["order", "requestPrice"]
 
 
-def test_excluded_product_can_only_be_restored(company, dealer, product):
+def test_excluded_product_offers_restoration_and_no_price_request(company, dealer, product):
     exclude_product(company.salesperson, dealer, product)
 
-    assert get_detail(company.salesperson, dealer, product)["allowedActions"] == ["restore"]
+    assert get_detail(company.salesperson, dealer, product)["allowedActions"] == [
+        "renew",
+        "restore",
+    ]
 
 
 def test_dealer_cannot_open_a_product_of_a_line_that_it_never_held(company, dealer):

@@ -127,8 +127,6 @@ describe('authorising', () => {
     mockApi('get', '/product-lines', createPage(lines));
     await renderWithProviders(Route.AuthorisationForm, { params: { dealerId: 'dealer-1' } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Product lines' }));
-
     expect(await screen.findByRole('checkbox', { name: /Servo systems/ })).toBeDisabled();
     expect(screen.getByRole('checkbox', { name: /Sensors/ })).toBeEnabled();
   });

@@ -1,10 +1,6 @@
 import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
-
-// The most that the server renews in one request.
-const AUTHORISATION_PAGE_SIZE = 100;
-
-export const PRODUCT_LINE_SOURCE = { queryKey: ['productLines'], fetchPage: api.listProductLines };
+import { MAX_LINE_COUNT } from './authorisations';
 
 export const useCatalog = (dealerId, params, options) =>
   usePagedQuery({
@@ -28,9 +24,12 @@ export const useAuthorisationList = (params, options) =>
   usePagedQuery({
     queryKey: ['authorisations'],
     fetchPage: api.listAuthorisations,
-    params: { ...params, limit: AUTHORISATION_PAGE_SIZE },
+    params: { ...params, limit: MAX_LINE_COUNT },
     ...options,
   });
+
+export const useProductLineList = (params) =>
+  usePagedQuery({ queryKey: ['productLines'], fetchPage: api.listProductLines, params });
 
 export const useExpiryList = (params) =>
   usePagedQuery({ queryKey: ['expiries'], fetchPage: api.listExpiries, params });

@@ -17,11 +17,11 @@ function parseField(name, text) {
  * until `isCurrent`, its discount is that of an earlier keystroke.
  */
 export function usePricePreview({ control }) {
-  const { kind, dealerId, productId, ...typed } = useWatch({ control });
+  const { kind, dealerId, productId, validFrom, ...typed } = useWatch({ control });
   const typedPrice = parseField('price', typed.price);
   const price = useDebouncedValue(typedPrice, PREVIEW_DELAY_MS);
   const qty = useDebouncedValue(parseField('qty', typed.qty), PREVIEW_DELAY_MS);
-  const params = { kind, dealerId, productId, price, qty };
+  const params = { kind, dealerId, productId, validFrom, price, qty };
   const query = useScreenQuery({
     queryKey: ['prices', 'preview', params],
     queryFn: () => previewPrice(params),

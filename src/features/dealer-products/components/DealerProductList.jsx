@@ -12,8 +12,8 @@ import { LineMenu } from './LineMenu';
 import { ProductRow } from './ProductRow';
 import { RenewalSheet } from './RenewalSheet';
 
-const DEALER_FILTERS = ['lines', 'ownPrice', 'inReview', 'purchased'];
-const STAFF_FILTERS = [...DEALER_FILTERS, 'excluded'];
+const DEALER_FILTERS = ['ownPrice', 'inReview', 'purchased'];
+const STAFF_FILTERS = ['lines', ...DEALER_FILTERS, 'excluded'];
 
 const getItemType = (item) => item.type;
 

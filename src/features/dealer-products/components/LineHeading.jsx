@@ -34,14 +34,12 @@ export function LineHeading({ authorisation, onRenew, onOpenMenu }) {
       title={productLineName}
       action={actions}
     >
-      <Row gap="xs" rowGap="none" wrap>
-        <Text variant="caption" tone="secondary">
-          {region}
-        </Text>
+      <Text variant="caption" tone="secondary">
+        {`${region} · `}
         <Text variant="caption" tone={tone ?? 'secondary'}>
           {describeExpiry(authorisation)}
         </Text>
-      </Row>
+      </Text>
     </ListRow>
   );
 }

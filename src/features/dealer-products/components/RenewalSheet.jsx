@@ -2,22 +2,29 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
+  Card,
   CheckRow,
   ExpandableCard,
   FieldError,
   FormSheet,
+  ListRow,
   Stack,
   useField,
 } from '../../../design-system';
-import { choiceRule, getToday, joinParts, listRule } from '../../../utils';
+import { choiceRule, getToday, joinParts } from '../../../utils';
 import { describeExpiry, EndDateField, getPeriodEnd, getRenewalStart } from '../../prices';
-import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT } from '../authorisations';
+import {
+  AUTHORISATION_MONTH_COUNTS,
+  DEFAULT_MONTH_COUNT,
+  lineIdsRule,
+  toggleId,
+} from '../authorisations';
 import { useRenewLines } from '../hooks';
 
 // A longer checklist starts closed, so that the button stays in view.
 const MAX_OPEN_LINE_COUNT = 4;
 
-const schema = yup.object({ authorisationIds: listRule({ max: 100 }), validTo: choiceRule() });
+const schema = yup.object({ authorisationIds: lineIdsRule(), validTo: choiceRule() });
 
 /** The first day that none of `authorisations` covers. */
 function getSharedStart(authorisations) {
@@ -25,11 +32,14 @@ function getSharedStart(authorisations) {
   return starts.sort().at(-1) ?? getToday();
 }
 
+const describeLine = (line, showsDealer) => ({
+  title: line.productLineName,
+  subtitle: joinParts(showsDealer && line.dealerName, describeExpiry(line)),
+});
+
 function LineChecklist({ lines, showsDealer }) {
   const { t } = useTranslation('dealer-products');
   const { value: selectedIds, onChange } = useField('authorisationIds');
-  const toggleLine = (id, isChecked) =>
-    onChange(isChecked ? [...selectedIds, id] : selectedIds.filter((otherId) => otherId !== id));
   return (
     <Stack gap="sm">
       <ExpandableCard
@@ -40,10 +50,9 @@ function LineChecklist({ lines, showsDealer }) {
         {lines.map((line) => (
           <CheckRow
             key={line.id}
-            title={line.productLineName}
-            subtitle={joinParts(showsDealer && line.dealerName, describeExpiry(line))}
+            {...describeLine(line, showsDealer)}
             isChecked={selectedIds.includes(line.id)}
-            onChange={(isChecked) => toggleLine(line.id, isChecked)}
+            onChange={(isChecked) => onChange(toggleId(selectedIds, line.id, isChecked))}
           />
         ))}
       </ExpandableCard>
@@ -57,7 +66,13 @@ function RenewalFields({ lines, showsDealer }) {
   const selectedIds = useWatch({ name: 'authorisationIds' });
   return (
     <>
-      {lines.length > 1 && <LineChecklist lines={lines} showsDealer={showsDealer} />}
+      {lines.length > 1 ? (
+        <LineChecklist lines={lines} showsDealer={showsDealer} />
+      ) : (
+        <Card isDivided>
+          <ListRow icon="shield-check-outline" {...describeLine(lines[0], showsDealer)} />
+        </Card>
+      )}
       <EndDateField
         label={t('renewal.validTo')}
         startDate={getSharedStart(lines.filter(({ id }) => selectedIds.includes(id)))}
@@ -68,7 +83,7 @@ function RenewalFields({ lines, showsDealer }) {
 }
 
 /** Renews the authorisations in `sheet.value`, and any of `candidates` that the user adds. */
-export function RenewalSheet({ sheet, candidates, showsDealer }) {
+export function RenewalSheet({ sheet, candidates = [], showsDealer }) {
   const { t } = useTranslation('dealer-products');
   const renew = useRenewLines({ successMessage: (_, body) => t('renewal.done', body) });
   const chosenLines = sheet.value ?? [];
@@ -77,23 +92,18 @@ export function RenewalSheet({ sheet, candidates, showsDealer }) {
   const otherLines = candidates.filter(
     (line) => !authorisationIds.includes(line.id) && line.validTo < validTo,
   );
-  const [firstLine] = chosenLines;
-  const message =
-    chosenLines.length === 1
-      ? joinParts(firstLine.productLineName, firstLine.dealerName, describeExpiry(firstLine))
-      : undefined;
+  const lines = [...chosenLines, ...otherLines];
 
   return (
     <FormSheet
       sheet={sheet}
       title={t('renewal.title')}
-      message={message}
       schema={schema}
       defaultValues={{ authorisationIds, validTo }}
       submitLabel={t('renewal.submit')}
       write={renew}
     >
-      <RenewalFields lines={[...chosenLines, ...otherLines]} showsDealer={showsDealer} />
+      <RenewalFields lines={lines} showsDealer={showsDealer} />
     </FormSheet>
   );
 }

@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useDealerQuery } from '../../../components/useDealerQuery';
 import {
-  Callout,
   Card,
+  FieldError,
   FormLoader,
   FormScreen,
-  RecordField,
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, getToday, joinParts, listRule, textRule } from '../../../utils';
-import { describeExpiry, EndDateField, getPeriodEnd } from '../../prices';
-import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT } from '../authorisations';
-import { PRODUCT_LINE_SOURCE, useAuthorisationList, useAuthoriseLines } from '../hooks';
+import { choiceRule, getToday, textRule } from '../../../utils';
+import { EndDateField, getPeriodEnd } from '../../prices';
+import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT, lineIdsRule } from '../authorisations';
+import { ProductLineChecklist } from '../components/ProductLineChecklist';
+import { useAuthorisationList, useAuthoriseLines } from '../hooks';
 
 const schema = yup.object({
-  productLineIds: listRule({ max: 100 }),
+  productLineIds: lineIdsRule(),
   region: textRule(),
   validTo: choiceRule(),
 });
@@ -34,47 +35,38 @@ function AuthorisationForm({ dealer, authorisations }) {
     successMessage: (lines) => t('authorise.done', { count: lines.length }),
     onSuccess: () => navigation.goBack(),
   });
+  const lineIds = useWatch({ control: form.control, name: 'productLineIds' });
 
-  function describeLine(line) {
-    const current = authorisations.find(({ productLineId }) => productLineId === line.id);
-    const isAuthorised = Boolean(current) && current.status !== 'expired';
-    const detail = isAuthorised
-      ? t('authorise.authorised')
-      : t('authorise.productCount', { count: line.productCount });
-    return {
-      title: line.name,
-      subtitle: joinParts(detail, current && describeExpiry(current)),
-      isDisabled: isAuthorised,
-    };
-  }
+  const terms = (
+    <Card gap="lg">
+      <TextField name="region" label={t('authorise.region')} />
+      <EndDateField
+        label={t('authorise.validTo')}
+        startDate={getToday()}
+        monthCounts={AUTHORISATION_MONTH_COUNTS}
+      />
+    </Card>
+  );
 
   return (
     <FormScreen
       title={t('authorise.title')}
       subtitle={dealer.name}
-      submitLabel={t('authorise.submit')}
+      submitLabel={t('authorise.submit', { count: lineIds.length })}
+      summary={<FieldError name="productLineIds" />}
       form={form}
       write={authorise}
       toVariables={(values) => ({ ...values, dealerId: dealer.id })}
+      hasOwnScroll
     >
-      <Card gap="lg">
-        <RecordField
-          name="productLineIds"
-          label={t('authorise.lines')}
-          source={PRODUCT_LINE_SOURCE}
-          describeRecord={describeLine}
-          searchPlaceholder={t('authorise.searchHint')}
-          empty={{ icon: 'shape-outline', message: t('authorise.noLines') }}
-          isMultiple
-        />
-        <TextField name="region" label={t('authorise.region')} />
-        <EndDateField
-          label={t('authorise.validTo')}
-          startDate={getToday()}
-          monthCounts={AUTHORISATION_MONTH_COUNTS}
-        />
-      </Card>
-      <Callout tone="primary" icon="shield-check-outline" message={t('authorise.effect')} />
+      <ProductLineChecklist
+        header={terms}
+        authorisations={authorisations}
+        selectedIds={lineIds}
+        onChange={(ids) =>
+          form.setValue('productLineIds', ids, { shouldDirty: true, shouldValidate: true })
+        }
+      />
     </FormScreen>
   );
 }

@@ -15,6 +15,8 @@ import { ProductActions } from '../components/ProductActions';
 import { ProductSummary } from '../components/ProductSummary';
 import { useDealerProductQuery, usePurchaseList } from '../hooks';
 
+const MENU_ACTIONS = ['renew', 'exclude'];
+
 const getRecordKey = (record) => record.id ?? record.orderId;
 
 export function DealerProductDetailScreen({ route }) {
@@ -23,7 +25,7 @@ export function DealerProductDetailScreen({ route }) {
   const isDealerUser = useCurrentUser().side === 'dealer';
   const canReadOrders = usePermission('order.read');
   const [tab, setTab] = useState('history');
-  const exclusionSheet = useSheet();
+  const menuSheet = useSheet();
   const ids = { dealerId: route.params.dealerId, productId: route.params.productId };
   const productQuery = useDealerProductQuery(ids);
   const priceQuery = usePriceList(ids);
@@ -47,10 +49,10 @@ export function DealerProductDetailScreen({ route }) {
       label: t('detail.order'),
       onPress: linkTo(Route.OrderForm, { productId: product.id }),
     },
-    product.allowedActions.includes('exclude') && {
-      icon: 'cancel',
-      label: t('exclusion.action'),
-      onPress: exclusionSheet.open,
+    MENU_ACTIONS.some((action) => product.allowedActions.includes(action)) && {
+      icon: 'dots-horizontal',
+      label: t('actions.more'),
+      onPress: menuSheet.open,
     },
   ];
 
@@ -59,7 +61,7 @@ export function DealerProductDetailScreen({ route }) {
       title={product.name}
       subtitle={isDealerUser ? undefined : product.dealerName}
       actions={headerActions}
-      footer={<ProductActions product={product} exclusionSheet={exclusionSheet} />}
+      footer={<ProductActions product={product} menuSheet={menuSheet} />}
     >
       <PagedList
         query={{ ...listQuery, refetch }}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../design-system';
-import { compareMoney } from '../../../utils';
 
-function chooseEffect(kind, { isAboveList, difference, replacedPrice }) {
+function chooseEffect(kind, { isAboveList, difference, replacedPrice, prevailingPrice }) {
   if (difference === null) {
     return undefined;
   }
@@ -15,9 +14,7 @@ function chooseEffect(kind, { isAboveList, difference, replacedPrice }) {
   if (replacedPrice) {
     return { tone: 'info', key: 'effects.replaces' };
   }
-  return compareMoney(difference, '0') < 0
-    ? undefined
-    : { tone: 'warning', key: 'effects.notLower' };
+  return prevailingPrice ? { tone: 'warning', key: 'effects.notLower' } : undefined;
 }
 
 /** Says when a requested price would be refused, change nothing, or replace another. */

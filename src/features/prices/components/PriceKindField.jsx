@@ -7,7 +7,7 @@ import { DEFAULTS_BY_KIND } from '../priceForm';
 /** Standing or special. A switch also moves the quantity and end date, if they are defaults. */
 export function PriceKindField() {
   const { t } = useTranslation('prices');
-  const { getValues, setValue } = useFormContext();
+  const { clearErrors, getValues, setValue } = useFormContext();
   const field = useField('kind');
 
   function getDefaults(kind) {
@@ -19,6 +19,8 @@ export function PriceKindField() {
     Object.entries(getDefaults(field.value))
       .filter(([name, defaultValue]) => getValues(name) === defaultValue)
       .forEach(([name]) => setValue(name, getDefaults(kind)[name]));
+    // A price that one kind refuses may suit the other.
+    clearErrors(['price', 'qty']);
     field.onChange(kind);
   }
 

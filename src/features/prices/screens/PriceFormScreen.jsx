@@ -27,7 +27,7 @@ import { usePriceQuery, useRequestPrice } from '../hooks';
 import { copyPriceValues, createPriceValues, priceSchema } from '../priceForm';
 import { usePricePreview } from '../usePricePreview';
 
-const MONTH_COUNTS = [1, 3, 6, 12];
+const MONTH_COUNTS = [3, 6, 12];
 
 function PriceForm({ initialValues, dealerName, initialProduct }) {
   const { t } = useTranslation('prices');

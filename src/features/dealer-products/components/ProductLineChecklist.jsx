@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow, PagedList } from '../../../design-system';
+import { joinParts } from '../../../utils';
+import { describeExpiry } from '../../prices';
+import { toggleId } from '../authorisations';
+import { useProductLineList } from '../hooks';
+import { CardSegment } from './CardSegment';
+
+/** Every product line, to choose from. One that `authorisations` cover today is shown but fixed. */
+export function ProductLineChecklist({ header, authorisations, selectedIds, onChange }) {
+  const { t } = useTranslation('dealer-products');
+  const [search, setSearch] = useState('');
+  const query = useProductLineList({ search });
+
+  function renderLine(line, index) {
+    const current = authorisations.find(({ productLineId }) => productLineId === line.id);
+    const isAuthorised = Boolean(current) && current.status !== 'expired';
+    const detail = isAuthorised
+      ? t('authorise.authorised')
+      : t('authorise.productCount', { count: line.productCount });
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === query.items.length - 1}>
+        <CheckRow
+          title={line.name}
+          subtitle={joinParts(detail, current && describeExpiry(current))}
+          isChecked={selectedIds.includes(line.id) || isAuthorised}
+          // A line that someone else authorised meanwhile must stay free to deselect.
+          isDisabled={isAuthorised && !selectedIds.includes(line.id)}
+          onChange={(isChecked) => onChange(toggleId(selectedIds, line.id, isChecked))}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      search={{ value: search, onChange: setSearch, placeholder: t('authorise.searchHint') }}
+      empty={{ icon: 'shape-outline', message: t('authorise.noLines') }}
+      renderItem={renderLine}
+      isDense
+    />
+  );
+}
