@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
@@ -23,6 +24,20 @@ from dealerlane.customers.review_status import REJECTION_COMMENT
 from dealerlane.master_data.customer import Customer, CustomerState
 from dealerlane.processes.models import Process
 
+Successor = aliased(ProductRegistration)
+
+IS_SUPERSEDED = (col(ProductRegistration.state) == CustomerState.REGISTERED) & (
+    select(col(Successor.id))
+    .where(
+        col(Successor.customer_id) == ProductRegistration.customer_id,
+        col(Successor.product_id) == ProductRegistration.product_id,
+        func.lower(Successor.project_name) == func.lower(ProductRegistration.project_name),
+        col(Successor.state) == CustomerState.REGISTERED,
+        # Process ids are in submission order.
+        col(Successor.process_id) > ProductRegistration.process_id,
+    )
+    .exists()
+)
 REGISTRATIONS = (
     select(
         *(column for column in get_columns(ProductRegistration) if column.name != "process_id"),
@@ -31,6 +46,7 @@ REGISTRATIONS = (
         col(Product.name).label("product_name"),
         col(Product.code).label("product_code"),
         col(Product.unit),
+        IS_SUPERSEDED.label("is_superseded"),
     )
     .join_from(ProductRegistration, Customer)
     .join_from(ProductRegistration, Product)
@@ -51,7 +67,8 @@ def list_allowed_actions(user: Principal, row: Row) -> list[RegistrationAction]:
         return []
     if row["state"] in UNCLAIMED_STATES:
         return ["edit", "submit", "delete"]
-    return ["registerSecondary"] if row["state"] is CustomerState.REGISTERED else []
+    is_current = row["state"] is CustomerState.REGISTERED and not row["is_superseded"]
+    return ["registerSecondary"] if is_current else []
 
 
 def build_output(user: Principal, row: Row) -> RegistrationOutput:
@@ -68,6 +85,8 @@ async def fetch_registration_page(
         statement = statement.where(col(ProductRegistration.kind) == query.kind)
     if query.state:
         statement = statement.where(col(ProductRegistration.state) == query.state)
+    if query.state is CustomerState.REGISTERED:
+        statement = statement.where(~IS_SUPERSEDED)
     if query.customer_id:
         statement = statement.where(col(ProductRegistration.customer_id) == query.customer_id)
     if query.is_second_tier is not None:

@@ -37,7 +37,9 @@ class RegistrationSubmitInput(RegistrationPatch):
 
 class RegistrationQuery(PageQuery):
     kind: RegistrationKind | None = None
-    state: CustomerState | None = None
+    state: CustomerState | None = Field(
+        default=None, description="`registered` leaves out superseded registrations"
+    )
     customer_id: UUID | None = None
     is_second_tier: bool | None = None
 
@@ -64,6 +66,7 @@ class RegistrationOutput(ProductProjectValues):
     customer_id: UUID
     customer_name: str
     state: CustomerState
+    is_superseded: bool = Field(description="A later quantity was approved for the same project")
     process_id: UUID | None = Field(description="The latest review, if the user may open it")
     rejection_comment: str | None
     created_at: datetime

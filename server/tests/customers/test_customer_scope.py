@@ -31,7 +31,7 @@ def test_linked_user_sees_only_the_linked_customer(company, customer):
     assert list_customer_ids(linked_user) == [customer["id"]]
 
 
-@pytest.mark.parametrize(("preset_key", "is_visible"), [("salesManager", 1), ("salesperson", 0)])
+@pytest.mark.parametrize(("preset_key", "is_visible"), [("salesManager", True), ("salesperson", False)])
 def test_department_customers_are_visible_only_with_view_all(company, preset_key, is_visible):
     department = company.admin.post("/crm-departments", {"code": "EAST", "name": "East"})
     colleague = company.create_user("salesperson", crmDeptId=department["id"])

@@ -47,6 +47,20 @@ def test_project_can_return_to_an_earlier_quantity(company, request_secondary):
     assert request_secondary(qtyPerYear=120).status_code == 201
 
 
+@pytest.mark.parametrize(
+    ("project_name", "expected_quantities"), [("Carton sealer", [300]), ("Labeller", [300, 120])]
+)
+def test_approved_quantity_supersedes_only_that_of_the_same_project(
+    company, dealer, request_secondary, project_name, expected_quantities
+):
+    secondary = request_secondary(projectName=project_name, qtyPerYear=300).json()
+
+    approve_process(company.salesperson, secondary)
+
+    registrations = dealer.list_items("/product-registrations", state="registered")
+    assert [registration["qtyPerYear"] for registration in registrations] == expected_quantities
+
+
 def test_reviewer_sees_the_registration_that_it_follows(company, request_secondary):
     record = get_process(company.salesperson, request_secondary(qtyPerYear=300).json())["record"]
 

@@ -42,8 +42,7 @@ function LinkedOrderRow({ order, onPress }) {
   );
 }
 
-/** A contract's amount, terms and orders. `children` go under the amount. */
-export function ContractRecord({ contract, hasLinks = true, children }) {
+export function ContractRecord({ contract, hasLinks = true }) {
   const { t } = useTranslation('contracts');
   const linkTo = useRouteLink();
   const linkToRecord = (route, id) => (hasLinks ? linkTo(route, { id }) : undefined);
@@ -73,7 +72,6 @@ export function ContractRecord({ contract, hasLinks = true, children }) {
         <Note label={t('paymentClause')} text={contract.paymentClause} />
         <Note label={t('note')} text={contract.note} />
       </Card>
-      {children}
       {difference ? (
         <Callout
           tone="warning"

@@ -12,28 +12,27 @@ const OUTCOME_STYLES = {
   withdrawn: { icon: 'undo-variant', tone: 'neutral' },
 };
 
-function ContractReview({ contract }) {
+function ContractBody({ contract }) {
   const { t } = useTranslation('contracts');
   const linkTo = useRouteLink();
   const { processId, state } = contract;
   const lastStep = contract.history.at(-1);
 
-  return state in OUTCOME_STYLES ? (
-    <Card isDivided>
-      <ListRow
-        title={t(`outcomes.${state}`, { name: lastStep.userName })}
-        subtitle={formatDateTime(lastStep.time)}
-        onPress={linkTo(Route.ProcessDetail, { id: processId })}
-        {...OUTCOME_STYLES[state]}
-      />
-    </Card>
-  ) : (
-    <ReviewCallout
-      processId={processId}
-      state={state}
-      reviewerName={contract.currentReviewerName}
-      comment={lastStep.comment}
-    />
+  return (
+    <>
+      <ReviewCallout processId={processId} state={state} reviewerName={contract.currentReviewerName} comment={lastStep.comment} />
+      <ContractRecord contract={contract} />
+      {state in OUTCOME_STYLES && (
+        <Card isDivided>
+          <ListRow
+            title={t(`outcomes.${state}`, { name: lastStep.userName })}
+            subtitle={formatDateTime(lastStep.time)}
+            onPress={linkTo(Route.ProcessDetail, { id: processId })}
+            {...OUTCOME_STYLES[state]}
+          />
+        </Card>
+      )}
+    </>
   );
 }
 
@@ -62,11 +61,7 @@ export function ContractDetailScreen({ route }) {
       query={query}
       footer={renderActions}
     >
-      {(contract) => (
-        <ContractRecord contract={contract}>
-          <ContractReview contract={contract} />
-        </ContractRecord>
-      )}
+      {(contract) => <ContractBody contract={contract} />}
     </DetailScreen>
   );
 }

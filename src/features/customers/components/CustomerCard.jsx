@@ -20,7 +20,7 @@ export function CustomerCard({ customer, onPress }) {
     <RecordCard
       avatarName={customer.name}
       title={customer.name}
-      subtitle={joinParts(customer.region, customer.industry, describeHolder(customer, user))}
+      subtitle={joinParts(customer.region, describeHolder(customer, user) || customer.industry)}
       onPress={onPress}
     >
       <Row justify="space-between">

@@ -36,7 +36,7 @@ export function CustomerRegistrations({ customer, onAdd }) {
               registration.projectName,
               t('perYear', registration),
             )}
-            trailing={<RegistrationStateBadge state={registration.state} />}
+            trailing={<RegistrationStateBadge registration={registration} />}
             onPress={
               registration.processId || registration.allowedActions.length > 0
                 ? () => menuSheet.open(registration)

@@ -70,7 +70,7 @@ export function PredecessorField({ source, initialPredecessor, onProductSelect }
       source={source}
       searchPlaceholder={t('registrationSearchHint')}
       describeRecord={(record) => ({
-        title: joinParts(record.customerName, record.productName),
+        title: joinParts(record.productName, record.customerName),
         subtitle: describeProject(record),
       })}
       initialRecords={[initialPredecessor]}

@@ -8,6 +8,7 @@ const TONES_BY_STATUS = {
   applied: 'info',
   registered: 'success',
   rejected: 'error',
+  superseded: 'neutral',
 };
 
 /** A second-tier customer has no review of its own: its first approved product registers it. */
@@ -27,6 +28,7 @@ export function CustomerStateBadge({ customer }) {
   return <StatusBadge status={getCustomerStatus(customer)} />;
 }
 
-export function RegistrationStateBadge({ state }) {
-  return <StatusBadge status={state === 'applied' ? 'inReview' : state} />;
+export function RegistrationStateBadge({ registration: { state, isSuperseded } }) {
+  const status = state === 'applied' ? 'inReview' : state;
+  return <StatusBadge status={isSuperseded ? 'superseded' : status} />;
 }

@@ -24,7 +24,7 @@ function RegistrationCard({ registration, showsKind, onPress }) {
     <RecordCard
       title={registration.productName}
       subtitle={joinParts(registration.customerName, isMarkedSecondary && t('secondary'))}
-      badge={<RegistrationStateBadge state={registration.state} />}
+      badge={<RegistrationStateBadge registration={registration} />}
       detail={registration.projectName}
       amount={t('perYear', registration)}
       onPress={onPress}
@@ -50,7 +50,7 @@ export function RegistrationListScreen({ route }) {
   }));
 
   return (
-    <Screen title={t(kind ? `registrationListTitles.${kind}` : 'productRegistrations')}>
+    <Screen title={t(kind ? `processTypes.${PROCESS_TYPES_BY_KIND[kind]}` : 'productRegistrations')}>
       <PagedList
         query={query}
         search={{ value: search, onChange: setSearch, placeholder: t('registrationSearchHint') }}
