@@ -18,11 +18,3 @@ export function submitRegistration(user, customer, product) {
     qtyPerYear: 120,
   });
 }
-
-export function submitContract(user, order) {
-  return user.api.post('/contracts', {
-    orderIds: [order.id],
-    no: `HT-${createDigits(8)}`,
-    paymentClause: '30% in advance',
-  });
-}

@@ -20,7 +20,12 @@ function ContractBody({ contract }) {
 
   return (
     <>
-      <ReviewCallout processId={processId} state={state} reviewerName={contract.currentReviewerName} comment={lastStep.comment} />
+      <ReviewCallout
+        processId={processId}
+        state={state}
+        reviewerName={contract.currentReviewerName}
+        comment={lastStep.comment}
+      />
       <ContractRecord contract={contract} />
       {state in OUTCOME_STYLES && (
         <Card isDivided>

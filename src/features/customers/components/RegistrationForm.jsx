@@ -78,7 +78,13 @@ export function RegistrationForm({
       toVariables={toVariables}
       submitLabel={t('submitForReview')}
       secondaryAction={
-        <Button label={t('saveDraft')} variant="neutral" write={save} onPress={saveDraft} grow={1.3} />
+        <Button
+          label={t('saveDraft')}
+          variant="neutral"
+          write={save}
+          onPress={saveDraft}
+          grow={1.3}
+        />
       }
     >
       {registration?.rejectionComment ? (

@@ -30,7 +30,9 @@ export function CustomerReviewView({ process, record }) {
         name={record.customer.name}
         badge={<ProcessStateBadge state={process.state} />}
       />
-      {process.state === 'pending' && <Note text={t(`requests.${process.type}.effect`, { name: process.initiatorName })} />}
+      {process.state === 'pending' && (
+        <Note text={t(`requests.${process.type}.effect`, { name: process.initiatorName })} />
+      )}
       <CustomerFacts customer={record.customer} />
       {openCustomer ? <Link label={t('openCustomer')} onPress={openCustomer} /> : null}
     </Card>

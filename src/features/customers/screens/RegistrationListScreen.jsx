@@ -50,7 +50,9 @@ export function RegistrationListScreen({ route }) {
   }));
 
   return (
-    <Screen title={t(kind ? `processTypes.${PROCESS_TYPES_BY_KIND[kind]}` : 'productRegistrations')}>
+    <Screen
+      title={t(kind ? `processTypes.${PROCESS_TYPES_BY_KIND[kind]}` : 'productRegistrations')}
+    >
       <PagedList
         query={query}
         search={{ value: search, onChange: setSearch, placeholder: t('registrationSearchHint') }}

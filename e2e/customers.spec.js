@@ -1,0 +1,130 @@
+import { createCompany, createOrder, createTaxId, expect, signInUser, test } from './support';
+import { createCustomer } from './support/customers';
+import { getButton, getVisibleText, openPendingReview } from './support/orders';
+
+const openCustomerList = (page) =>
+  page.getByRole('button', { name: /^(Customers|Second-tier customers)/ }).click();
+
+async function openCustomer(page, customer) {
+  await openCustomerList(page);
+  await page.getByRole('button', { name: customer.name }).click();
+}
+
+async function fillCustomerForm(page, taxId) {
+  await openCustomerList(page);
+  await expect(page.getByText('No records yet')).toBeVisible();
+  await getButton(page, 'Add customer').click();
+  await page.getByRole('textbox', { name: 'Company name' }).fill('Yongtai Packaging');
+  await page.getByRole('textbox', { name: 'Tax ID', exact: true }).fill(taxId);
+  await page.getByRole('textbox', { name: 'Region' }).fill('Zhejiang');
+}
+
+async function deleteOpenCustomer(page) {
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete customer').click();
+  await getButton(page, 'Delete').click();
+}
+
+test('refuses to register a customer whose tax ID is already used', async ({ page, company }) => {
+  const { taxId } = await createCustomer(company.manager);
+  await signInUser(page, company.salesperson);
+  await fillCustomerForm(page, taxId);
+
+  await getButton(page, 'Register customer').click();
+
+  await expect(page.getByText('Customer already registered')).toBeVisible();
+});
+
+test("lists a dealer's own customers and no others", async ({ page, admin, company }) => {
+  const ownCustomer = await createCustomer(company.dealerUser);
+  const directCustomer = await createCustomer(company.salesperson);
+  const otherCustomer = await createCustomer((await createCompany(admin)).dealerUser);
+  await signInUser(page, company.dealerUser);
+
+  await openCustomerList(page);
+
+  await expect(page.getByText(ownCustomer.name)).toBeVisible();
+  await expect(page.getByText(otherCustomer.name)).toHaveCount(0);
+  await expect(page.getByText(directCustomer.name)).toHaveCount(0);
+});
+
+test('registers a customer once the superior approves', async ({
+  page,
+  company,
+  openSignedInPage,
+}) => {
+  await signInUser(page, company.salesperson);
+  await fillCustomerForm(page, createTaxId());
+  await getButton(page, 'Register customer').click();
+  await expect(page.getByText(`Waiting for ${company.manager.name}.`)).toBeVisible();
+  const managerPage = await openSignedInPage(company.manager);
+
+  await openPendingReview(managerPage, /Customer registration.*Yongtai Packaging/);
+  await getButton(managerPage, 'Approve').click();
+
+  await expect(getVisibleText(page, 'Registered')).toBeVisible();
+});
+
+test('applies for a draft customer from its detail', async ({ page, company }) => {
+  const customer = await createCustomer(company.salesperson);
+  await signInUser(page, company.salesperson);
+  await openCustomer(page, customer);
+
+  await getButton(page, 'Apply for customer').click();
+  await getButton(page, 'Submit for review').click();
+
+  await expect(
+    page.getByRole('button', { name: /Customer application.*Pending review/ }),
+  ).toBeVisible();
+});
+
+test('lets a dealer edit a second-tier customer', async ({ page, company }) => {
+  const customer = await createCustomer(company.dealerUser);
+  await signInUser(page, company.dealerUser);
+  await openCustomer(page, customer);
+
+  await getButton(page, 'Edit customer').click();
+  await page.getByRole('textbox', { name: 'Contact', exact: true }).fill('Du Kang');
+  await getButton(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'Du Kang')).toBeVisible();
+});
+
+test('removes a deleted customer from the list', async ({ page, company }) => {
+  const customer = await createCustomer(company.dealerUser);
+  await signInUser(page, company.dealerUser);
+  await openCustomer(page, customer);
+
+  await deleteOpenCustomer(page);
+
+  await expect(page.getByText('Add the companies you sell to')).toBeVisible();
+});
+
+test('says why a customer with orders cannot be deleted', async ({ page, company }) => {
+  const customer = await createCustomer(company.dealerUser);
+  await createOrder(company, { customerId: customer.id });
+  await signInUser(page, company.dealerUser);
+  await openCustomer(page, customer);
+
+  await deleteOpenCustomer(page);
+
+  await expect(page.getByText('This customer has orders')).toBeVisible();
+});
+
+test('lets an administrator reassign a customer', async ({ page, admin, company }) => {
+  const customer = await createCustomer(company.salesperson);
+  await signInUser(page, admin);
+  await openCustomerList(page);
+  await page.getByPlaceholder('Name, tax ID or contact').fill(customer.name);
+  await page.getByRole('button', { name: customer.name }).click();
+
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: /^Reassign customer/ }).click();
+  await getButton(page, 'New owner').click();
+  const ownerSheet = page.getByRole('dialog', { name: 'New owner' });
+  await ownerSheet.getByPlaceholder('Search').fill(company.manager.name);
+  await ownerSheet.getByRole('radio', { name: company.manager.name }).click();
+  await getButton(page, 'Reassign').click();
+
+  await expect(page.getByText(`Reassigned to ${company.manager.name}`)).toBeVisible();
+});
