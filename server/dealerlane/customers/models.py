@@ -31,6 +31,7 @@ class ProductRegistration(Record, table=True):
             where="kind = 'first' AND state <> 'rejected'",
         ),
         Index(None, "customer_id", "id"),
+        Index(None, "state", "id"),
         CheckConstraint("qty_per_year BETWEEN 1 AND 999999", name="qty_per_year"),
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select, union_all
 from sqlmodel import col
 
 from dealerlane.core.database import Session
@@ -25,7 +25,15 @@ IS_IN_REVIEW = (
 PENDING_REGISTRATION_COUNT = count_registrations(
     col(ProductRegistration.state) == CustomerState.APPLIED
 )
-HAS_PENDING_REVIEW = IS_IN_REVIEW | (PENDING_REGISTRATION_COUNT > 0)
+# A union lets the list start from the few pending rows instead of testing every customer.
+HAS_PENDING_REVIEW = col(Customer.id).in_(
+    union_all(
+        select(col(Process.ref_id)).where(col(Process.state) == ProcessState.PENDING),
+        select(col(ProductRegistration.customer_id)).where(
+            col(ProductRegistration.state) == CustomerState.APPLIED
+        ),
+    )
+)
 # Changing the name or tax ID would pass an approval on to another company.
 IS_IDENTITY_CLAIMED = (col(Customer.state) == CustomerState.REGISTERED) | (
     count_registrations(col(ProductRegistration.state).not_in(UNCLAIMED_STATES)) > 0

@@ -748,6 +748,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_product_registration_state_id"),
+        "product_registration",
+        ["state", "id"],
+        unique=False,
+    )
+    op.create_index(
         "uq_product_registration_first",
         "product_registration",
         ["customer_id", "product_id"],

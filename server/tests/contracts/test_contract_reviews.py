@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.api import describe_error
 from tests.support.contracts import reload_contract, request_contract, submit_contract
-from tests.support.orders import reload_order, request_change, submit_order
+from tests.support.orders import build_lines, reload_order, request_change, submit_order
 from tests.support.processes import approve_process, get_process, reject_process, withdraw_process
 
 
@@ -66,6 +66,16 @@ def test_cancelled_order_no_longer_counts(company, order, contract):
     (row,) = company.salesperson.list_items("/contracts")
 
     assert (row["ordersTotal"], row["difference"]) == ("0.00", "1000.00")
+
+
+def test_closed_remainder_no_longer_counts(company, product, order, contract):
+    lines = build_lines((product, 6))
+    shipment = {"orderId": order["id"], "carrier": "SF", "trackingNo": "SF1", "lines": lines}
+    company.admin.post("/shipments", shipment)
+
+    company.salesperson.post(f"/orders/{order['id']}/close", {"reason": "Out of stock"})
+
+    assert reload_contract(company.salesperson, contract)["difference"] == "400.00"
 
 
 @pytest.mark.parametrize(("state", "expected_count"), [("pending", 1), ("approved", 0)])

@@ -31,7 +31,9 @@ def test_linked_user_sees_only_the_linked_customer(company, customer):
     assert list_customer_ids(linked_user) == [customer["id"]]
 
 
-@pytest.mark.parametrize(("preset_key", "is_visible"), [("salesManager", True), ("salesperson", False)])
+@pytest.mark.parametrize(
+    ("preset_key", "is_visible"), [("salesManager", True), ("salesperson", False)]
+)
 def test_department_customers_are_visible_only_with_view_all(company, preset_key, is_visible):
     department = company.admin.post("/crm-departments", {"code": "EAST", "name": "East"})
     colleague = company.create_user("salesperson", crmDeptId=department["id"])
@@ -91,6 +93,13 @@ def test_list_filters_by_pending_review(company, customer):
     in_review = create_customer(company, processType="customerApp")
 
     assert list_customer_ids(company.salesperson, hasPendingReview=True) == [in_review["id"]]
+
+
+def test_pending_product_registration_counts_as_a_pending_review(company, customer, product):
+    create_customer(company)
+    create_registration(company.salesperson, customer, product)
+
+    assert list_customer_ids(company.salesperson, hasPendingReview=True) == [customer["id"]]
 
 
 def test_list_filters_out_second_tier_customers(company, customer, second_tier_customer):
