@@ -31,7 +31,7 @@ test('lets the reviewer enlarge the photo', async ({ page, company, openSignedIn
   await getButton(reviewerPage, 'Enlarge photo').click();
 
   const photo = reviewerPage.getByRole('img', { name: 'Photo of the returned goods' });
-  await expect(photo).toHaveJSProperty('naturalWidth', page.viewportSize().width);
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', page.viewportSize().width);
 });
 
 test('keeps the photo out of the stored cache', async ({ page }) => {
