@@ -6,6 +6,7 @@ import { DealerProductDetailScreen } from './screens/DealerProductDetailScreen';
 import { ExpiringListScreen } from './screens/ExpiringListScreen';
 
 export { DealerProductList } from './components/DealerProductList';
+export { useAuthorisationList } from './hooks';
 
 export const locales = { en, zh };
 

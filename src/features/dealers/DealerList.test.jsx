@@ -29,6 +29,7 @@ it('shows the credit that a dealer has used', async () => {
 
 it.each([
   ['¥48,200 overdue', { overdue: '48200.00' }],
+  ['¥0.40 overdue', { overdue: '0.40' }],
   ['Over limit', { isOverLimit: true }],
   ['1 line expires in 12 days', { expiryDates: [shiftDate(getToday(), 12)] }],
   ['2 lines expiring, the first today', { expiryDates: [getToday(), shiftDate(getToday(), 9)] }],

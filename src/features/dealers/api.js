@@ -8,17 +8,11 @@ export const countDealers = (params) => http.get('/dealers/counts', params);
 /** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
 export const listOwners = (params) => http.get('/dealers/owners', params);
 
-/** @returns {Promise<Schemas['DealerOutput']>} */
-export const getDealer = (id) => http.get(`/dealers/${id}`);
-
 /** @returns {Promise<Schemas['DealerOverviewOutput']>} */
 export const getOverview = (id) => http.get(`/dealers/${id}/overview`);
 
 /** @returns {Promise<{items: Schemas['ActivityOutput'][], nextCursor: ?string}>} */
 export const listActivity = (id, params) => http.get(`/dealers/${id}/activity`, params);
-
-/** @returns {Promise<{items: Schemas['AuthorisationOutput'][], nextCursor: ?string}>} */
-export const listAuthorisations = (params) => http.get('/authorisations', params);
 
 /** @returns {Promise<{items: Schemas['TermChangeOutput'][], nextCursor: ?string}>} */
 export const listTermChanges = (params) => http.get('/payment-terms', params);

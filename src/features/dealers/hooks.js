@@ -15,13 +15,6 @@ export const useDealerCounts = ({ search, ownerId }) =>
     meta: { isPersisted: !search },
   });
 
-export const useDealerQuery = (id) =>
-  useScreenQuery({
-    queryKey: ['dealers', id],
-    queryFn: () => api.getDealer(id),
-    enabled: Boolean(id),
-  });
-
 export const useOverviewQuery = (id) =>
   useScreenQuery({ queryKey: ['dealers', id, 'overview'], queryFn: () => api.getOverview(id) });
 
@@ -30,13 +23,6 @@ export const useActivityList = (id, params) =>
     queryKey: ['dealers', id, 'activity'],
     fetchPage: (pageParams) => api.listActivity(id, pageParams),
     params,
-  });
-
-export const useAuthorisationList = (dealerId) =>
-  usePagedQuery({
-    queryKey: ['authorisations'],
-    fetchPage: api.listAuthorisations,
-    params: { dealerId },
   });
 
 export const useTermChangeList = (dealerId) =>

@@ -11,11 +11,11 @@ export function describeLastOrder({ lastOrderAt }, t) {
     return t('lastOrder.never');
   }
   const dayCount = -countDaysUntil(lastOrderAt);
-  if (dayCount <= 0) {
-    return t('lastOrder.today');
+  if (dayCount <= 1) {
+    return t(dayCount === 1 ? 'lastOrder.yesterday' : 'lastOrder.today');
   }
   return dayCount <= RECENT_DAY_COUNT
-    ? t('lastOrder.daysAgo', { count: dayCount })
+    ? t('lastOrder.daysAgo', { dayCount })
     : t('lastOrder.onDate', { date: formatShortDate(lastOrderAt) });
 }
 
@@ -23,5 +23,6 @@ export function describeLastOrder({ lastOrderAt }, t) {
 export function describeExpiries({ expiryDates }, t) {
   const dayCount = countDaysUntil(expiryDates[0]);
   const when = dayCount > 0 ? t('expiry.inDays', { count: dayCount }) : t('expiry.today');
-  return t('expiry.lines', { count: expiryDates.length, when });
+  const lineCount = expiryDates.length;
+  return t(lineCount === 1 ? 'expiry.oneLine' : 'expiry.severalLines', { lineCount, when });
 }

@@ -1,13 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Meter, RecordCard, Row, Stack, Text } from '../../../design-system';
-import { formatWholeMoney, isPositiveMoney, joinParts } from '../../../utils';
+import {
+  compareMoney,
+  formatMoney,
+  formatWholeMoney,
+  isPositiveMoney,
+  joinParts,
+} from '../../../utils';
 import { describeExpiries, describeLastOrder } from '../wording';
+
+// A remainder of a few fen would otherwise read as ¥0 overdue.
+const formatOverdue = (amount) =>
+  compareMoney(amount, '100') < 0 ? formatMoney(amount) : formatWholeMoney(amount);
 
 function listAttentionBadges(dealer, t) {
   return [
     dealer.isSuspended && { label: t('filters.suspended'), tone: 'neutral' },
     isPositiveMoney(dealer.overdue) && {
-      label: t('attention.overdue', { amount: formatWholeMoney(dealer.overdue) }),
+      label: t('attention.overdue', { amount: formatOverdue(dealer.overdue) }),
       tone: 'error',
     },
     dealer.isOverLimit && { label: t('attention.overLimit'), tone: 'error' },

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDealerQuery } from '../../../components/useDealerQuery';
 import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
 import { PriceList } from '../../prices';
 import { DealerActionSheets } from '../components/DealerActionSheets';
-import { useDealerQuery } from '../hooks';
 import { ActivityTab } from '../tabs/ActivityTab';
 import { OverviewTab } from '../tabs/OverviewTab';
 import { TermsTab } from '../tabs/TermsTab';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDealerQuery } from '../../../components/useDealerQuery';
 import { Callout, FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
 import { useCurrentUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -13,7 +14,7 @@ import {
   toDealerBody,
   toProfileValues,
 } from '../dealerForm';
-import { useCreateDealer, useDealerQuery, useUpdateDealer } from '../hooks';
+import { useCreateDealer, useUpdateDealer } from '../hooks';
 
 function NewDealerForm({ navigation }) {
   const { t } = useTranslation('dealers');

@@ -2,6 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { ReviewerNotice } from '../../../components/ReviewerNotice';
+import { useDealerQuery } from '../../../components/useDealerQuery';
 import { useProcessQuery } from '../../../components/useProcessQuery';
 import {
   Callout,
@@ -19,7 +20,7 @@ import { useDebouncedValue } from '../../../hooks';
 import { groupDigits, reasonRule } from '../../../utils';
 import { LimitOutcome } from '../components/LimitOutcome';
 import { creditLimitRule, termDaysRule } from '../dealerForm';
-import { useDealerQuery, useLimitPreview, useRequestTermChange } from '../hooks';
+import { useLimitPreview, useRequestTermChange } from '../hooks';
 
 const COMMON_TERM_DAYS = ['0', '30', '45', '60', '90'];
 const limitRule = creditLimitRule();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, PagedList, RecordCard } from '../../../design-system';
 import { joinParts } from '../../../utils';
-import { useAuthorisationList } from '../hooks';
+import { useAuthorisationList } from '../../dealer-products';
 
 const TONES_BY_STATUS = { valid: 'success', expiring: 'warning', expired: 'neutral' };
 
@@ -9,7 +9,7 @@ export function AuthorisationsTab({ dealerId }) {
   const { t } = useTranslation('dealers');
   return (
     <PagedList
-      query={useAuthorisationList(dealerId)}
+      query={useAuthorisationList({ dealerId })}
       empty={{ icon: 'shield-check-outline', message: t('myInfo.noAuthorisationHint') }}
       renderItem={({ productLineName, region, validTo, status }) => (
         <RecordCard

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useDealerQuery } from '../../../components/useDealerQuery';
 import { Callout, Card, Detail, ListRow, QueryContent } from '../../../design-system';
 import { AgeingCard } from '../components/AgeingCard';
 import { CreditBreakdown } from '../components/CreditBreakdown';
@@ -6,7 +7,7 @@ import { DealerIdentity } from '../components/DealerIdentity';
 import { ProfileSection } from '../components/ProfileSection';
 import { PersonRow } from '../components/RelatedSections';
 import { SalesChart } from '../components/SalesChart';
-import { useDealerQuery, useOverviewQuery } from '../hooks';
+import { useOverviewQuery } from '../hooks';
 import { describeExpiries } from '../wording';
 
 /** A dealer's company, as its own users see it. */
