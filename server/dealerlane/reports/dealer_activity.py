@@ -38,12 +38,10 @@ from dealerlane.master_data.organisation import User
 from dealerlane.orders.models import Order, OrderEvent, OrderEventKind
 from dealerlane.processes.models import Process, ProcessHistory
 
-# A review step comes from its process, and a shipment's steps stay on the order's own timeline.
-SHOWN_ORDER_EVENTS = (
-    OrderEventKind.SUBMITTED,
-    OrderEventKind.REMAINDER_CLOSED,
-    OrderEventKind.CANCELLED,
-)
+# An order within the limit shows as submitted, and one that was reviewed as confirmed.
+IS_SHOWN_ORDER_EVENT = col(OrderEvent.kind).in_(
+    [OrderEventKind.SUBMITTED, OrderEventKind.REMAINDER_CLOSED, OrderEventKind.CANCELLED]
+) | ((col(OrderEvent.kind) == OrderEventKind.CONFIRMED) & col(OrderEvent.process_id).is_not(None))
 
 ActivitySource = Literal["dealer", "order", "process", "ledger"]
 
@@ -111,7 +109,7 @@ ORDER_EVENTS = (
         record_id=col(Order.id),
     )
     .join_from(OrderEvent, Order)
-    .where(col(OrderEvent.kind).in_(SHOWN_ORDER_EVENTS), col(Order.confirmed_at).is_not(None))
+    .where(IS_SHOWN_ORDER_EVENT, col(Order.confirmed_at).is_not(None))
 )
 REVIEW_STEPS = select_activity(
     "process",

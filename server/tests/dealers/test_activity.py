@@ -63,6 +63,12 @@ def test_timeline_leaves_out_other_dealers(company, dealer, product):
     assert list_kinds(company.salesperson, dealer, category="orders") == []
 
 
+def test_approved_over_limit_order_is_listed_once_among_orders(company, dealer, product):
+    approve_process(company.salesperson, submit_order(dealer, product, 500))
+
+    assert list_kinds(company.salesperson, dealer, category="orders") == ["confirmed"]
+
+
 def test_cancelled_draft_is_not_activity(company, dealer, product):
     draft = submit_order(dealer, product, 1, isDraft=True)
     dealer.post(f"/orders/{draft['id']}/cancel", {})

@@ -16,6 +16,7 @@ const STYLES_BY_KIND = {
   productRestored: { icon: 'restore', tone: 'primary' },
 
   submitted: { icon: 'cart-outline', tone: 'info' },
+  confirmed: { icon: 'cart-check', tone: 'info' },
   remainderClosed: { icon: 'cart-minus', tone: 'neutral' },
   cancelled: { icon: 'cart-off', tone: 'neutral' },
 

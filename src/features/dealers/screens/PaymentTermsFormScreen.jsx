@@ -17,6 +17,7 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks';
+import { Route } from '../../../routes';
 import { groupDigits, reasonRule } from '../../../utils';
 import { LimitOutcome } from '../components/LimitOutcome';
 import { creditLimitRule, termDaysRule } from '../dealerForm';
@@ -72,7 +73,9 @@ function PaymentTermsForm({ dealer, source, navigation }) {
   });
   const request = useRequestTermChange({
     successMessage: (change) => t('terms.sent', { name: change.currentReviewerName }),
-    onSuccess: () => navigation.goBack(),
+    // Behind a reopened form is the old review, which would look as if nothing had been sent.
+    onSuccess: ({ processId }) =>
+      source ? navigation.replace(Route.ProcessDetail, { id: processId }) : navigation.goBack(),
   });
 
   return (
