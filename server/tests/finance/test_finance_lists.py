@@ -84,6 +84,19 @@ def test_search_finds_a_number_without_its_hyphen(accountant, dealer):
     assert list_numbers(dealer, "/receipts", search="rc12") == ["RC-1207"]
 
 
+@pytest.mark.usefixtures("records")
+@pytest.mark.parametrize("path", LIST_PATHS)
+def test_search_finds_a_dealer_by_name(company, accountant, product, path):
+    other_dealer = company.create_dealer(name="无锡博远")
+    create_invoice(company, other_dealer, product, 1, date="2027-02-10")
+    record_receipt(accountant, other_dealer, "1")
+    issue_statement(accountant, other_dealer, "2027-02")
+
+    rows = accountant.list_items(path, search="博远")
+
+    assert {row["dealerId"] for row in rows} == {other_dealer.dealer_id}
+
+
 def test_unpaid_filter_leaves_out_paid_invoices(company, accountant, dealer, product):
     create_invoice(company, dealer, product, 1, no="A1")
     create_invoice(company, dealer, product, 1, no="A2")

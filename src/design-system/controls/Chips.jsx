@@ -29,7 +29,12 @@ export function Chip({
       hitSlop={spacing.xs}
       style={[styles.chip, fill]}
     >
-      <Text variant={isSelected ? 'label' : 'bodySmall'} tone={tone} style={styles.label}>
+      <Text
+        variant={isSelected ? 'label' : 'bodySmall'}
+        tone={tone}
+        numberOfLines={trailingIcon ? 1 : undefined}
+        style={styles.label}
+      >
         {count ? `${label} ${count}` : label}
       </Text>
       {trailingIcon ? <Icon name={trailingIcon} size={16} tone={tone} /> : null}

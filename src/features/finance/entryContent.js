@@ -1,5 +1,5 @@
 import { Route } from '../../routes';
-import { compareMoney, formatMoney, formatShortDate, joinParts } from '../../utils';
+import { compareMoney, formatMoney, formatShortDate } from '../../utils';
 
 export const ENTRY_STYLES = {
   openingBalance: { icon: 'book-open-outline', tone: 'primary' },
@@ -35,13 +35,14 @@ function describeEntryDetail(entry, t) {
   }
 }
 
-/** Words a ledger entry as `{icon, tone, title, subtitle, amount, amountTone}`. */
+/** Words a ledger entry as `{icon, tone, title, date, detail, amount, amountTone}`. */
 export function describeEntry(entry, t) {
   const titleKey = entry.reversedKind ? `reversals.${entry.reversedKind}` : `entries.${entry.kind}`;
   return {
     ...ENTRY_STYLES[entry.kind],
     title: t(titleKey, { no: entry.referenceNumber }),
-    subtitle: joinParts(formatShortDate(entry.date), describeEntryDetail(entry, t)),
+    date: formatShortDate(entry.date),
+    detail: describeEntryDetail(entry, t),
     amount: formatMoney(entry.amount, { isSigned: true }),
     amountTone: compareMoney(entry.amount, '0') < 0 ? 'success' : undefined,
   };

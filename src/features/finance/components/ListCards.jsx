@@ -55,13 +55,12 @@ export function ReceiptCard({ record: receipt, dealerName }) {
 export function StatementCard({ record: statement, dealerName }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
-  const month = formatMonth(statement.month);
   return (
     <RecordCard
       icon="file-table-outline"
       tone={TONES_BY_STATEMENT_STATE[statement.state]}
-      title={dealerName ?? month}
-      subtitle={dealerName && month}
+      title={formatMonth(statement.month)}
+      subtitle={dealerName}
       badge={<StatementBadge state={statement.state} />}
       detail={t('closing')}
       amount={formatMoney(statement.closing)}
@@ -73,12 +72,12 @@ export function StatementCard({ record: statement, dealerName }) {
 export function EntryCard({ record: entry, dealerName }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
-  const { subtitle, ...content } = describeEntry(entry, t);
+  const { date, detail, ...content } = describeEntry(entry, t);
   return (
     <RecordCard
       {...content}
-      subtitle={dealerName}
-      detail={subtitle}
+      subtitle={joinParts(dealerName, detail)}
+      detail={date}
       onPress={linkTo(...getEntryTarget(entry))}
     />
   );

@@ -9,13 +9,26 @@ import {
 } from '../../../design-system';
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatMoney, formatMonth } from '../../../utils';
+import { formatMoney, formatMonth, joinParts } from '../../../utils';
 import { PagedCard } from '../components/PagedCard';
 import { StatementBadge } from '../components/StateBadges';
 import { StatementActions } from '../components/StatementActions';
 import { StatementHistory } from '../components/StatementHistory';
 import { describeEntry, getEntryTarget } from '../entryContent';
 import { useStatementLineList, useStatementQuery } from '../hooks';
+
+function LineRow({ line }) {
+  const { t } = useTranslation('finance');
+  const linkTo = useRouteLink();
+  const { date, detail, ...content } = describeEntry(line, t);
+  return (
+    <ListRow
+      {...content}
+      subtitle={joinParts(date, detail)}
+      onPress={linkTo(...getEntryTarget(line))}
+    />
+  );
+}
 
 function StatementBody({ statement, lineQuery }) {
   const { t } = useTranslation('finance');
@@ -48,13 +61,7 @@ function StatementBody({ statement, lineQuery }) {
         <PagedCard
           query={lineQuery}
           empty={<Callout message={t('statement.noLines')} />}
-          renderRow={(line) => (
-            <ListRow
-              key={line.id}
-              {...describeEntry(line, t)}
-              onPress={linkTo(...getEntryTarget(line))}
-            />
-          )}
+          renderRow={(line) => <LineRow key={line.id} line={line} />}
         />
       </Section>
       {!isUnderDiscussion && <StatementHistory statement={statement} />}
