@@ -2,13 +2,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index
+from sqlalchemy import CheckConstraint, ColumnElement, Index, any_, func
 from sqlmodel import Field, SQLModel, col, select
 
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import declare_scope, get_scope_filter
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_unique
 from dealerlane.master_data.customer import Customer, CustomerState
+from dealerlane.master_data.organisation import Side
 
 # A customer or a registration in one of these states is neither in review nor approved.
 UNCLAIMED_STATES = (CustomerState.DRAFT, CustomerState.REJECTED)
@@ -64,8 +65,12 @@ class CustomerSnapshot(SQLModel, table=True):
 
 
 def build_registration_scope(user: Principal) -> ColumnElement[bool]:
-    customer_ids = select(Customer.id).where(get_scope_filter(user, Customer))
-    return col(ProductRegistration.customer_id).in_(customer_ids.correlate(None))
+    customer_id = col(ProductRegistration.customer_id)
+    customer_ids = select(Customer.id).where(get_scope_filter(user, Customer)).correlate(None)
+    if user.side is Side.SALES:
+        # With IN, PostgreSQL expects half of all customers to match and scans every registration.
+        return customer_id == any_(func.array(customer_ids.scalar_subquery()))
+    return customer_id.in_(customer_ids)
 
 
 declare_scope(ProductRegistration, build_registration_scope)

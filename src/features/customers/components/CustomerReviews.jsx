@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { PROCESS_TYPE_STYLES } from '../../../components/processTypes';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { Card, ListRow, Section } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
@@ -22,7 +21,6 @@ export function CustomerReviews({ reviews }) {
             )}
             trailing={<ProcessStateBadge state={review.state} />}
             onPress={linkTo(Route.ProcessDetail, { id: review.id })}
-            {...PROCESS_TYPE_STYLES[review.type]}
           />
         ))}
       </Card>
