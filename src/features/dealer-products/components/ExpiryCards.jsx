@@ -5,15 +5,18 @@ import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney, joinParts } from '../../../utils';
 import { describeExpiry, describeQuantity } from '../../prices';
+import { useRowIcon } from '../useRowIcon';
 import { RenewButton } from './RenewButton';
 
 const URGENT_DAY_COUNT = 7;
 
-function ExpiryCard({ record, title, detail, badgeLabel, onRenew, ...rowProps }) {
+function ExpiryCard({ record, icon, title, detail, badgeLabel, onRenew, ...rowProps }) {
+  const rowIcon = useRowIcon(icon);
   const name = joinParts(title, record.dealerName);
   return (
     <Card isDivided>
       <ListRow
+        icon={rowIcon}
         title={title}
         subtitle={record.dealerName}
         trailing={null}

@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton, ListRow, Row, spacing, Text } from '../../../design-system';
 import { describeExpiry } from '../../prices';
 import { TONES_BY_AUTHORISATION_STATUS } from '../authorisations';
+import { useRowIcon } from '../useRowIcon';
 import { RenewButton } from './RenewButton';
-
-// Below this width, the line's name needs the room of its icon.
-const MIN_WIDTH_FOR_ICON = 360;
 
 /** An authorised line at the top of its card. Without `onOpenMenu` it is read-only. */
 export function LineHeading({ authorisation, onRenew, onOpenMenu }) {
   const { t } = useTranslation('dealer-products');
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const { productLineName, region, status } = authorisation;
   const tone = TONES_BY_AUTHORISATION_STATUS[status];
-  const icon = status === 'expired' ? 'shield-off-outline' : 'shield-check-outline';
+  const icon = useRowIcon(status === 'expired' ? 'shield-off-outline' : 'shield-check-outline');
   const actions = onOpenMenu && (
     <Row gap="none" style={styles.actions}>
       {status !== 'valid' && <RenewButton name={productLineName} onPress={onRenew} />}
@@ -29,7 +26,7 @@ export function LineHeading({ authorisation, onRenew, onOpenMenu }) {
 
   return (
     <ListRow
-      icon={hasIcon ? icon : undefined}
+      icon={icon}
       tone={status === 'expired' ? 'neutral' : 'primary'}
       title={productLineName}
       action={actions}

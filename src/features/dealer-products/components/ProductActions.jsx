@@ -42,7 +42,7 @@ export function ProductActions({ product, menuSheet }) {
           />
         )}
         {canRequestPrice && (
-          <Button label={t('detail.apply')} onPress={linkTo(Route.PriceForm, ids)} grow />
+          <Button label={t('detail.apply')} onPress={linkTo(Route.PriceForm, ids)} grow={1.15} />
         )}
         {product.allowedActions.includes('restore') && (
           <Button
