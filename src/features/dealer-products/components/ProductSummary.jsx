@@ -54,6 +54,7 @@ function PriceTodayCard({ product }) {
         />
       ) : null}
       <Divider bold />
+      <KeyValue label={t('detail.title')} value={product.name} />
       <KeyValue label={t('detail.code')} value={product.code} />
       {authorisation ? (
         <KeyValue

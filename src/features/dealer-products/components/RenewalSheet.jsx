@@ -40,10 +40,14 @@ const describeLine = (line, showsDealer) => ({
 function LineChecklist({ lines, showsDealer }) {
   const { t } = useTranslation('dealer-products');
   const { value: selectedIds, onChange } = useField('authorisationIds');
+  const soleLine = selectedIds.length === 1 && lines.find(({ id }) => id === selectedIds[0]);
+  const title = soleLine
+    ? joinParts(soleLine.productLineName, showsDealer && soleLine.dealerName)
+    : t('renewal.selectedCount', { count: selectedIds.length });
   return (
     <Stack gap="sm">
       <ExpandableCard
-        title={t('renewal.selectedCount', { count: selectedIds.length })}
+        title={title}
         subtitle={selectedIds.length < lines.length ? t('renewal.selectionHint') : undefined}
         isInitiallyOpen={lines.length <= MAX_OPEN_LINE_COUNT}
       >

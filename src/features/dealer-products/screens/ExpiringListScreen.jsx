@@ -14,7 +14,7 @@ export function ExpiringListScreen() {
   const [search, setSearch] = useState('');
   const [kind, setKind] = useState(null);
   const query = useExpiryList({ search, kind });
-  const lines = useAuthorisationList({ isExpiring: true }).items;
+  const { items: lines, hasNextPage: hasMoreLines } = useAuthorisationList({ isExpiring: true });
   const renewalSheet = useSheet();
   const canRenewAll = lines.length > 1 && kind !== 'price' && !search;
 
@@ -27,7 +27,7 @@ export function ExpiringListScreen() {
     <ActionBar>
       {canRenewAll && (
         <Button
-          label={t('renewal.all', { count: lines.length })}
+          label={t(hasMoreLines ? 'renewal.first' : 'renewal.all', { count: lines.length })}
           icon="autorenew"
           isDisabled={!isOnline}
           onPress={() => renewalSheet.open(lines)}
