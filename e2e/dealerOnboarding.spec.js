@@ -26,12 +26,10 @@ async function enterDealer(page, name) {
 
 async function authoriseLine(page, productLine) {
   await page.getByRole('button', { name: /^No product line authorised/ }).click();
-  await page.getByRole('button', { name: /^Product lines/ }).click();
-  await page.getByRole('dialog').getByRole('searchbox').fill(productLine.name);
+  await page.getByPlaceholder('Product line name').fill(productLine.name);
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: productLine.name }).check();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Authorise').click();
+  await getButton(page, 'Authorise 1 line').click();
 }
 
 async function requestTerms(page) {
