@@ -7,9 +7,8 @@ import {
   submitSignIn,
   test,
 } from './support';
+import { getTextbox } from './support/dealers';
 import { getButton } from './support/orders';
-
-const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function submitApplication(apiUrl) {
   const name = `Applicant ${createDigits(8)}`;

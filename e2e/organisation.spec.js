@@ -1,7 +1,6 @@
 import { createMobile, createRole, createUser, expect, signInUser, test } from './support';
+import { getTextbox } from './support/dealers';
 import { getButton } from './support/orders';
-
-const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function openUser(page, admin, user) {
   await signInUser(page, admin);
@@ -56,7 +55,7 @@ test.describe('on a new installation', () => {
     await getTextbox(page, 'Name').fill('Sales');
     await getButton(page, 'Save').click();
     const picker = page.getByRole('combobox', { name: 'CRM department of Sales' });
-    await picker.selectOption({ label: 'East (CN-EAST)' });
+    await picker.selectOption({ label: 'East' });
 
     await expect(page.getByText('Mapping saved')).toBeVisible();
     expect((await admin.api.get('/departments')).items[0].crmDeptName).toBe('East');

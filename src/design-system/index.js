@@ -52,7 +52,7 @@ export { CheckField, ChoiceField, PickerField, SelectField } from './form/Choice
 export { DateField } from './form/DateField';
 export { ChooserField, FieldError, FieldFrame } from './form/FieldFrame';
 export { FormLoader } from './form/FormLoader';
-export { FormScreen, OfflineFormBanner } from './form/FormScreen';
+export { ErrorHint, FormScreen, OfflineFormBanner } from './form/FormScreen';
 export { FormSheet, ReasonSheet } from './form/FormSheet';
 export { QuantityField } from './form/QuantityField';
 export { RecordField } from './form/RecordField';

@@ -15,12 +15,13 @@ from dealerlane.access_control.permissions import (
     resolve_permissions,
 )
 from dealerlane.access_control.principals import Context, Principal, load_principals
-from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.access_control.scope import build_dealer_filter, get_scope_filter
 from dealerlane.core.errors import ForbiddenError
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import Role, Side, User, UserCustomer
 from dealerlane.organisation.hierarchy import load_ancestor_ids
+from dealerlane.processes.models import Process, ProcessState
 
 # No salesperson can hold these, yet a dealer's user whom they approve needs them.
 DEALER_ACTIONS = PERMISSIONS_BY_SIDE[Side.DEALER] - EVERY_SIDE
@@ -57,7 +58,8 @@ def shares_crm_department(actor: Principal, user: Principal) -> bool:
     return not are_both_sales or actor.crm_dept_id == user.crm_dept_id
 
 
-async def has_rows_outside_scope(context: Context, users: Sequence[Principal]) -> bool:
+async def has_rows_beyond_actor(context: Context, users: Sequence[Principal]) -> bool:
+    """Look for a dealer, a customer or a pending review that only `users` can act on."""
     user_ids = [user.id for user in users]
     dealer_ids = {user.dealer_id for user in users if user.dealer_id}
     linked_ids = select(UserCustomer.customer_id).where(col(UserCustomer.user_id).in_(user_ids))
@@ -69,7 +71,17 @@ async def has_rows_outside_scope(context: Context, users: Sequence[Principal]) -
         or_(col(Customer.owner_id).in_(user_ids), col(Customer.id).in_(linked_ids)),
         ~get_scope_filter(context.user, Customer),
     )
-    return (await context.session.exec(select(dealers.exists() | customers.exists()))).one()
+    reviews = select(Process.id).where(
+        Process.state == ProcessState.PENDING,
+        col(Process.current_reviewer_id).in_(user_ids),
+        or_(
+            col(Process.initiator_id) == context.user.id,
+            col(Process.dealer_id).is_not(None)
+            & ~build_dealer_filter(context.user, col(Process.dealer_id)),
+        ),
+    )
+    has_rows = or_(dealers.exists(), customers.exists(), reviews.exists())
+    return (await context.session.exec(select(has_rows))).one()
 
 
 async def can_manage_users(context: Context, user_filter: ColumnElement[bool]) -> bool:
@@ -85,7 +97,7 @@ async def can_manage_users(context: Context, user_filter: ColumnElement[bool]) -
         and can_grant_permissions(actor, user.side, user.permissions)
         and shares_crm_department(actor, user)
         for user in users
-    ) and not await has_rows_outside_scope(context, users)
+    ) and not await has_rows_beyond_actor(context, users)
 
 
 async def can_manage_user(context: Context, user_id: UUID) -> bool:

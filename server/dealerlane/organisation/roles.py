@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func
 from sqlmodel import col, select
 
-from dealerlane.access_control.permissions import Permission
+from dealerlane.access_control.permissions import ALL_PERMISSIONS, Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
@@ -43,7 +43,7 @@ async def load_editable_role(context: Context, role_id: UUID) -> Role:
 def set_grants(context: Context, role: Role, grants: list[str]) -> None:
     if not can_define_role(context.user, grants):
         raise AuthorityError(context.user, "permissions", field="permissions")
-    role.permissions = sorted(set(grants))
+    role.permissions = [ALL_PERMISSIONS] if ALL_PERMISSIONS in grants else sorted(set(grants))
 
 
 async def create_role(context: Context, body: RoleInput) -> Role:

@@ -40,6 +40,10 @@ def test_role_names_the_sides_that_it_suits(company, permissions, expected_sides
     assert company.create_role(permissions)["sides"] == expected_sides
 
 
+def test_wildcard_replaces_the_other_grants(company):
+    assert company.create_role(["order.read", "*"])["permissions"] == ["*"]
+
+
 def test_duplicate_name_is_refused_in_any_letter_case(company):
     response = company.admin.request("POST", "/roles", {"name": "ADMINISTRATOR", "permissions": []})
 

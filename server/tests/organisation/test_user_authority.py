@@ -3,6 +3,7 @@
 import pytest
 
 from tests.support.api import describe_error, get_field_error_code
+from tests.support.orders import submit_order
 from tests.support.organisation import (
     BEYOND_AUTHORITY,
     add_crm_department,
@@ -11,6 +12,7 @@ from tests.support.organisation import (
     request_password_reset,
     request_user_update,
 )
+from tests.support.processes import transfer_process
 
 
 @pytest.fixture
@@ -153,6 +155,25 @@ def test_colleague_with_a_customer_out_of_scope_cannot_be_reset(company, team_le
 
 def test_own_superior_cannot_be_reset(company, team_lead):
     request_user_update(company.admin, team_lead, superiorId=company.salesperson.id)
+
+    response = request_password_reset(team_lead, company.salesperson)
+
+    assert describe_error(response) == BEYOND_AUTHORITY
+
+
+def test_reviewer_of_a_dealer_out_of_scope_cannot_be_reset(company, team_lead, product):
+    order = submit_order(company.create_dealer(ownerId=company.manager.id), product, 101)
+    transfer_process(company.manager, order, company.salesperson)
+
+    response = request_password_reset(team_lead, company.salesperson)
+
+    assert describe_error(response) == BEYOND_AUTHORITY
+
+
+def test_reviewer_of_ones_own_request_cannot_be_reset(company, team_lead, dealer):
+    terms = {"termDays": 60, "creditLimit": "90000.00", "reason": "Growing fast"}
+    request = team_lead.post("/payment-terms", {"dealerId": dealer.dealer_id} | terms)
+    transfer_process(company.admin, request, company.salesperson)
 
     response = request_password_reset(team_lead, company.salesperson)
 

@@ -16,8 +16,8 @@ export function OfflineFormBanner() {
   );
 }
 
-// A field in error may be scrolled out of view.
-function ErrorHint() {
+/** Goes above a form's Submit, because a field in error may be scrolled out of view. */
+export function ErrorHint() {
   const { t } = useTranslation();
   const { errors } = useFormState();
   return Object.keys(errors).length > 0 ? (

@@ -22,10 +22,10 @@ export function ApplicationList() {
       avatarName={application.name}
       title={application.name}
       meta={formatRelativeTime(application.createdAt)}
-      subtitle={joinParts(application.company, application.mobile)}
+      subtitle={application.company}
       detail={
         application.state === 'pending'
-          ? t(`accountKinds.${application.side}`)
+          ? joinParts(t(`accountKinds.${application.side}`), application.mobile)
           : t(`decidedBy.${application.state}`, { name: application.handledByName })
       }
       detailTone={DETAIL_TONES[application.state]}

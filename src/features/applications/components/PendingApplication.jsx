@@ -10,6 +10,7 @@ import {
   Card,
   createSubmitHandler,
   Detail,
+  ErrorHint,
   ReasonSheet,
   Section,
   useSheet,
@@ -33,7 +34,7 @@ export function PendingApplication({ query, onApprove }) {
   const toVariables = (values) => ({ id, ...values });
 
   const renderFooter = () => (
-    <ActionBar>
+    <ActionBar summary={<ErrorHint />}>
       <Button label={t('reject')} variant="danger" write={reject} onPress={rejectSheet.open} grow />
       <Button
         label={t('approve')}

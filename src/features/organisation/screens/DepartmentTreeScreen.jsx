@@ -8,15 +8,18 @@ import { DepartmentSheet } from '../components/DepartmentSheet';
 import { TreeRow } from '../components/TreeRow';
 import { useAllCrmDepartments, useDepartmentList, useSaveDepartment } from '../hooks';
 
+// Names may repeat, and then the code tells them apart.
+function toCrmOption({ id, name, code }, _index, crmDepartments) {
+  const isAmbiguous = crmDepartments.some((other) => other.name === name && other.id !== id);
+  return { value: id, label: isAmbiguous ? `${name} (${code})` : name };
+}
+
 export function DepartmentTreeScreen() {
   const { t } = useTranslation('organisation');
   const linkTo = useRouteLink();
   const [search, setSearch] = useState('');
   const query = useDepartmentList({ search });
-  const crmOptions = useAllCrmDepartments().data?.map(({ id, name, code }) => ({
-    value: id,
-    label: `${name} (${code})`,
-  }));
+  const crmOptions = useAllCrmDepartments().data?.map(toCrmOption);
   const sheet = useSheet();
   const map = useSaveDepartment({ successMessage: t('departments.mapped') });
 

@@ -17,12 +17,12 @@ function renderTree(departments) {
   mockApi('get', '/crm-departments', ({ query }) =>
     query.cursor
       ? createPage([{ id: 'crm-2', name: 'South', code: 'S' }])
-      : createPage([{ id: 'crm-1', name: 'East', code: 'E' }], { nextCursor: 'next' }),
+      : createPage([{ id: 'crm-1', name: 'South', code: 'S1' }], { nextCursor: 'next' }),
   );
   return renderWithProviders(Route.DepartmentTree);
 }
 
-it('offers the CRM departments of every page', async () => {
+it('tells CRM departments of one name apart, across pages', async () => {
   await renderTree([DEPARTMENT]);
 
   const name = 'CRM department of Sales Division, South (S)';
