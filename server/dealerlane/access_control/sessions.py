@@ -71,6 +71,8 @@ async def find_session_user(session: Session, token: str, *, is_activity: bool) 
             .where(col(UserSession.token_hash) == token_hash)
             .values(idle_expires_at=now + IDLE_TIMEOUT)
         )
+        # Holding this row for the rest of the request could deadlock with `end_sessions`.
+        await session.commit()
     return build_principal(row)
 
 

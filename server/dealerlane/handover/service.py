@@ -56,12 +56,14 @@ async def get_holdings(context: Context, user_id: UUID) -> HoldingsOutput:
     )
 
 
-async def lock_owned_dealer_ids(context: Context, owner_id: UUID) -> Sequence[UUID]:
+async def lock_held_ids(
+    context: Context, model: type[Record], is_held: ColumnElement[bool]
+) -> Sequence[UUID]:
     statement = (
-        select(Dealer.id)
-        .where(Dealer.owner_id == owner_id, get_scope_filter(context.user, Dealer))
-        .order_by(col(Dealer.id))
-        .with_for_update(of=Dealer, key_share=True)
+        select(model.id)
+        .where(is_held, get_scope_filter(context.user, model))
+        .order_by(col(model.id))
+        .with_for_update(of=model, key_share=True)
     )
     return (await context.session.exec(statement)).all()
 
@@ -69,7 +71,8 @@ async def lock_owned_dealer_ids(context: Context, owner_id: UUID) -> Sequence[UU
 async def hand_over_user(context: Context, user_id: UUID, body: HandoverInput) -> None:
     """Transfer whichever of the dealers and customers the actor may, then disable the user."""
     # Before the organisation lock, in the order of every request that starts a review.
-    dealer_ids = await lock_owned_dealer_ids(context, user_id)
+    dealer_ids = await lock_held_ids(context, Dealer, col(Dealer.owner_id) == user_id)
+    await lock_held_ids(context, Customer, build_direct_customer_filter(user_id))
     context = await begin_change(context, Permission.USER_MANAGE)
     can_transfer_dealers = context.user.has_permission(Permission.DEALER_TRANSFER)
     can_transfer_customers = context.user.has_permission(Permission.CUSTOMER_REASSIGN)

@@ -32,7 +32,7 @@ from dealerlane.processes.reviewers import (
     require_reviewer,
 )
 from dealerlane.processes.schemas import TransferInput
-from dealerlane.processes.service import lock_process_for_review
+from dealerlane.processes.service import lock_process_dealer, lock_process_for_review
 from dealerlane.processes.visibility import can_decide_process
 
 
@@ -70,6 +70,7 @@ async def list_transfer_targets(context: Context, process_id: UUID, search: str)
 
 
 async def transfer_process(context: Context, process_id: UUID, transfer: TransferInput) -> None:
+    await lock_process_dealer(context, process_id)
     await lock_organisation(context.session, is_shared=True)
     process = await lock_process_for_review(context, process_id)
     if process.type is ProcessType.USER_APP:

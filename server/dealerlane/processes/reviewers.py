@@ -21,6 +21,7 @@ async def lock_organisation(session: Session, *, is_shared: bool = False) -> Non
     """Held exclusively while users or roles change, and shared while a reviewer is chosen.
 
     Otherwise a process could go to a reviewer who is being disabled at that moment.
+    Take it after the locks on dealers and customers, and before those on processes.
     """
     acquire = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
     await session.exec(select(acquire(ORGANISATION_LOCK_ID)))

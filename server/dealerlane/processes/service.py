@@ -77,10 +77,14 @@ async def start_application_process(
     return process
 
 
-async def lock_process(context: Context, process_id: UUID) -> Process:
+async def lock_process_dealer(context: Context, process_id: UUID) -> None:
     process = await load_record(context, Process, process_id)
     if process.dealer_id:
         await lock_unscoped_record(context.session, Dealer, process.dealer_id)
+
+
+async def lock_process(context: Context, process_id: UUID) -> Process:
+    await lock_process_dealer(context, process_id)
     return await lock_unscoped_record(context.session, Process, process_id)
 
 
