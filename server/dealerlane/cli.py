@@ -1,19 +1,22 @@
-"""Administrative commands: `python -m dealerlane.cli --help`."""
+"""Administrative commands: `dealerlane --help`, or `python -m dealerlane.cli --help`."""
 
 import asyncio
 import json
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
 from alembic import command
 from alembic.config import Config
+from asyncpg import UndefinedTableError
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from dealerlane.core.database import Database, Session
-from dealerlane.core.database_errors import translate_database_errors
-from dealerlane.core.errors import ApiError
+from dealerlane.core.database_errors import get_driver_error, translate_database_errors
+from dealerlane.core.errors import ApiError, UnavailableError
 from dealerlane.core.fields import Account, Name, Password
 from dealerlane.core.schemas import InputModel
 from dealerlane.finance.ledger_check import find_ledger_differences
@@ -33,23 +36,47 @@ class AdministratorInput(InputModel):
 
 def exit_with_error(message: str) -> NoReturn:
     typer.echo(message, err=True)
-    raise typer.Exit(1)
+    raise SystemExit(1)
+
+
+@contextmanager
+def report_expected_errors() -> Iterator[None]:
+    """Exit with one line instead of a traceback for an error that the operator can fix."""
+    try:
+        with translate_database_errors():
+            yield
+    except UnavailableError as error:
+        cause = get_driver_error(error.__cause__)
+        exit_with_error(f"The database at DATABASE_URL is unavailable: {cause!r}")
+    except ApiError as error:
+        exit_with_error(str(error))
+    except DBAPIError as error:
+        if not isinstance(get_driver_error(error), UndefinedTableError):
+            raise
+        exit_with_error("The database at DATABASE_URL lacks a table: run `dealerlane migrate`")
 
 
 def run_in_transaction(operation: Callable[[Session], Awaitable[Result]]) -> Result:
     async def run_and_commit() -> Result:
         database = Database()
         try:
-            with translate_database_errors():
-                async with database.create_session() as session, session.begin():
-                    return await operation(session)
+            async with database.create_session() as session, session.begin():
+                return await operation(session)
         finally:
             await database.close_connections()
 
-    try:
+    with report_expected_errors():
         return asyncio.run(run_and_commit())
-    except ApiError as error:
-        exit_with_error(str(error))
+
+
+def find_migrations_directory() -> Path:
+    """A wheel holds the migrations inside the package, and the checkout beside it."""
+    packaged_directory = Path(__file__).parent / "migrations"
+    return (
+        packaged_directory
+        if packaged_directory.is_dir()
+        else Path(__file__).parents[1] / "migrations"
+    )
 
 
 @cli.command("create-admin")
@@ -76,8 +103,10 @@ def create_admin(
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to the newest schema."""
     config = Config()
-    config.set_main_option("script_location", str(Path(__file__).parent.parent / "migrations"))
-    command.upgrade(config, "head")
+    # Alembic interpolates `%` in its options.
+    config.set_main_option("script_location", str(find_migrations_directory()).replace("%", "%%"))
+    with report_expected_errors():
+        command.upgrade(config, "head")
 
 
 @cli.command("check-ledger")

@@ -11,23 +11,40 @@ from dealerlane.core.settings import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+# Below the app's 15 seconds, so that the app receives the 503.
+REQUEST_TIMEOUT_SECONDS = 12
+# PostgreSQL enforces these itself, so they also free the locks of a process that hangs.
+REQUEST_LIMITS = {
+    "lock_timeout": "5s",
+    "statement_timeout": f"{REQUEST_TIMEOUT_SECONDS}s",
+    "idle_in_transaction_session_timeout": f"{REQUEST_TIMEOUT_SECONDS}s",
+}
 
 Session = AsyncSession
 Row = dict[str, Any]
 AnySelect = Select[*tuple[Any, ...]]
 
 
-async def connect_database() -> "asyncpg.Connection[asyncpg.Record]":
-    # JIT compilation takes longer than any of this server's queries.
+class Connection(asyncpg.Connection):
+    async def close(self, *, timeout: float | None = None) -> None:  # noqa: ASYNC109
+        """Close without waiting for PostgreSQL's reply, which never comes while it hangs."""
+        self.terminate()
+
+
+async def connect_database(**server_settings: str) -> Connection:
     return await asyncpg.connect(
-        get_settings().database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings={"jit": "off"}
+        get_settings().database_url,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        connection_class=Connection,
+        # JIT compilation takes longer than any of this server's queries.
+        server_settings={"jit": "off", **server_settings},
     )
 
 
-def create_engine(pool_size: int) -> AsyncEngine:
+def create_engine(pool_size: int, **server_settings: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=connect_database,
+        async_creator=lambda: connect_database(**server_settings),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -38,11 +55,11 @@ def create_engine(pool_size: int) -> AsyncEngine:
 class Database:
     """The connection pools of one server process."""
 
-    def __init__(self) -> None:
-        self._engine = create_engine(get_settings().database_pool_size)
+    def __init__(self, **server_settings: str) -> None:
+        self._engine = create_engine(get_settings().database_pool_size, **server_settings)
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
         # A request counts an attempt while it holds a connection: one shared pool could deadlock.
-        self.rate_limit_engine = create_engine(pool_size=2)
+        self.rate_limit_engine = create_engine(pool_size=2, **server_settings)
 
     def create_session(self) -> Session:
         return Session(self._engine, expire_on_commit=False)

@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
+from dealerlane.core.database_errors import get_driver_error
 from dealerlane.core.errors import (
     ApiError,
     FieldErrorOutput,
@@ -60,7 +61,8 @@ def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> Response:
         if isinstance(error, UnavailableError):
-            logger.warning("database_unavailable", cause=type(error.__cause__).__name__)
+            cause = get_driver_error(error.__cause__)
+            logger.warning("database_unavailable", cause=type(cause).__name__)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)

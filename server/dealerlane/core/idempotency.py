@@ -45,11 +45,16 @@ STORE_RESPONSE = (
 )
 
 
+def get_idempotency_key(request: Request) -> str | None:
+    is_upload = request.headers.get("content-type", "").startswith("multipart/")
+    is_guarded = request.method == "POST" and not is_upload
+    return request.headers.get("idempotency-key") if is_guarded else None
+
+
 async def claim_idempotency_key(session: Session, request: Request, user_id: UUID) -> None:
     """Claim the request's key, or raise `RepeatedRequestError` with the stored response."""
-    key = request.headers.get("idempotency-key")
-    is_upload = request.headers.get("content-type", "").startswith("multipart/")
-    if request.method != "POST" or not key or is_upload:
+    key = get_idempotency_key(request)
+    if not key:
         return
     if len(key) > MAX_KEY_LENGTH:
         message = f"Idempotency-Key exceeds {MAX_KEY_LENGTH} characters"

@@ -1,10 +1,13 @@
 """One JSON log line a request, with its id. Headers, queries and bodies are never logged."""
 
+import logging
 import secrets
 import time
+import traceback
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import ExcInfo
 
 from dealerlane.core.error_responses import build_error_response
 from dealerlane.core.errors import ApiError
@@ -12,13 +15,33 @@ from dealerlane.core.errors import ApiError
 logger = structlog.get_logger()
 
 
+def format_exception(exc_info: ExcInfo) -> str:
+    """Leave out the messages: PostgreSQL's and Pydantic's quote values, such as a password hash."""
+    error: BaseException | None = exc_info[1]
+    lines = []
+    while error:
+        details = [getattr(error, name, None) for name in ("sqlstate", "constraint_name")]
+        lines.append(" ".join(filter(None, [type(error).__name__, *details])) + "\n")
+        lines += traceback.format_tb(error.__traceback__)
+        for member in getattr(error, "exceptions", ()):
+            lines.append(format_exception((type(member), member, member.__traceback__)))
+        error = error.__cause__
+    return "".join(lines)
+
+
+def is_above_debug_level(record: logging.LogRecord) -> bool:
+    return record.levelno > logging.DEBUG
+
+
 def configure_logging() -> None:
+    # At debug level Uvicorn logs WebSocket frames, and a socket's first frame holds a token.
+    logging.getLogger("uvicorn.error").addFilter(is_above_debug_level)
     structlog.configure(
         processors=[
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
+            structlog.processors.ExceptionRenderer(format_exception),
             structlog.processors.JSONRenderer(),
         ],
         logger_factory=structlog.WriteLoggerFactory(),

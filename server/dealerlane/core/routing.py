@@ -1,5 +1,6 @@
 """The route class that gives each request one transaction, committed before the response."""
 
+from asyncio import CancelledError
 from collections.abc import Callable, Coroutine
 from typing import Any
 
@@ -9,7 +10,11 @@ from fastapi.routing import APIRoute
 from dealerlane.core.database import Database, Session
 from dealerlane.core.database_errors import translate_database_errors
 from dealerlane.core.errors import ErrorOutput
-from dealerlane.core.idempotency import RepeatedRequestError, store_idempotent_response
+from dealerlane.core.idempotency import (
+    RepeatedRequestError,
+    get_idempotency_key,
+    store_idempotent_response,
+)
 
 
 def get_database(request: Request) -> Database:
@@ -33,6 +38,9 @@ class TransactionalRoute(APIRoute):
                     return await call_endpoint(request)
 
         async def handle_write(request: Request) -> Response:
+            if get_idempotency_key(request):
+                # The key covers the body. Read later, a slow one would hold a connection.
+                await request.body()
             with translate_database_errors():
                 async with get_database(request).create_session() as session:
                     request.state.session = session
@@ -40,6 +48,10 @@ class TransactionalRoute(APIRoute):
                         response = await call_endpoint(request)
                     except RepeatedRequestError as repeat:
                         return repeat.response
+                    except CancelledError:
+                        # The request timed out, and a ROLLBACK could hang as well.
+                        await session.invalidate()
+                        raise
                     await store_idempotent_response(session, request, response)
                     await session.commit()
                     return response

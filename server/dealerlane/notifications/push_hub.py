@@ -54,11 +54,14 @@ class PushHub:
 
     async def _listen_until_disconnected(self) -> None:
         connection = await connect_database()
+        is_closed = asyncio.Event()
+        connection.add_termination_listener(lambda _: is_closed.set())
         try:
             await connection.add_listener(USER_EVENT_CHANNEL, self._dispatch_event)
             self.is_listening.set()
             while True:
-                await asyncio.sleep(CONNECTION_CHECK_INTERVAL_SECONDS)
+                with suppress(TimeoutError):
+                    await asyncio.wait_for(is_closed.wait(), CONNECTION_CHECK_INTERVAL_SECONDS)
                 await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
         finally:
             self.is_listening.clear()

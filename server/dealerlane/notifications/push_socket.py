@@ -8,7 +8,7 @@ from pydantic import BaseModel, ValidationError
 
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.sessions import find_session_user
-from dealerlane.core.database import Database
+from dealerlane.core.database import REQUEST_TIMEOUT_SECONDS, Database
 from dealerlane.core.database_errors import DATABASE_ERRORS
 from dealerlane.notifications.push_hub import PushHub
 
@@ -32,7 +32,7 @@ async def receive_token(socket: WebSocket) -> str:
 
 async def find_socket_user(socket: WebSocket, token: str) -> Principal | None:
     database: Database = socket.app.state.database
-    async with database.create_read_session() as session:
+    async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS), database.create_read_session() as session:
         user = await find_session_user(session, token, is_activity=False)
     return None if user is None or user.must_change_password else user
 

@@ -6,12 +6,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from fastapi import UploadFile
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
 from dealerlane.access_control.principals import Context
 from dealerlane.core.clock import get_current_time
-from dealerlane.core.database import Session, save_records
+from dealerlane.core.database import save_records
 from dealerlane.core.errors import BodyTooLargeError, NotFoundError
 from dealerlane.core.rate_limit import RateLimit
 from dealerlane.returns.images import reencode_image
@@ -48,14 +48,15 @@ async def resolve_own_photo_id(context: Context, photo_path: str) -> UUID:
     """Only the uploader may attach a photo: attaching it shows it to the return's dealer."""
     photo_id = UUID(photo_path.rpartition("/")[2])
     statement = select(ReturnPhoto.id).filter_by(id=photo_id, uploader_id=context.user.id)
+    # FOR KEY SHARE makes a concurrent purge skip the photo.
+    statement = statement.with_for_update(read=True, key_share=True)
     if (await context.session.exec(statement)).first() is None:
         raise NotFoundError(ReturnPhoto, photo_id, field="photoPath")
     return photo_id
 
 
-async def delete_unattached_photos(session: Session) -> int:
-    """Delete the photos of forms that were never submitted, and return their count."""
+def build_abandoned_photo_filter() -> ColumnElement[bool]:
+    """Match the photos of forms that were never submitted."""
     is_attached = select(Return.id).where(Return.photo_id == ReturnPhoto.id).exists()
     is_expired = col(ReturnPhoto.created_at) < get_current_time() - UNATTACHED_PHOTO_LIFETIME
-    result = await session.exec(delete(ReturnPhoto).where(is_expired, ~is_attached))
-    return result.rowcount
+    return is_expired & ~is_attached
