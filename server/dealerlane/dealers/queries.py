@@ -7,7 +7,7 @@ from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
-from dealerlane.access_control.records import load_row
+from dealerlane.access_control.records import load_record, load_row
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.catalog.models import Authorisation
 from dealerlane.core.database import Row, fetch_rows
@@ -71,9 +71,12 @@ SORT_KEYS: dict[DealerSort, SQLColumnExpression[Any]] = {
 }
 
 
-def build_dealer_filters(user: Principal, query: DealerCountQuery) -> list[ColumnElement[bool]]:
-    filters = [get_scope_filter(user, Dealer)]
+async def build_dealer_filters(
+    context: Context, query: DealerCountQuery
+) -> list[ColumnElement[bool]]:
+    filters = [get_scope_filter(context.user, Dealer)]
     if query.owner_id:
+        await load_record(context, User, query.owner_id)
         filters.append(col(Dealer.owner_id) == query.owner_id)
     if query.search:
         names = [col(Dealer.name), col(Dealer.contact_name)]
@@ -91,7 +94,7 @@ def complete_summary(user: Principal, dealer: Row) -> None:
 
 
 async def list_dealers(context: Context, query: DealerQuery) -> Page[DealerRowOutput]:
-    statement = DEALER_ROWS.where(*build_dealer_filters(context.user, query))
+    statement = DEALER_ROWS.where(*await build_dealer_filters(context, query))
     if query.filter:
         statement = statement.where(ATTENTION_FILTERS[query.filter])
     page = await fetch_page(
@@ -107,7 +110,7 @@ async def list_dealers(context: Context, query: DealerQuery) -> Page[DealerRowOu
 
 
 async def count_dealers(context: Context, query: DealerCountQuery) -> DealerCountsOutput:
-    statement = DEALER_COUNTS.where(*build_dealer_filters(context.user, query))
+    statement = DEALER_COUNTS.where(*await build_dealer_filters(context, query))
     (counts,) = await fetch_rows(context.session, statement)
     return DealerCountsOutput.model_validate(counts)
 

@@ -115,7 +115,9 @@ def test_owner_filter_narrows_list(company, dealer):
 def test_owner_filter_does_not_widen_scope(company):
     company.create_dealer(ownerId=company.manager.id)
 
-    assert list_dealer_ids(company.salesperson, ownerId=company.manager.id) == []
+    response = company.salesperson.request("GET", f"/dealers?ownerId={company.manager.id}")
+
+    assert response.status_code == 404
 
 
 @pytest.mark.parametrize(

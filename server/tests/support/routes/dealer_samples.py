@@ -1,0 +1,107 @@
+"""Requests that succeed for a dealer's user."""
+
+from functools import partial
+
+from tests.support.routes.sample import build_sample
+
+as_dealer = partial(build_sample, "dealer")
+
+LINES = [{"productId": "{product}", "qty": 2}]
+ORDER = {
+    "lines": LINES,
+    "deliveryAddress": "88 Shenbin Road",
+    "requestedDate": "{next_month_day}",
+    "customerId": "{second_tier_customer}",
+}
+CHANGE = {"orderId": "{order}", "newLines": LINES}
+PRICE = {"dealerId": "{dealer}", "productId": "{product}", "kind": "special", "price": "80"}
+REGISTRATION = {"productId": "{product}", "projectName": "Labeller", "qtyPerYear": 40}
+
+SAMPLES = [
+    as_dealer("GET /auth/me"),
+    as_dealer("PATCH /auth/me", name="Liu Fang"),
+    as_dealer("PUT /auth/push-token", pushToken="phone-1"),
+    as_dealer("POST /auth/logout"),
+    as_dealer("GET /permissions"),
+    as_dealer("GET /workbench"),
+    as_dealer("GET /messages"),
+    as_dealer("POST /messages/read-all"),
+    as_dealer("POST /messages/{dealer_message}/read"),
+    as_dealer("GET /processes/reviewer"),
+    as_dealer("GET /processes/{process}"),
+    as_dealer("POST /processes/{process}/withdraw"),
+    as_dealer("GET /dealers/{dealer}"),
+    as_dealer("GET /dealers/{dealer}/account"),
+    as_dealer("GET /dealers/{dealer}/overview"),
+    as_dealer("GET /dealers/{dealer}/catalog"),
+    as_dealer("GET /dealers/{dealer}/products"),
+    as_dealer("GET /dealers/{dealer}/products/{product}"),
+    as_dealer("GET /dealers/{dealer}/products/{product}/purchases"),
+    as_dealer("GET /authorisations", dealerId="{dealer}"),
+    as_dealer("GET /orders", dealerId="{dealer}", customerId="{second_tier_customer}"),
+    as_dealer("GET /orders/form", sourceOrderId="{order}"),
+    as_dealer("GET /orders/{order}"),
+    as_dealer("POST /orders", **ORDER),
+    as_dealer("POST /orders/quote", **ORDER),
+    as_dealer("PATCH /orders/{draft_order}", **ORDER),
+    as_dealer("POST /orders/{draft_order}/submit", **ORDER),
+    as_dealer("POST /orders/{draft_order}/cancel"),
+    as_dealer("POST /order-changes", **CHANGE, reason="Demand changed"),
+    as_dealer("POST /order-changes/quote", **CHANGE),
+    as_dealer("GET /price-requests", dealerId="{dealer}", productId="{product}"),
+    as_dealer("GET /price-requests/preview", **PRICE),
+    as_dealer("GET /price-requests/{price}"),
+    as_dealer("GET /price-requests/{price}/purchases"),
+    as_dealer(
+        "POST /price-requests",
+        **PRICE,
+        qty=10,
+        validFrom="{today}",
+        validTo="{next_month_day}",
+        reason="Tender",
+    ),
+    as_dealer("GET /customers", dealerId="{dealer}"),
+    as_dealer("POST /customers", name="Lida", taxId="91330100XX00000001", region="Zhejiang"),
+    as_dealer("GET /customers/{second_tier_customer}"),
+    as_dealer("PATCH /customers/{second_tier_customer}", region="Anhui"),
+    as_dealer("GET /product-registrations", customerId="{second_tier_customer}"),
+    as_dealer(
+        "POST /product-registrations",
+        **REGISTRATION | {"productId": "{unregistered_product}"},
+        customerId="{second_tier_customer}",
+    ),
+    as_dealer("GET /product-registrations/{registration}"),
+    as_dealer("PATCH /product-registrations/{registration}", **REGISTRATION),
+    as_dealer("POST /product-registrations/{registration}/submit", **REGISTRATION),
+    as_dealer("DELETE /product-registrations/{registration}"),
+    as_dealer("GET /shipments", orderId="{shipped_order}", dealerId="{dealer}"),
+    as_dealer("GET /shipments/{shipment}"),
+    as_dealer("POST /shipments/{shipment}/deliver"),
+    as_dealer("GET /returns", orderId="{shipped_order}", dealerId="{dealer}"),
+    as_dealer("GET /returns/orders"),
+    as_dealer("GET /returns/form", orderId="{shipped_order}"),
+    as_dealer("GET /returns/form", sourceProcessId="{return_process}"),
+    as_dealer("GET /returns/{return}"),
+    as_dealer("GET /returns/photos/{photo}"),
+    as_dealer("POST /returns/photos"),
+    as_dealer(
+        "POST /returns",
+        orderId="{shipped_order}",
+        productId="{product}",
+        qty=1,
+        reason="Arrived damaged",
+        photoPath="/returns/photos/{photo}",
+    ),
+    as_dealer("POST /returns/{return}/cancel", reason="Repaired on site"),
+    as_dealer("GET /finance/totals", dealerId="{dealer}"),
+    as_dealer("GET /ledger-entries", dealerId="{dealer}"),
+    as_dealer("GET /invoices", dealerId="{dealer}"),
+    as_dealer("GET /invoices/{invoice}"),
+    as_dealer("GET /receipts", dealerId="{dealer}"),
+    as_dealer("GET /receipts/{receipt}"),
+    as_dealer("GET /statements", dealerId="{dealer}"),
+    as_dealer("GET /statements/{statement}"),
+    as_dealer("GET /statements/{statement}/lines"),
+    as_dealer("POST /statements/{statement}/confirm"),
+    as_dealer("POST /statements/{statement}/dispute", reason="A receipt is missing"),
+]

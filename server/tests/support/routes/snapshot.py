@@ -1,0 +1,54 @@
+"""Keeps a copy of every table in another schema, so that each request starts from the same rows."""
+
+from sqlmodel import SQLModel
+
+# Counters commit apart from their request, so they are cleared rather than compared.
+TABLE_NAMES = [name for name in SQLModel.metadata.tables if name != "rate_limit_counter"]
+TABLE_TEXTS = " UNION ALL ".join(
+    f"SELECT '{name}', string_agg(t::text, ' ' ORDER BY t::text) FROM {name} AS t"
+    for name in TABLE_NAMES
+)
+
+
+def join_statements(template):
+    """Make one statement, so that foreign keys are checked only after every table is written."""
+    parts = (f"{name}_rows AS ({template.format(name=name)})" for name in TABLE_NAMES)
+    return f"WITH {', '.join(parts)} SELECT"
+
+
+def dump_tables(api):
+    """Return each table's rows as one text."""
+    return dict(api.execute_sql(f"WITH cleared AS (DELETE FROM rate_limit_counter) {TABLE_TEXTS}"))
+
+
+class Snapshot:
+    def __init__(self, api):
+        self.api = api
+        self.table_texts = dump_tables(api)
+        api.execute_sql("CREATE SCHEMA snapshot")
+        for name in TABLE_NAMES:
+            api.execute_sql(f"CREATE TABLE snapshot.{name} AS TABLE {name}")
+
+    def list_changed_tables(self):
+        table_texts = dump_tables(self.api)
+        return [name for name in TABLE_NAMES if table_texts[name] != self.table_texts[name]]
+
+    def restore_tables(self):
+        """Return the names of the tables that had changed."""
+        # DELETE is many times quicker than TRUNCATE here, but the ledger's trigger refuses it.
+        statements = [
+            "ALTER TABLE ledger_entry DISABLE TRIGGER USER",
+            join_statements("DELETE FROM {name}"),
+            "ALTER TABLE ledger_entry ENABLE TRIGGER USER",
+            join_statements("INSERT INTO {name} TABLE snapshot.{name}"),
+        ]
+
+        async def execute_statements(session):
+            connection = await session.connection()
+            for statement in statements:
+                await connection.exec_driver_sql(statement)
+
+        changed_tables = self.list_changed_tables()
+        if changed_tables:
+            self.api.run_in_transaction(execute_statements)
+        return changed_tables
