@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { http } from '../api';
 import { RecordField } from '../design-system';
+import { RecordFilterChip } from './RecordFilterChip';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
 /** The people who own dealers, as usePagedQuery's `{queryKey, fetchPage}`. */
-export const OWNER_SOURCE = {
+const OWNER_SOURCE = {
   queryKey: ['dealers', 'owners'],
   /** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
   fetchPage: (params) => http.get('/dealers/owners', params),
 };
 
-export const describeOwner = (owner, t) => ({
+const describeOwner = (owner, t) => ({
   title: owner.name,
   subtitle: t('ownerPicker.dealerCount', { count: owner.dealerCount ?? 0 }),
 });
@@ -32,6 +33,19 @@ export function OwnerField({ currentOwnerId, ...props }) {
         isDisabled: owner.id === currentOwnerId,
       })}
       isPreselectable={(owner) => owner.id !== currentOwnerId}
+      {...props}
+    />
+  );
+}
+
+/** A RecordFilterChip for the current owners: `{value, onChange}`. */
+export function OwnerFilterChip(props) {
+  const { t } = useTranslation();
+  return (
+    <RecordFilterChip
+      label={t('ownerPicker.label')}
+      source={OWNER_SOURCE}
+      describeRecord={(owner) => describeOwner(owner, t)}
       {...props}
     />
   );

@@ -53,6 +53,3 @@ export const deleteRegistration = (id) => http.delete(`/product-registrations/${
 
 /** @returns {Promise<{items: Schemas['ProductOutput'][], nextCursor: ?string}>} */
 export const listProducts = (params) => http.get('/products', params);
-
-/** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
-export const listOwners = (params) => http.get('/dealers/owners', params);

@@ -5,9 +5,6 @@ import { http } from '../../api';
 /** @returns {Promise<Schemas['DealerCountsOutput']>} */
 export const countDealers = (params) => http.get('/dealers/counts', params);
 
-/** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
-export const listOwners = (params) => http.get('/dealers/owners', params);
-
 /** @returns {Promise<Schemas['DealerOverviewOutput']>} */
 export const getOverview = (id) => http.get(`/dealers/${id}/overview`);
 

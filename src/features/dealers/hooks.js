@@ -3,8 +3,6 @@ import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
 import { DEALER_SOURCE } from '../../components/DealerPicker';
 import * as api from './api';
 
-export const OWNER_SOURCE = { queryKey: ['dealers', 'owners'], fetchPage: api.listOwners };
-
 export const useDealerList = (params) => usePagedQuery({ ...DEALER_SOURCE, params });
 
 export const useDealerCounts = ({ search, ownerId }) =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../design-system';
 import { useRouteLink } from '../../hooks';
 import { Route } from '../../routes';
-import { createCallHandler } from './phoneCalls';
+import { createCallHandler } from '../../utils';
 
 const ACTION_ICONS = {
   call: 'phone-outline',

@@ -2,16 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { DealerField } from '../../../components/DealerPicker';
-import { ChoiceField, FormSheet, RecordField } from '../../../design-system';
+import { OwnerField } from '../../../components/OwnerPicker';
+import { ChoiceField, FormSheet } from '../../../design-system';
 import { choiceRule } from '../../../utils';
-import { listOwners } from '../api';
 import { useReassignCustomer } from '../hooks';
-
-const OWNER_SOURCE = {
-  queryKey: ['dealers', 'owners'],
-  fetchPage: listOwners,
-  params: { isAssignable: true },
-};
 
 // `holderField` names the one field that the request sends.
 const createHolderRule = (name) =>
@@ -30,7 +24,7 @@ function HolderField() {
   return useWatch({ name: 'holderField' }) === 'dealerId' ? (
     <DealerField hint={t('reassignToDealerHint')} />
   ) : (
-    <RecordField name="ownerId" label={t('newOwner')} source={OWNER_SOURCE} />
+    <OwnerField label={t('newOwner')} />
   );
 }
 

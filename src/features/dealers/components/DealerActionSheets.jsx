@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
+import { OwnerField } from '../../../components/OwnerPicker';
 import { FormSheet, MultilineField, ReasonSheet } from '../../../design-system';
 import { choiceRule, reasonRule, textRule } from '../../../utils';
 import { useAddNote, useResumeDealer, useSuspendDealer, useTransferDealer } from '../hooks';
-import { OwnerField } from './OwnerPicker';
 
 const noteSchema = yup.object({ text: textRule({ max: 1000 }) });
 const transferSchema = yup.object({ ownerId: choiceRule(), reason: reasonRule() });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Icon, KeyValue, Row, Section, Text } from '../../../design-system';
-import { createCallHandler } from '../phoneCalls';
+import { createCallHandler } from '../../../utils';
 
 export function ProfileSection({ dealer, onEdit }) {
   const { t } = useTranslation('dealers');

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, Section, Text } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatWholeMoney, groupDigits, joinParts } from '../../../utils';
-import { createCallHandler } from '../phoneCalls';
+import { createCallHandler, formatWholeMoney, groupDigits, joinParts } from '../../../utils';
 
 export function TopProducts({ dealerId, products, onSeeAll }) {
   const { t } = useTranslation('dealers');

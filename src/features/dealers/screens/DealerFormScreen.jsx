@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnerField } from '../../../components/OwnerPicker';
 import { useDealerQuery } from '../../../components/useDealerQuery';
 import { Callout, FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
 import { useCurrentUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
 import { OpeningTermsFields } from '../components/OpeningTermsFields';
-import { OwnerField } from '../components/OwnerPicker';
 import { ProfileFields } from '../components/ProfileFields';
 import {
   newDealerSchema,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnerFilterChip } from '../../../components/OwnerPicker';
 import { OptionSheet, PagedList, Screen, useSheet } from '../../../design-system';
 import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { DealerCard } from '../components/DealerCard';
-import { OwnerFilterChip } from '../components/OwnerPicker';
 import { useDealerCounts, useDealerList } from '../hooks';
 
 const FILTERS = ['overdue', 'nearLimit', 'expiring', 'inactive', 'suspended'];
