@@ -1,4 +1,5 @@
 from tests.support.api import describe_error, run_concurrently
+from tests.support.finance import record_invoice, void_invoice
 from tests.support.orders import reload_order, request_change
 from tests.support.processes import approve_process, reject_process
 from tests.support.returns import request_return, submit_return
@@ -65,6 +66,20 @@ def test_delivered_shipment_cannot_be_voided(warehouse, order):
     shipment = deliver_shipment(warehouse, ship_order(warehouse, order))
 
     assert describe_error(request_void(warehouse, shipment)) == (409, "wrongState")
+
+
+def test_invoiced_shipment_cannot_be_voided(company, warehouse, order):
+    shipment = ship_order(warehouse, order)
+    record_invoice(company.admin, shipment)
+
+    assert describe_error(request_void(warehouse, shipment)) == (409, "shipmentInvoiced")
+
+
+def test_shipment_of_voided_invoice_can_be_voided(company, warehouse, order):
+    shipment = ship_order(warehouse, order)
+    void_invoice(company.admin, record_invoice(company.admin, shipment))
+
+    assert void_shipment(warehouse, shipment)["status"] == "voided"
 
 
 def test_shipment_with_return_cannot_be_voided(warehouse, dealer, order):

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -27,7 +28,9 @@ export function ReturnSummary({ record, isInScope = true, children }) {
         <IconChip icon="package-variant" />
         <Stack gap="xxs" grow>
           <Row justify="space-between" rowGap="xs" wrap>
-            <Text variant="bodyStrong">{describeGoods(record, t)}</Text>
+            <Text variant="bodyStrong" style={styles.title}>
+              {describeGoods(record, t)}
+            </Text>
             <ReturnStateBadge state={record.state} />
           </Row>
           <Text variant="caption" tone="secondary">
@@ -78,3 +81,7 @@ export function ReturnRecordView({ process, record }) {
     </ReturnSummary>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});
