@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { expect, signInUser, test } from './support';
 import { getButton, openPendingReview } from './support/orders';
 import { createShipment, fillReturnForm } from './support/shipments';
@@ -35,7 +37,7 @@ test('lets the reviewer enlarge the photo', async ({ page, company, openSignedIn
 });
 
 test('keeps the photo out of the stored cache', async ({ page }) => {
-  const readCache = () => page.evaluate(() => localStorage.getItem('dealerlane.cache'));
+  const readCache = () => page.evaluate(() => window.localStorage.getItem('dealerlane.cache'));
 
   await submitWithPhoto(page);
 
