@@ -9,7 +9,7 @@ from PIL import ExifTags, Image
 from dealerlane.core.errors import InvalidInputError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-# Decoding takes 4 bytes a pixel, so this limit is what bounds the memory.
+# Decoding takes up to 16 bytes a pixel (WebP), so this limit is what bounds the memory.
 MAX_MEGAPIXELS = 25
 STORED_SIZE = (2048, 2048)
 JPEG_QUALITY = 82
