@@ -13,10 +13,13 @@ export const test = baseTest.extend({
   /** With `test.use({ hasEmptyDatabase: true })`, each test starts with only the administrator. */
   hasEmptyDatabase: [false, { option: true }],
 
+  /** With `test.use({ hasSampleData: true })`, the database starts with the sample data instead. */
+  hasSampleData: [false, { option: true, scope: 'worker' }],
+
   /** The database, the API and the preview. */
   servers: [
-    async ({}, use) => {
-      const settings = getServerSettings();
+    async ({ hasSampleData }, use) => {
+      const settings = { ...getServerSettings(), hasSampleData };
       let api = await startApi(settings);
       let preview;
       try {

@@ -47,14 +47,18 @@ async function startServer({ command, commandArguments, cwd, env, port, settingN
   return { url, stop };
 }
 
-/** Replaces the database with a migrated one that holds only ADMINISTRATOR, and starts the API. */
-export function startApi({ databaseUrl, apiPort }) {
+/** Replaces the database with one that holds the sample data or only ADMINISTRATOR. Starts the API. */
+export function startApi({ databaseUrl, apiPort, hasSampleData }) {
   const env = { DATABASE_URL: databaseUrl };
   runPythonModule(['dev.create_database', '--replace'], { env });
   runPythonModule(['dealerlane.cli', 'migrate'], { env });
-  runPythonModule(['dealerlane.cli', 'create-admin', '--account', ADMINISTRATOR.account], {
-    env: { ...env, ADMIN_PASSWORD: ADMINISTRATOR.password },
-  });
+  if (hasSampleData) {
+    runPythonModule(['dev.sample_data'], { env });
+  } else {
+    runPythonModule(['dealerlane.cli', 'create-admin', '--account', ADMINISTRATOR.account], {
+      env: { ...env, ADMIN_PASSWORD: ADMINISTRATOR.password },
+    });
+  }
   return startServer({
     command: PYTHON,
     commandArguments: ['-m', 'uvicorn', 'dealerlane.main:app'],

@@ -5,6 +5,6 @@ import { registerFeatures } from './registry';
 const registry = registerFeatures(features);
 
 /** `services` is `{apiAddress, push, camera, datePicker, haptics}`, chosen by the entry point. */
-export function App({ services }) {
-  return <AppRoot services={services} registry={registry} />;
+export function App({ services, initialRoute }) {
+  return <AppRoot services={services} registry={registry} initialRoute={initialRoute} />;
 }
