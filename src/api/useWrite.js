@@ -1,18 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useLatestRef } from '../hooks';
+import { i18n } from '../i18n';
 import { describeError, describeFieldError, showErrorToast, showSuccessToast } from '../utils';
 import { applyFieldErrors, markFormSaved } from '../utils/formState';
 import { ApiError } from './ApiError';
+import { acquireKey } from './idempotencyKeys';
 
 // After these refusals, what the screen shows is probably out of date.
 const STALE_DATA_STATUSES = [403, 404, 409];
-
-// A key needs to be unique among one user's requests, not secret.
-function createIdempotencyKey() {
-  const createRandomPart = () => Math.random().toString(36).slice(2);
-  return `${Date.now().toString(36)}-${createRandomPart()}-${createRandomPart()}`;
-}
 
 function describeWriteError(error) {
   const [fieldError] = Object.values(error.fieldErrors);
@@ -25,8 +21,8 @@ function describeWriteError(error) {
  * The hook for every write. `request(variables, options)` is a function of a feature's api.js,
  * which passes `options` on to `http.post`.
  *
- * Equal variables keep their idempotency key until the server accepts or refuses them, so neither
- * Retry nor a second tap can write twice. Success refreshes every query. An error goes to `onError`,
+ * A write keeps its idempotency key until it succeeds, so neither Retry, a second tap nor an edit
+ * after a lost response can write twice. Success refreshes every query. An error goes to `onError`,
  * then beside the fields of `form`, then to a toast.
  *
  * @param {object} [options]
@@ -39,7 +35,7 @@ function describeWriteError(error) {
 export function useWrite(request, options = {}) {
   const queryClient = useQueryClient();
   const optionsRef = useLatestRef(options);
-  const state = useRef({ keysByBody: new Map(), isSending: false, isMounted: true }).current;
+  const state = useRef({ keysByVariables: new Map(), isSending: false, isMounted: true }).current;
 
   useEffect(() => {
     state.isMounted = true;
@@ -49,53 +45,62 @@ export function useWrite(request, options = {}) {
     };
   }, [state]);
 
-  function handleSuccess(result, { variables, body, callOptions }) {
-    const { successMessage, onSuccess } = optionsRef.current;
-    state.keysByBody.delete(body);
-    queryClient.invalidateQueries();
-    if (successMessage) {
-      const isText = typeof successMessage === 'string';
-      showSuccessToast(isText ? successMessage : successMessage(result, variables));
-    }
+  function finishWrite(result, { variables, key, callOptions }) {
+    key.release();
     if (state.isMounted) {
       markFormSaved(callOptions.form);
       callOptions.onSuccess?.(result, variables);
-      onSuccess?.(result, variables);
+      optionsRef.current.onSuccess?.(result, variables);
     }
   }
 
-  function handleError(error, { variables, body, callOptions }) {
-    if (error.isRefusal) {
-      state.keysByBody.delete(body);
+  function handleSuccess(result, attempt) {
+    const { successMessage } = optionsRef.current;
+    queryClient.invalidateQueries();
+    if (successMessage) {
+      const isText = typeof successMessage === 'string';
+      showSuccessToast(isText ? successMessage : successMessage(result, attempt.variables));
     }
+    finishWrite(result, attempt);
+  }
+
+  function getToastAction(error, attempt) {
+    // An earlier attempt with other values was committed, and `params.result` is its response.
+    if (error.code === 'idempotencyKeyReused') {
+      const viewResult = () => {
+        state.hideToast();
+        finishWrite(error.params.result, attempt);
+      };
+      return { label: i18n.t('actions.view'), onPress: viewResult };
+    }
+    return error.isRefusal
+      ? undefined
+      : { label: i18n.t('actions.retry'), onPress: () => sendAttempt(attempt) };
+  }
+
+  function handleError(error, attempt) {
     if (STALE_DATA_STATUSES.includes(error.status)) {
       queryClient.invalidateQueries();
     }
     const isShown =
       error.code === 'unauthenticated' ||
       (state.isMounted &&
-        (optionsRef.current.onError?.(error, variables) === true ||
-          applyFieldErrors(callOptions.form, error.fieldErrors)));
+        (optionsRef.current.onError?.(error, attempt.variables) === true ||
+          applyFieldErrors(attempt.callOptions.form, error.fieldErrors)));
     if (!isShown) {
-      const canRetry = !error.isRefusal && state.isMounted;
-      const onRetry = canRetry ? () => send(variables, callOptions) : undefined;
-      state.hideToast = showErrorToast(describeWriteError(error), { onRetry });
+      const action = state.isMounted ? getToastAction(error, attempt) : undefined;
+      state.hideToast = showErrorToast(describeWriteError(error), { action });
     }
   }
 
   const mutation = useMutation({
-    mutationFn: ({ variables, body }) =>
-      request(variables, { idempotencyKey: state.keysByBody.get(body) }),
+    mutationFn: ({ variables, key }) => request(variables, { idempotencyKey: key.value }),
     onSuccess: handleSuccess,
   });
 
-  async function send(variables, callOptions = {}) {
+  async function sendAttempt(attempt) {
     if (state.isSending) {
       return;
-    }
-    const attempt = { variables, body: JSON.stringify(variables), callOptions };
-    if (!state.keysByBody.has(attempt.body)) {
-      state.keysByBody.set(attempt.body, createIdempotencyKey());
     }
     state.isSending = true;
     state.hideToast?.();
@@ -109,6 +114,12 @@ export function useWrite(request, options = {}) {
     } finally {
       state.isSending = false;
     }
+  }
+
+  function send(variables, callOptions = {}) {
+    const { keysByVariables } = state;
+    const key = acquireKey({ form: callOptions.form, variables, keysByVariables });
+    return sendAttempt({ variables, key, callOptions });
   }
 
   return {

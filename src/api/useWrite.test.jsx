@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   dropConnection,
   failWith,
@@ -7,7 +7,8 @@ import {
   renderWithProviders,
   setConnected,
 } from '../../dev/testing';
-import { fillPartForm, PartForm } from '../../dev/testing/samples';
+import { fillPartForm, PartForm, useCreatePart } from '../../dev/testing/samples';
+import { Button } from '../design-system';
 import { http } from './http';
 
 /** Submits the form once against `answer`. Every later request succeeds. */
@@ -38,20 +39,50 @@ it.each([
   expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
 });
 
-it('takes a new key after a refusal', async () => {
-  const requests = await submitFailingForm(failWith(409, 'reviewPending'));
-
-  await sendAgain('Submit');
-
-  expect(requests[1].idempotencyKey).not.toBe(requests[0].idempotencyKey);
-});
-
-it('takes a new key for other values', async () => {
+it('keeps the key for other values after a lost response', async () => {
   const requests = await submitFailingForm(dropConnection);
   await fillPartForm({ price: '90' });
 
   await sendAgain('Submit');
 
+  expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('keeps the key of a lost response through a later refusal', async () => {
+  const [lostRequest] = await submitFailingForm(dropConnection);
+  mockApi('post', '/parts', failWith(403, 'noPermission'));
+  await pressButton('Submit');
+  await screen.findByText('No permission');
+  const requests = mockApi('post', '/parts', {});
+
+  await sendAgain('Submit');
+
+  expect(requests[0].idempotencyKey).toBe(lostRequest.idempotencyKey);
+});
+
+it('keeps the key after the server reports that an earlier attempt was saved', async () => {
+  const requests = await submitFailingForm(failWith(409, 'idempotencyKeyReused'));
+
+  await sendAgain('Submit');
+
+  expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('gives each record of a write without a form its own key', async () => {
+  const requests = mockApi('post', '/parts', dropConnection);
+  function PartButtons() {
+    const write = useCreatePart();
+    return ['Valve', 'Pump'].map((name) => (
+      <Button key={name} label={name} write={write} onPress={() => write.send({ name })} />
+    ));
+  }
+  await renderWithProviders(<PartButtons />);
+  await pressButton('Valve');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Pump');
+
+  await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests[1].idempotencyKey).not.toBe(requests[0].idempotencyKey);
 });
 

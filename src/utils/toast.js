@@ -17,16 +17,16 @@ export function showSuccessToast(message) {
 }
 
 /**
- * Shows an error. With `onRetry` it stays until the user answers it.
+ * Shows an error. With an `action` (`{label, onPress}`) it stays until the user answers it.
  * Returns a function that hides this toast, unless another has replaced it.
  */
-export function showErrorToast(message, { onRetry } = {}) {
+export function showErrorToast(message, { action } = {}) {
   return showToast({
     type: 'error',
     text1: message,
     position: 'top',
-    autoHide: !onRetry,
+    autoHide: !action,
     visibilityTime: 6000,
-    props: { onRetry },
+    props: { action },
   });
 }

@@ -71,7 +71,9 @@ async def claim_idempotency_key(session: Session, request: Request, user_id: UUI
 
     stored = await session.get_one(IdempotencyKey, key_hash)
     if stored.body_hash != body_hash:
-        raise ConflictError("idempotencyKeyReused", "Idempotency-Key was used with another body")
+        message = "Idempotency-Key was used with another body; params.result is its response"
+        result = json.loads(stored.response_body or "null")
+        raise ConflictError("idempotencyKeyReused", message, {"result": result})
     raise RepeatedRequestError(
         Response(stored.response_body, stored.status_code or 200, media_type="application/json")
     )

@@ -31,6 +31,14 @@ def test_key_with_another_body_is_refused(dealer, product):
     assert describe_error(response) == (409, "idempotencyKeyReused")
 
 
+def test_key_with_another_body_reports_the_first_result(dealer, product):
+    order = dealer.request("POST", "/orders", build_order_body(product, 1), KEY).json()
+
+    response = dealer.request("POST", "/orders", build_order_body(product, 2), KEY)
+
+    assert response.json()["params"]["result"] == order
+
+
 def test_key_belongs_to_one_user(company, dealer, product):
     other_dealer = company.create_dealer()
     dealer.request("POST", "/orders", build_order_body(product, 1), KEY)

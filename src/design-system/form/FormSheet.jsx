@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
+import { resetFormKey } from '../../api/idempotencyKeys';
 import { useLatestRef } from '../../hooks';
 import { reasonRule } from '../../utils';
 import { Button } from '../controls/Button';
@@ -29,9 +30,12 @@ export function FormSheet({
   const form = useValidatedForm(schema, defaultValues);
   const defaultValuesRef = useLatestRef(defaultValues);
   const subject = JSON.stringify([sheet.value, defaultValues]);
-  const { reset } = form;
+  const { control, reset } = form;
 
-  useEffect(() => reset(defaultValuesRef.current), [subject, reset, defaultValuesRef]);
+  useEffect(() => {
+    reset(defaultValuesRef.current);
+    resetFormKey(control);
+  }, [subject, control, reset, defaultValuesRef]);
 
   function finish() {
     sheet.close();

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { mockApi, pressButton, renderWithProviders } from '../../../dev/testing';
+import { dropConnection, mockApi, pressButton, renderWithProviders } from '../../../dev/testing';
 import { useCreatePart } from '../../../dev/testing/samples';
 import { Button, ReasonSheet, useSheet } from '..';
 
@@ -59,4 +59,20 @@ it('starts empty for another record', async () => {
   await pressButton('Retire pump');
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+});
+
+it('takes a new idempotency key for another record after a lost response', async () => {
+  const lostRequests = mockApi('post', '/parts', dropConnection);
+  await typeReason('Worn out');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Retry' });
+  await pressButton('Close');
+  const requests = mockApi('post', '/parts', {});
+
+  await pressButton('Retire pump');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Cracked');
+  await pressButton('Save');
+
+  await screen.findByText('Retired');
+  expect(requests[0].idempotencyKey).not.toBe(lostRequests[0].idempotencyKey);
 });

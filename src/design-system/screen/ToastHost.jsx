@@ -30,19 +30,12 @@ function SuccessToast({ message }) {
   );
 }
 
-function ErrorToast({ message, onRetry, onDismiss }) {
+function ErrorToast({ message, action, onDismiss }) {
   const { t } = useTranslation();
   useAnnouncement(message, 'warning');
   return (
     <Banner role="alert" icon="alert-circle" title={message} style={[styles.error, styles.shadow]}>
-      {onRetry ? (
-        <Link
-          label={t('actions.retry')}
-          onPress={onRetry}
-          tone="inversePrimary"
-          hasChevron={false}
-        />
-      ) : null}
+      {action ? <Link {...action} tone="inversePrimary" hasChevron={false} /> : null}
       <IconButton
         icon="close"
         label={t('actions.dismiss')}
@@ -57,7 +50,7 @@ function ErrorToast({ message, onRetry, onDismiss }) {
 const TOAST_TYPES = {
   success: ({ isVisible, text1 }) => (isVisible ? <SuccessToast message={text1} /> : null),
   error: ({ isVisible, text1, props, hide }) =>
-    isVisible ? <ErrorToast message={text1} onRetry={props.onRetry} onDismiss={hide} /> : null,
+    isVisible ? <ErrorToast message={text1} action={props.action} onDismiss={hide} /> : null,
 };
 
 /** Draws the toasts of utils/toast.js. */

@@ -4,6 +4,7 @@ import {
   dropConnection,
   failWith,
   mockApi,
+  pressButton,
   renderWithProviders,
   setConnected,
 } from '../../../dev/testing';
@@ -102,6 +103,31 @@ it('keeps the idempotency key although the quote changed after a lost response',
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('shares the key of a lost submit with Save draft', async () => {
+  const requests = mockApi('post', '/orders', dropConnection);
+  await openReorderForm();
+  await pressSubmit();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Save draft');
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('leads to the order that an earlier attempt created', async () => {
+  const order = createOrder({ id: 'order-2', no: 'SO-202701-0002' });
+  mockApi('post', '/orders', failWith(409, 'idempotencyKeyReused', { params: { result: order } }));
+  mockApi('get', '/orders/order-2', order);
+  await openReorderForm();
+  await pressSubmit();
+  await screen.findByText('Your earlier attempt was saved, without these changes.');
+
+  await pressButton('View');
+
+  expect(await screen.findByText('SO-202701-0002')).toBeVisible();
 });
 
 it('mounts only the first lines of a 200-line order', async () => {

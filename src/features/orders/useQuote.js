@@ -44,7 +44,7 @@ function useSettledLines({ getValues, subscribe }, name) {
 export function useQuote({ form, name, orderId, write }) {
   const { lines, isEditing } = useSettledLines(form, name);
   // An unanswered submit may have used special-price quota. A fresh quote would then change the
-  // request's body, and with it the idempotency key that prevents a second order.
+  // request's body, and the server would refuse the repeat instead of returning the order.
   const isOutcomeUnknown = write.isPending || (Boolean(write.error) && !write.error.isRefusal);
   const query = useScreenQuery({
     queryKey: ['orders', 'quote', orderId, lines],
