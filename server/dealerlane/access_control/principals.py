@@ -1,7 +1,8 @@
 """A user as access control sees them: side, links and resolved permissions."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -11,6 +12,8 @@ from dealerlane.access_control.permissions import ALL_PERMISSIONS, Permission, r
 from dealerlane.core.database import Row, Session, fetch_rows
 from dealerlane.core.errors import NoPermissionError
 from dealerlane.master_data.organisation import Department, Role, Side, User, UserRole, UserStatus
+
+Action = TypeVar("Action")
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,6 +39,12 @@ class Principal:
     def check_permission(self, permission: Permission) -> None:
         if permission not in self.permissions:
             raise NoPermissionError(f"user_id={self.id} lacks permission={permission}")
+
+    def filter_actions(self, rules: Iterable[tuple[Action, Permission, bool]]) -> list[Action]:
+        """Return the action of each (action, permission, applies now) rule that the user meets."""
+        return [
+            action for action, needed, applies in rules if applies and needed in self.permissions
+        ]
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,7 +1,6 @@
 """Authorises, renews and revokes product lines. None of it affects submitted orders."""
 
 from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -17,14 +16,10 @@ from dealerlane.authorisations.schemas import (
 from dealerlane.catalog.models import Authorisation, ProductLine
 from dealerlane.core.clock import get_business_date, get_current_time
 from dealerlane.core.database import save_records
+from dealerlane.core.date_checks import check_not_past
 from dealerlane.core.errors import ConflictError, InvalidInputError, WrongStateError
 from dealerlane.dealers.events import DealerEventKind, record_dealer_event
 from dealerlane.master_data.dealer import Dealer
-
-
-def check_not_past(valid_to: date) -> None:
-    if valid_to < get_business_date():
-        raise InvalidInputError("datePast", f"validTo={valid_to} is before today", field="validTo")
 
 
 async def record_line_event(
@@ -71,7 +66,7 @@ async def grant_lines(
     context: Context, grant: GrantInput, line_ids: Sequence[UUID], field: str
 ) -> list[Authorisation]:
     await lock_record(context, Dealer, grant.dealer_id, field="dealerId")
-    check_not_past(grant.valid_to)
+    check_not_past(grant.valid_to, "validTo")
     return [await grant_line(context, grant, line_id, field) for line_id in dict.fromkeys(line_ids)]
 
 
@@ -99,7 +94,7 @@ async def lock_authorisation(
 
 async def renew_authorisations(context: Context, body: RenewalInput) -> None:
     """Extend all of the authorisations, which may be of several dealers, or none."""
-    check_not_past(body.valid_to)
+    check_not_past(body.valid_to, "validTo")
     field = "authorisationIds"
     records = [
         await load_record(context, Authorisation, authorisation_id, field=field)

@@ -99,7 +99,7 @@ def list_allowed_actions(user: Principal, row: Row) -> list[CustomerAction]:
         ("registerProduct", Permission.CUSTOMER_REGISTER, can_request_reviews(user, dealer_id)),
         ("reassign", Permission.CUSTOMER_REASSIGN, True),
     ]
-    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+    return user.filter_actions(rules)
 
 
 async def get_customer(context: Context, customer_id: UUID) -> CustomerOutput:

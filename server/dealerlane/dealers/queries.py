@@ -127,7 +127,7 @@ def list_allowed_actions(user: Principal, dealer: Row) -> list[DealerAction]:
         ("requestTerms", Permission.TERMS_REQUEST, not dealer["has_terms_in_review"]),
         ("requestPrice", Permission.PRICE_REQUEST, not is_suspended),
     ]
-    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+    return user.filter_actions(rules)
 
 
 async def get_dealer(context: Context, dealer_id: UUID) -> DealerOutput:

@@ -29,7 +29,7 @@ def build_direct_customer_filter(owner_id: UUID) -> ColumnElement[bool]:
     return (col(Customer.owner_id) == owner_id) & col(Customer.dealer_id).is_(None)
 
 
-async def summarise_holding(
+async def summarize_holding(
     context: Context, model: type[Record], name: Mapped[str], is_held: ColumnElement[bool]
 ) -> HoldingOutput:
     statement = (
@@ -50,9 +50,9 @@ async def get_holdings(context: Context, user_id: UUID) -> HoldingsOutput:
         col(Process.state) == ProcessState.PENDING
     )
     return HoldingsOutput(
-        dealers=await summarise_holding(context, Dealer, col(Dealer.name), is_dealer),
-        customers=await summarise_holding(context, Customer, col(Customer.name), is_customer),
-        pending_reviews=await summarise_holding(context, Process, col(Process.subject), is_review),
+        dealers=await summarize_holding(context, Dealer, col(Dealer.name), is_dealer),
+        customers=await summarize_holding(context, Customer, col(Customer.name), is_customer),
+        pending_reviews=await summarize_holding(context, Process, col(Process.subject), is_review),
     )
 
 

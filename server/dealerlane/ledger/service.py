@@ -13,7 +13,8 @@ from sqlmodel import col
 from dealerlane.access_control.principals import Context
 from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import Session, save_records
-from dealerlane.core.errors import ConflictError, InvalidInputError
+from dealerlane.core.date_checks import check_not_future
+from dealerlane.core.errors import ConflictError
 from dealerlane.ledger.models import EntryKind, LedgerEntry, OpenDebt
 from dealerlane.master_data.dealer import Dealer
 
@@ -79,8 +80,7 @@ async def reverse_ledger_entry(
 
 
 def check_entry_date(dealer: Dealer, entry_date: date, field: str) -> None:
-    if entry_date > get_business_date():
-        raise InvalidInputError("dateFuture", f"{field}={entry_date} is after today", field=field)
+    check_not_future(entry_date, field)
     if dealer.ledger_open_from and entry_date < dealer.ledger_open_from:
         raise ConflictError(
             "monthClosed",

@@ -96,7 +96,7 @@ def list_allowed_actions(user: Principal, order: Row) -> list[OrderAction]:
         ("return", Permission.RETURN_REQUEST, has_shipped),
         ("contract", Permission.CONTRACT_REQUEST, is_live and order["contract_id"] is None),
     ]
-    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+    return user.filter_actions(rules)
 
 
 async def get_order(context: Context, order_id: UUID) -> OrderOutput:

@@ -8,8 +8,8 @@ from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, lock_dealer_record, lock_record
 from dealerlane.access_control.scope import get_own_dealer_id
-from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import save_records
+from dealerlane.core.date_checks import check_not_past
 from dealerlane.core.errors import InvalidInputError
 from dealerlane.core.numbering import generate_document_number
 from dealerlane.ledger.credit import calculate_excess
@@ -39,9 +39,7 @@ DRAFT_FIELDS = {"delivery_address", "requested_date", "customer_id", "reason"}
 
 
 async def check_delivery(context: Context, requested_date: date, customer_id: UUID | None) -> None:
-    if requested_date < get_business_date():
-        message = f"requestedDate={requested_date} is before today"
-        raise InvalidInputError("datePast", message, field="requestedDate")
+    check_not_past(requested_date, "requestedDate")
     if customer_id:
         await load_record(context, Customer, customer_id, field="customerId")
 

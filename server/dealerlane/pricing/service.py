@@ -9,6 +9,7 @@ from dealerlane.catalog.models import Product
 from dealerlane.catalog.offer import load_products_with_offer
 from dealerlane.core.clock import get_business_date, get_current_time
 from dealerlane.core.database import Session, save_records
+from dealerlane.core.date_checks import check_not_past
 from dealerlane.core.errors import (
     ConflictError,
     InvalidInputError,
@@ -53,9 +54,7 @@ def check_price_terms(body: PriceRequestInput, product: Product) -> None:
     if body.valid_to < body.valid_from:
         message = f"validTo={body.valid_to} is before validFrom={body.valid_from}"
         raise InvalidInputError("validToBeforeValidFrom", message, field="validTo")
-    if body.valid_to < get_business_date():
-        message = f"validTo={body.valid_to} is before today"
-        raise InvalidInputError("datePast", message, field="validTo")
+    check_not_past(body.valid_to, "validTo")
 
 
 async def request_price(context: Context, body: PriceRequestInput) -> PriceRequest:

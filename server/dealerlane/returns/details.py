@@ -87,7 +87,7 @@ def list_allowed_actions(user: Principal, row: Row) -> list[ReturnAction]:
         ("receive", Permission.RETURN_RECEIVE, state is ReturnState.APPROVED),
         ("cancel", Permission.RETURN_REQUEST, state is ReturnState.APPROVED),
     ]
-    return [action for action, needed, applies in rules if applies and user.has_permission(needed)]
+    return user.filter_actions(rules)
 
 
 async def build_return_output(context: Context, row: Row) -> ReturnOutput:
