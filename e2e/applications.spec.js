@@ -3,12 +3,13 @@ import {
   createDigits,
   createMobile,
   expect,
+  getButton,
+  getTextbox,
+  openTile,
   signInUser,
   submitSignIn,
   test,
 } from './support';
-import { getTextbox } from './support/dealers';
-import { getButton } from './support/orders';
 
 async function submitApplication(apiUrl) {
   const name = `Applicant ${createDigits(8)}`;
@@ -18,7 +19,7 @@ async function submitApplication(apiUrl) {
 }
 
 async function openApplication(page, name) {
-  await page.getByRole('button', { name: /^Applications/ }).click();
+  await openTile(page, 'Applications');
   await expect(page.getByRole('heading', { name: 'Pending applications' })).toBeVisible();
   await page.getByRole('button', { name }).click();
 }

@@ -1,5 +1,4 @@
-import { createDigits, expect, signInUser, test } from './support';
-import { getButton } from './support/orders';
+import { createDigits, expect, getButton, getTextbox, signInUser, test } from './support';
 
 test.use({ hasEmptyDatabase: true });
 
@@ -9,11 +8,11 @@ test('an administrator adds the first product together with its line', async ({ 
   await getButton(page, 'Products').click();
   await getButton(page, 'Add product').click();
 
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Servo drive');
-  await page.getByRole('textbox', { name: 'Code', exact: true }).fill(code);
-  await page.getByRole('textbox', { name: 'List price' }).fill('1,880');
+  await getTextbox(page, 'Name').fill('Servo drive');
+  await getTextbox(page, 'Code').fill(code);
+  await getTextbox(page, 'List price').fill('1,880');
   await getButton(page, 'Add product line').click();
-  await page.getByRole('textbox', { name: 'Product line name' }).fill('Servo systems');
+  await getTextbox(page, 'Product line name').fill('Servo systems');
   await getButton(page.getByRole('dialog'), 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Save').click();

@@ -1,8 +1,17 @@
-import { createOrder, expect, signInUser, test } from './support';
-import { submitContract } from './support/contracts';
-import { getButton, getVisibleText, openOrder, openPendingReview } from './support/orders';
+import {
+  createOrder,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openOrder,
+  openPendingReview,
+  signInUser,
+  submitContract,
+  test,
+} from './support';
 
-const getAmountField = (page) => page.getByRole('textbox', { name: 'Contract amount' });
+const getAmountField = (page) => getTextbox(page, 'Contract amount');
 
 test('approves a contract that was started from an order', async ({
   page,
@@ -13,8 +22,8 @@ test('approves a contract that was started from an order', async ({
   await signInUser(page, company.salesperson);
   await openOrder(page, order);
   await page.getByRole('button', { name: /contract/i }).click();
-  await page.getByRole('textbox', { name: 'Contract number' }).fill(`HT-${order.no}`);
-  await page.getByRole('textbox', { name: 'Payment clause' }).fill('30% in advance');
+  await getTextbox(page, 'Contract number').fill(`HT-${order.no}`);
+  await getTextbox(page, 'Payment clause').fill('30% in advance');
   await getButton(page, 'Submit for review').click();
   const managerPage = await openSignedInPage(company.manager);
 

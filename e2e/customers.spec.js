@@ -1,6 +1,18 @@
-import { createCompany, createOrder, createTaxId, expect, signInUser, test } from './support';
-import { createCustomer } from './support/customers';
-import { getButton, getVisibleText, openPendingReview } from './support/orders';
+import {
+  chooseMenuAction,
+  chooseRecord,
+  createCompany,
+  createCustomer,
+  createOrder,
+  createTaxId,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openPendingReview,
+  signInUser,
+  test,
+} from './support';
 
 const openCustomerList = (page) =>
   page.getByRole('button', { name: /^(Customers|Second-tier customers)/ }).click();
@@ -14,14 +26,13 @@ async function fillCustomerForm(page, taxId) {
   await openCustomerList(page);
   await expect(page.getByText('No records yet')).toBeVisible();
   await getButton(page, 'Add customer').click();
-  await page.getByRole('textbox', { name: 'Company name' }).fill('Yongtai Packaging');
-  await page.getByRole('textbox', { name: 'Tax ID', exact: true }).fill(taxId);
-  await page.getByRole('textbox', { name: 'Region' }).fill('Zhejiang');
+  await getTextbox(page, 'Company name').fill('Yongtai Packaging');
+  await getTextbox(page, 'Tax ID').fill(taxId);
+  await getTextbox(page, 'Region').fill('Zhejiang');
 }
 
 async function deleteOpenCustomer(page) {
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete customer').click();
+  await chooseMenuAction(page, 'Delete customer');
   await getButton(page, 'Delete').click();
 }
 
@@ -84,7 +95,7 @@ test('lets a dealer edit a second-tier customer', async ({ page, company }) => {
   await openCustomer(page, customer);
 
   await getButton(page, 'Edit customer').click();
-  await page.getByRole('textbox', { name: 'Contact', exact: true }).fill('Du Kang');
+  await getTextbox(page, 'Contact').fill('Du Kang');
   await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, 'Du Kang')).toBeVisible();
@@ -118,12 +129,8 @@ test('lets an administrator reassign a customer', async ({ page, admin, company 
   await page.getByPlaceholder('Name, tax ID or contact').fill(customer.name);
   await page.getByRole('button', { name: customer.name }).click();
 
-  await getButton(page, 'More actions').click();
-  await page.getByRole('button', { name: /^Reassign customer/ }).click();
-  await getButton(page, 'New owner').click();
-  const ownerSheet = page.getByRole('dialog', { name: 'New owner' });
-  await ownerSheet.getByPlaceholder('Search').fill(company.manager.name);
-  await ownerSheet.getByRole('radio', { name: company.manager.name }).click();
+  await chooseMenuAction(page, /^Reassign customer/);
+  await chooseRecord(page, 'New owner', company.manager.name);
   await getButton(page, 'Reassign').click();
 
   await expect(page.getByText(`Reassigned to ${company.manager.name}`)).toBeVisible();

@@ -5,11 +5,13 @@ import {
   createTaxId,
   createUser,
   expect,
+  fillOrderForm,
+  getButton,
+  getTextbox,
+  getVisibleText,
   signInUser,
   test,
 } from './support';
-import { getTextbox } from './support/dealers';
-import { fillOrderForm, getButton, getVisibleText } from './support/orders';
 
 const ADDRESS = '7 Canal Street, Wuxi';
 
@@ -44,8 +46,8 @@ async function requestTerms(page) {
 async function requestPrice(page, product) {
   await getButton(page, 'Apply for price').click();
   await expect(getButton(page, `Product, ${product.name}`)).toBeVisible();
-  await page.getByRole('textbox', { name: /^Unit price/ }).fill('80');
-  await page.getByRole('textbox', { name: /^Minimum/ }).fill('1');
+  await getTextbox(page, /^Unit price/).fill('80');
+  await getTextbox(page, /^Minimum/).fill('1');
   await getTextbox(page, 'Reason').fill('Launch price');
   await getButton(page, 'Submit').click();
   await expect(getButton(page, 'Withdraw')).toBeVisible();

@@ -1,21 +1,23 @@
 import {
+  chooseMenuAction,
+  createApprovedPrice,
   createAuthorisation,
   createOrder,
   createProduct,
   createProductLine,
   expect,
   getBusinessDate,
+  getButton,
+  getTextbox,
+  openDealer,
+  openTile,
   signInUser,
   test,
 } from './support';
-import { createApprovedPrice } from './support/prices';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openProductsTab(page, { salesperson, dealer }) {
   await signInUser(page, salesperson);
-  await getButton(page, 'Dealers').click();
-  await page.getByRole('button', { name: dealer.name }).click();
+  await openDealer(page, dealer);
   await page.getByRole('tab', { name: 'Products' }).click();
 }
 
@@ -33,7 +35,7 @@ test('renews an expiring authorisation in three taps from Workbench', async ({
   await createAuthorisation(admin, company.dealer, line, { validTo: getBusinessDate(12) });
   await signInUser(page, company.salesperson);
 
-  await page.getByRole('button', { name: /^Expiring/ }).click();
+  await openTile(page, 'Expiring');
   await page.getByRole('button', { name: `Renew ${line.name}` }).click();
   await getButton(page, 'Confirm renewal').click();
 
@@ -63,8 +65,8 @@ test('revokes a line', async ({ page, company }) => {
   await getButton(page, `More actions for ${company.productLine.name}`).click();
   await getButton(page, 'Revoke authorisation').click();
   const sheet = page.getByRole('dialog', { name: `Revoke ${company.productLine.name}?` });
-  await sheet.getByRole('textbox', { name: 'Reason' }).fill('Territory reassigned');
-  await sheet.getByRole('button', { name: 'Revoke authorisation' }).click();
+  await getTextbox(sheet, 'Reason').fill('Territory reassigned');
+  await getButton(sheet, 'Revoke authorisation').click();
 
   await expect(page.getByText('No records yet')).toBeVisible();
   expect(await listOfferedNames(company)).toEqual([]);
@@ -74,10 +76,9 @@ test('excludes a product and restores it', async ({ page, company }) => {
   await openProductsTab(page, company);
   await page.getByRole('button', { name: company.product.name }).click();
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Exclude product').click();
+  await chooseMenuAction(page, 'Exclude product');
   const sheet = page.getByRole('dialog', { name: `Exclude ${company.product.name}?` });
-  await sheet.getByRole('button', { name: 'Exclude product' }).click();
+  await getButton(sheet, 'Exclude product').click();
   await expect(page.getByText('It is excluded for this dealer.')).toBeVisible();
   expect(await listOfferedNames(company)).toEqual([]);
 

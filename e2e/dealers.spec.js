@@ -1,14 +1,18 @@
 import {
+  chooseMenuAction,
+  chooseRecord,
   createDealer,
   createOrder,
   createUser,
   expect,
   getBusinessDate,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openDealer,
   signInUser,
   test,
 } from './support';
-import { chooseMenuAction, getTextbox, openDealer } from './support/dealers';
-import { getButton, getVisibleText } from './support/orders';
 
 test('the Overdue filter leaves only the dealer that pays late', async ({
   page,
@@ -56,9 +60,7 @@ test('a transfer takes the pending review to the new salesperson', async ({
   await openDealer(page, company.dealer);
 
   await chooseMenuAction(page, 'Transfer dealer');
-  await getButton(page, 'New salesperson').click();
-  await page.getByRole('dialog').getByRole('searchbox').fill(colleague.name);
-  await page.getByRole('radio', { name: colleague.name }).click();
+  await chooseRecord(page, 'New salesperson', colleague.name);
   await getTextbox(page, 'Reason').fill('New territories');
   await getButton(page, 'Transfer').click();
 

@@ -1,32 +1,26 @@
-import { createCompany, createDigits, createUser, expect, signInUser, test } from './support';
 import {
+  chooseRecord,
+  createCompany,
+  createDigits,
   createInvoice,
-  createUninvoicedShipment,
+  createShipment,
+  createUser,
+  expect,
+  getButton,
   getLastMonthEnd,
+  getTextbox,
+  getVisibleText,
   issueStatement,
-} from './support/finance';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
-const openTile = (page, label) =>
-  page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
-
-async function chooseDealer(page, { name }) {
-  await getButton(page, 'Dealer').click();
-  const sheet = page.getByRole('dialog', { name: 'Dealer' });
-  await sheet.getByRole('searchbox').fill(name);
-  await expect(sheet.getByRole('radio')).toHaveCount(1);
-  await sheet.getByRole('radio', { name }).click();
-  await expect(sheet).toBeHidden();
-}
+  openTile,
+  signInUser,
+  test,
+} from './support';
 
 /** Signs in as finance, and opens the segment behind `tileLabel` for the company's dealer. */
 async function openAsFinance(page, admin, company, tileLabel) {
   await signInUser(page, await createUser(admin, 'finance'));
   await openTile(page, tileLabel);
-  await chooseDealer(page, company.dealer);
+  await chooseRecord(page, 'Dealer', company.dealer.name);
 }
 
 async function openOwnStatement(page) {
@@ -34,7 +28,7 @@ async function openOwnStatement(page) {
   await page.getByRole('button', { name: /To confirm/ }).click();
 }
 
-test("acceptance 9: a dealer sees no other dealer's invoices", async ({ page, admin, company }) => {
+test("a dealer sees no other dealer's invoices", async ({ page, admin, company }) => {
   const ownInvoice = await createInvoice(admin, company);
   const otherInvoice = await createInvoice(admin, await createCompany(admin));
   await signInUser(page, company.dealerUser);
@@ -47,7 +41,7 @@ test("acceptance 9: a dealer sees no other dealer's invoices", async ({ page, ad
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
-test('acceptance 10: a dealer confirms an issued statement', async ({ page, admin, company }) => {
+test('a dealer confirms an issued statement', async ({ page, admin, company }) => {
   await issueStatement(admin, company);
   await signInUser(page, company.dealerUser);
   await openOwnStatement(page);
@@ -79,14 +73,14 @@ test('a disputed statement can be confirmed again after finance replies', async 
   const dealerPage = await openSignedInPage(company.dealerUser);
   await openOwnStatement(dealerPage);
   await getButton(dealerPage, 'Dispute').click();
-  await fillField(dealerPage, 'Reason', 'A transfer is missing');
+  await getTextbox(dealerPage, 'Reason').fill('A transfer is missing');
   await getButton(dealerPage, 'Send dispute').click();
   await expect(dealerPage.getByText('Waiting for finance to reply')).toBeVisible();
 
   await openAsFinance(page, admin, company, 'Statements');
   await page.getByRole('button', { name: /Disputed/ }).click();
   await getButton(page, 'Reply').click();
-  await fillField(page, 'Your reply', 'It arrived this month');
+  await getTextbox(page, 'Your reply').fill('It arrived this month');
   await getButton(page, 'Send reply').click();
 
   await expect(dealerPage.getByText('It arrived this month')).toBeVisible();
@@ -104,15 +98,15 @@ test('finance issues the statements of last month', async ({ page, admin, compan
 });
 
 test('finance invoices one of two shipments', async ({ page, admin, company }) => {
-  await createUninvoicedShipment(admin, company, 3);
-  const laterShipment = await createUninvoicedShipment(admin, company, 5);
+  await createShipment(admin, company, { qty: 3 });
+  const laterShipment = await createShipment(admin, company, { qty: 5 });
   const invoiceNumber = createDigits(12);
   await openAsFinance(page, admin, company, 'Invoices');
   await getButton(page, 'Record invoice').click();
   await expect(getVisibleText(page, '¥800.00')).toBeVisible();
 
   await page.getByRole('checkbox', { name: laterShipment.no }).click();
-  await fillField(page, 'Invoice number', invoiceNumber);
+  await getTextbox(page, 'Invoice number').fill(invoiceNumber);
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: invoiceNumber })).toContainText('¥300.00');
@@ -123,8 +117,8 @@ test('a receipt settles an invoice', async ({ page, admin, company }) => {
   await openAsFinance(page, admin, company, 'Receipts');
 
   await getButton(page, 'Record receipt').click();
-  await fillField(page, 'Amount received', '300');
-  await fillField(page, 'Receipt number', createDigits(12));
+  await getTextbox(page, 'Amount received').fill('300');
+  await getTextbox(page, 'Receipt number').fill(createDigits(12));
   await getButton(page, 'Save').click();
   await page.getByRole('tab', { name: 'Invoices' }).click();
 
@@ -137,7 +131,7 @@ test('finance voids an invoice with a reason', async ({ page, admin, company }) 
   await page.getByRole('button', { name: invoice.no }).click();
 
   await getButton(page, 'Void invoice').click();
-  await fillField(page, 'Reason', 'Wrong tax ID');
+  await getTextbox(page, 'Reason').fill('Wrong tax ID');
   await getButton(page, 'Void').click();
 
   await expect(page.getByText(/^Voided by/)).toBeVisible();
@@ -150,8 +144,8 @@ test('an adjustment appears in the ledger', async ({ page, admin, company }) => 
 
   await getButton(page, 'Adjust balance').click();
   await page.getByRole('radio', { name: 'Dealer owes more' }).click();
-  await fillField(page, 'Amount', '80');
-  await fillField(page, 'Reason', 'Express freight');
+  await getTextbox(page, 'Amount').fill('80');
+  await getTextbox(page, 'Reason').fill('Express freight');
   await getButton(page, 'Post adjustment').click();
 
   await expect(getVisibleText(page, '+¥80.00')).toBeVisible();

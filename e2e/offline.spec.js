@@ -1,27 +1,30 @@
-import { createCompany, createOrder, expect, signInUser, test } from './support';
+import {
+  createCompany,
+  createOrder,
+  expect,
+  getButton,
+  getTextbox,
+  readStoredCache,
+  signInUser,
+  test,
+} from './support';
 
 const isApiUrl = (url) => url.pathname.startsWith('/api/');
 
 // `setOffline` would also block the preview's own bundle, which a phone has installed.
 const blockApi = (page) => page.route(isApiUrl, (route) => route.abort('internetdisconnected'));
 
-function waitUntilCached(page, text) {
-  const readCache = () =>
-    page.evaluate(() => window.localStorage.getItem('dealerlane.cache') ?? '');
-  return expect.poll(readCache).toContain(text);
-}
-
 async function openWorkbenchWithOrder(page, company) {
   const order = await createOrder(company);
   await signInUser(page, company.dealerUser);
-  await waitUntilCached(page, order.no);
+  await expect.poll(() => readStoredCache(page)).toContain(order.no);
   return order;
 }
 
 async function fillProfileName(page, name) {
-  await page.getByRole('button', { name: 'My profile' }).click();
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'My profile').click();
+  await getButton(page, 'Edit profile').click();
+  await getTextbox(page, 'Name').fill(name);
 }
 
 test('starts with cached data and the banner when the server is unreachable', async ({
@@ -52,9 +55,9 @@ test('recovers by itself when the server is back', async ({ page, company }) => 
 test("shows the next user none of the previous user's rows", async ({ page, admin, company }) => {
   const { dealerUser: nextUser } = await createCompany(admin);
   const order = await openWorkbenchWithOrder(page, company);
-  await page.getByRole('button', { name: 'My profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await getButton(page, 'My profile').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await page.route('**/api/workbench', (route) => route.abort('internetdisconnected'));
 
@@ -71,7 +74,7 @@ test('disables Save in airplane mode', async ({ page, company }) => {
 
   await page.context().setOffline(true);
 
-  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await expect(getButton(page, 'Save')).toBeDisabled();
 });
 
 test('sends a dropped write only when Retry is tapped', async ({ page, company }) => {
@@ -80,13 +83,13 @@ test('sends a dropped write only when Retry is tapped', async ({ page, company }
   await signInUser(page, salesperson);
   await fillProfileName(page, 'Sun Min');
   await blockApi(page);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Reconnect to send')).toBeVisible();
 
   await page.unroute(isApiUrl);
-  await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+  await expect(getButton(page, 'Save')).toBeEnabled();
   expect(await readName()).toBe(salesperson.name);
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await getButton(page, 'Retry').click();
 
   await expect.poll(readName).toBe('Sun Min');
 });
@@ -96,8 +99,8 @@ test('offers Retry when a write gets no answer in 15 seconds', async ({ page, co
   await fillProfileName(page, 'Sun Min');
   await page.route('**/api/auth/me', () => undefined);
 
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getButton(page, 'Save').click();
 
   const toast = page.getByRole('alert').filter({ hasText: 'The server took too long to answer.' });
-  await expect(toast.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 25_000 });
+  await expect(getButton(toast, 'Retry')).toBeVisible({ timeout: 25_000 });
 });

@@ -1,12 +1,18 @@
-import { createCompany, createOrder, expect, signInUser, test } from './support';
 import {
+  chooseMenuAction,
+  createCompany,
+  createOrder,
+  expect,
   fillOrderForm,
   getButton,
   getQuantityInput,
+  getTextbox,
   getVisibleText,
   openOrder,
   openPendingReview,
-} from './support/orders';
+  signInUser,
+  test,
+} from './support';
 
 const getStatus = async ({ dealerUser }, order) =>
   (await dealerUser.api.get(`/orders/${order.id}`)).status;
@@ -56,7 +62,7 @@ test('rejecting needs a comment, and then returns the order to draft', async ({
   await expect(dialog.getByText('This is required.')).toBeVisible();
   expect(await getStatus(company, order)).toBe('overLimitPending');
 
-  await dialog.getByRole('textbox', { name: 'Comment' }).fill('Pay the open invoice first');
+  await getTextbox(dialog, 'Comment').fill('Pay the open invoice first');
   await getButton(dialog, 'Reject').click();
   await expect.poll(() => getStatus(company, order)).toBe('draft');
 });
@@ -78,11 +84,10 @@ test('a transferred review waits for the manager', async ({ page, company }) => 
   await signInUser(page, company.salesperson);
   await openPendingReview(page, order.dealerName);
 
-  await getButton(page, 'More actions').click();
-  await page.getByRole('button', { name: /^Transfer/ }).click();
+  await chooseMenuAction(page, /^Transfer/);
   await getButton(page, 'New reviewer').click();
   await page.getByRole('radio', { name: company.manager.name }).click();
-  await page.getByRole('textbox', { name: 'Comment' }).fill('Above my usual range');
+  await getTextbox(page, 'Comment').fill('Above my usual range');
   await getButton(page, 'Transfer').click();
 
   await expect(getVisibleText(page, `Waiting for ${company.manager.name}`)).toBeVisible();
@@ -111,7 +116,7 @@ test('an approved change updates the lines of the confirmed order', async ({
   await openOrder(page, order);
   await getButton(page, 'Change order').click();
   await getQuantityInput(page, company.product).fill('90');
-  await page.getByRole('textbox', { name: 'Reason' }).fill('A second site');
+  await getTextbox(page, 'Reason').fill('A second site');
   await getButton(page, 'Request change').click();
   await expect(getVisibleText(page, 'Change in review')).toBeVisible();
 

@@ -1,12 +1,17 @@
-import { createCompany, createOrder, expect, signInUser, test } from './support';
 import {
+  createCompany,
+  createOrder,
+  expect,
   fillOrderForm,
   getButton,
   getQuantityInput,
+  getTextbox,
   getVisibleText,
   openOrder,
-  openOrderList,
-} from './support/orders';
+  openTile,
+  signInUser,
+  test,
+} from './support';
 
 const listOrders = async ({ dealerUser }) => (await dealerUser.api.get('/orders')).items;
 
@@ -52,7 +57,7 @@ test('a salesperson cancels a confirmed order with a reason', async ({ page, com
   await openOrder(page, order);
 
   await getButton(page, 'Cancel order').click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Entered twice');
+  await getTextbox(page, 'Reason').fill('Entered twice');
   await getButton(page.getByRole('dialog'), 'Cancel order').click();
 
   await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
@@ -63,7 +68,7 @@ test("a dealer's list holds no other dealer's order", async ({ page, admin, comp
   await createOrder(await createCompany(admin));
   await signInUser(page, company.dealerUser);
 
-  await openOrderList(page);
+  await openTile(page, 'Orders');
 
   await expect(page.getByRole('button', { name: /^SO-/ })).toHaveText([new RegExp(ownOrder.no)]);
 });
@@ -87,12 +92,12 @@ test('Retry after a lost response makes no second order', async ({ page, company
 test('offline, the list shows cached orders under the banner', async ({ page, company }) => {
   const order = await createOrder(company);
   await signInUser(page, company.dealerUser);
-  await openOrderList(page);
+  await openTile(page, 'Orders');
   await expect(getVisibleText(page, order.no)).toBeVisible();
   await getButton(page, 'Back').click();
 
   await page.context().setOffline(true);
-  await openOrderList(page);
+  await openTile(page, 'Orders');
 
   await expect(getVisibleText(page, order.no)).toBeVisible();
   await expect(getVisibleText(page, 'Offline').last()).toBeVisible();

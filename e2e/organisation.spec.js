@@ -1,20 +1,20 @@
-import { createMobile, createRole, createUser, expect, signInUser, test } from './support';
-import { getTextbox } from './support/dealers';
-import { getButton } from './support/orders';
+import {
+  chooseRecord,
+  createMobile,
+  createRole,
+  createUser,
+  expect,
+  getButton,
+  getTextbox,
+  signInUser,
+  test,
+} from './support';
 
 async function openUser(page, admin, user) {
   await signInUser(page, admin);
   await getButton(page, 'Users').click();
   await page.getByPlaceholder('Name, account or mobile').fill(user.account);
   await page.getByRole('button', { name: user.name }).click();
-}
-
-async function chooseRecord(page, fieldName, recordName) {
-  await page.getByRole('button', { name: fieldName }).click();
-  const option = page.getByRole('radio', { name: recordName });
-  await page.getByRole('dialog').last().getByRole('searchbox').fill(recordName);
-  await option.click();
-  await expect(option).toBeHidden();
 }
 
 test.describe('on a new installation', () => {

@@ -1,8 +1,17 @@
-import { createOrder, expect, getBusinessDate, signInUser, test } from './support';
-import { createApprovedPrice, createPriceRequest } from './support/prices';
+import {
+  createApprovedPrice,
+  createOrder,
+  createPriceRequest,
+  expect,
+  getBusinessDate,
+  getButton,
+  getTextbox,
+  openTile,
+  signInUser,
+  test,
+} from './support';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getPriceField = (page) => page.getByRole('textbox', { name: 'Unit price, tax included' });
+const getPriceField = (page) => getTextbox(page, 'Unit price, tax included');
 
 /** The dealer has one product, so the form starts with it. */
 async function fillSpecialPrice(page, { dealerUser, product }, price) {
@@ -13,8 +22,8 @@ async function fillSpecialPrice(page, { dealerUser, product }, price) {
   await expect(getButton(page, `Product, ${product.name}`)).toBeVisible();
   await page.getByRole('radio', { name: 'Special price' }).click();
   await getPriceField(page).fill(price);
-  await page.getByRole('textbox', { name: 'Total quota' }).fill('50');
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Pump station tender');
+  await getTextbox(page, 'Total quota').fill('50');
+  await getTextbox(page, 'Reason').fill('Pump station tender');
 }
 
 test('blocks a special price above the list price', async ({ page, company }) => {
@@ -55,7 +64,7 @@ test('returns to the list price after a revocation', async ({ page, company }) =
   await page.getByRole('button', { name: company.product.name }).click();
 
   await getButton(page, 'Revoke').click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Volume was not met');
+  await getTextbox(page, 'Reason').fill('Volume was not met');
   await getButton(page, 'Revoke price').click();
 
   await expect(page.getByText(`Revoked by ${company.salesperson.name}`)).toBeVisible();
@@ -77,7 +86,7 @@ test('reopens a rejected request with its values', async ({ page, company }) => 
 test('requests the renewal of an expiring price', async ({ page, company }) => {
   await createApprovedPrice(company, { validTo: getBusinessDate(10) });
   await signInUser(page, company.salesperson);
-  await page.getByRole('button', { name: /^Expiring/ }).click();
+  await openTile(page, 'Expiring');
 
   await page.getByRole('button', { name: `Renew ${company.product.name}` }).click();
   await getButton(page, 'Submit').click();

@@ -1,13 +1,20 @@
-import { expect, signInUser, test } from './support';
-import { createCustomer, submitRegistration } from './support/customers';
-import { getButton, getVisibleText, openPendingReview } from './support/orders';
+import {
+  createCustomer,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openPendingReview,
+  signInUser,
+  submitRegistration,
+  test,
+} from './support';
 
-const getQuantityField = (page) =>
-  page.getByRole('textbox', { name: 'Expected quantity per year' });
+const getQuantityField = (page) => getTextbox(page, 'Expected quantity per year');
 
 /** Opens the form from an empty list, and waits until the sole `product` is preselected. */
-async function openRegistrationForm(page, tileName, product) {
-  await getButton(page, tileName).click();
+async function openRegistrationForm(page, tileLabel, product) {
+  await getButton(page, tileLabel).click();
   await expect(page.getByText('No records yet')).toBeVisible();
   await getButton(page, 'New registration').click();
   await expect(page.getByRole('button', { name: product.name })).toBeVisible();
@@ -28,7 +35,7 @@ test("registers a customer's product once the salesperson approves", async ({
   await signInUser(page, company.dealerUser);
   await openRegistrationForm(page, 'Product registration', company.product);
   await expect(page.getByRole('button', { name: customer.name })).toBeVisible();
-  await page.getByRole('textbox', { name: 'Project name' }).fill('Carton sealer');
+  await getTextbox(page, 'Project name').fill('Carton sealer');
   await getQuantityField(page).fill('1,200');
   await getButton(page, 'Submit for review').click();
   const salespersonPage = await openSignedInPage(company.salesperson);

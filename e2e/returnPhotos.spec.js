@@ -1,8 +1,15 @@
 import { Buffer } from 'node:buffer';
-
-import { expect, signInUser, test } from './support';
-import { getButton, openPendingReview } from './support/orders';
-import { createShipment, fillReturnForm } from './support/shipments';
+import {
+  createShipment,
+  expect,
+  fillReturnForm,
+  getButton,
+  getTextbox,
+  openPendingReview,
+  readStoredCache,
+  signInUser,
+  test,
+} from './support';
 
 const OVERSIZED_BYTE_COUNT = 11 * 1024 * 1024;
 
@@ -37,21 +44,17 @@ test('lets the reviewer enlarge the photo', async ({ page, company, openSignedIn
 });
 
 test('keeps the photo out of the stored cache', async ({ page }) => {
-  const readCache = () => page.evaluate(() => window.localStorage.getItem('dealerlane.cache'));
-
   await submitWithPhoto(page);
 
-  await expect.poll(readCache).toContain('The screens are cracked');
-  expect(await readCache()).not.toContain('data:image');
+  await expect.poll(() => readStoredCache(page)).toContain('The screens are cracked');
+  expect(await readStoredCache(page)).not.toContain('data:image');
 });
 
 test('refuses a file that is not an image, and keeps what was typed', async ({ page }) => {
   await takePhoto(page, Buffer.from('%PDF-1.7'));
 
   await expect(page.getByText("This file isn't a photo that we can read")).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue(
-    'The screens are cracked',
-  );
+  await expect(getTextbox(page, 'Reason')).toHaveValue('The screens are cracked');
 });
 
 test('refuses a file past the byte limit', async ({ page }) => {

@@ -1,14 +1,20 @@
-import { createUser, expect, signInAndWaitForPush, signInUser, test } from './support';
-import { getButton, getVisibleText } from './support/orders';
 import {
   createApprovedReturn,
   createReturn,
   createShipment,
+  createUser,
+  expect,
   fillReturnForm,
+  getButton,
+  getTextbox,
+  getVisibleText,
   openListRow,
-} from './support/shipments';
+  signInAndWaitForPush,
+  signInUser,
+  test,
+} from './support';
 
-test('acceptance check 8: with 10 shipped and 4 returned, refuses 7 and accepts 6', async ({
+test('with 10 shipped and 4 returned, refuses 7 and accepts 6', async ({
   page,
   admin,
   company,
@@ -22,14 +28,14 @@ test('acceptance check 8: with 10 shipped and 4 returned, refuses 7 and accepts 
   await getButton(page, 'Request return').click();
   await expect(page.getByText('You can return up to 6 of this product.')).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'Quantity' }).fill('6');
+  await getTextbox(page, 'Quantity').fill('6');
   await getButton(page, 'Request return').click();
   await expect(page.getByRole('heading', { name: 'After-sales track' })).toBeVisible();
   await expect(page.getByText('Return submitted')).toBeVisible();
   await expect(page.getByText(`${company.product.name} × 6`)).toBeVisible();
 });
 
-test('acceptance check 12: the push for a return opens its process', async ({
+test('the push for a return opens its process', async ({
   page,
   admin,
   company,
@@ -59,7 +65,7 @@ test('lets a salesperson pick the order to return from', async ({ page, admin, c
   await getButton(page, 'Order').click();
   await page.getByRole('radio', { name: shipment.orderNo }).click();
   await expect(page.getByText('Up to 3 pcs')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('The wrong voltage was sent');
+  await getTextbox(page, 'Reason').fill('The wrong voltage was sent');
   await getButton(page, 'Request return').click();
 
   await expect(page.getByText('Waiting for review')).toBeVisible();
@@ -71,7 +77,7 @@ test('credits the dealer for the goods that arrive', async ({ page, admin, compa
   await openListRow(page, 'Returns', record.no);
 
   await getButton(page, 'Receive goods').click();
-  await page.getByRole('textbox', { name: 'Quantity received' }).fill('4');
+  await getTextbox(page, 'Quantity received').fill('4');
   await getButton(page, 'Receive and credit').click();
 
   await expect(page.getByText('4 of 6 received')).toBeVisible();
@@ -84,7 +90,7 @@ test('cancels an approved return', async ({ page, admin, company }) => {
   await openListRow(page, 'Returns', record.no);
 
   await getButton(page, 'Cancel return').click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Repaired on site');
+  await getTextbox(page, 'Reason').fill('Repaired on site');
   await getButton(page.getByRole('dialog'), 'Cancel return').click();
 
   await expect(getVisibleText(page, 'Not credited')).toBeVisible();
@@ -98,7 +104,7 @@ test('sends a rejected return again', async ({ page, admin, company }) => {
   await openListRow(page, 'Returns', record.no);
 
   await getButton(page, 'Edit and send again').click();
-  await page.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await getTextbox(page, 'Quantity').fill('2');
   await getButton(page, 'Request return').click();
 
   await expect(getVisibleText(page, `${company.product.name} × 2`)).toBeVisible();

@@ -1,9 +1,9 @@
-import { expect, signInUser, test } from './support';
+import { expect, getButton, signInUser, test } from './support';
 
 // Jest's bottom sheet is a mock, so opening and closing are tested here.
 test.beforeEach(async ({ page, admin }) => {
   await signInUser(page, admin);
-  await page.getByRole('button', { name: 'My profile' }).click();
+  await getButton(page, 'My profile').click();
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('radio', { name: 'Dark' }).hover();
 });

@@ -1,10 +1,22 @@
-import { createOrder, createUser, expect, signInUser, test } from './support';
-import { getButton, getVisibleText, openOrder } from './support/orders';
-import { createShipment, openListRow } from './support/shipments';
+import {
+  chooseMenuAction,
+  createOrder,
+  createShipment,
+  createUser,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openListRow,
+  openOrder,
+  openTile,
+  signInUser,
+  test,
+} from './support';
 
-async function openAsWarehouse(page, admin, tileName, orderNumber) {
+async function openAsWarehouse(page, admin, tileLabel, orderNumber) {
   await signInUser(page, await createUser(admin, 'warehouse'));
-  await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
+  await openTile(page, tileLabel);
   // The warehouse also sees the orders of other tests.
   await page.getByPlaceholder(/order/).fill(orderNumber);
   await expect(page.getByRole('button', { name: /SO-\d/ })).toHaveCount(1);
@@ -15,9 +27,9 @@ test('ships part of a waiting order', async ({ page, admin, company, openSignedI
   const order = await createOrder(company, { qty: 10 });
   await openAsWarehouse(page, admin, 'To ship', order.no);
 
-  await page.getByRole('textbox', { name: 'Carrier' }).fill('Deppon');
-  await page.getByRole('textbox', { name: 'Tracking number' }).fill('dpk 3001');
-  await page.getByRole('textbox', { name: /^Quantity of/ }).fill('6');
+  await getTextbox(page, 'Carrier').fill('Deppon');
+  await getTextbox(page, 'Tracking number').fill('dpk 3001');
+  await getTextbox(page, /^Quantity of/).fill('6');
   await getButton(page, 'Record shipment').click();
   await expect(getVisibleText(page, 'DPK3001')).toBeVisible();
 
@@ -32,7 +44,7 @@ test('adds a logistics event to the timeline', async ({ page, admin, company }) 
 
   await getButton(page, 'Add event').click();
   await page.getByRole('radio', { name: 'Out for delivery' }).click();
-  await page.getByRole('textbox', { name: 'Place' }).fill('Yinzhou');
+  await getTextbox(page, 'Place').fill('Yinzhou');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText(/^Yinzhou · /)).toBeVisible();
@@ -46,9 +58,8 @@ test('returns the order to confirmed when its shipment is voided', async ({
   const shipment = await createShipment(admin, company);
   await openAsWarehouse(page, admin, 'Shipments', shipment.orderNo);
 
-  await getButton(page, 'More actions').click();
-  await page.getByRole('button', { name: 'entered by mistake' }).click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong order');
+  await chooseMenuAction(page, /^Void shipment/);
+  await getTextbox(page, 'Reason').fill('Wrong order');
   await getButton(page, 'Void shipment').click();
 
   await expect(getVisibleText(page, 'Voided')).toBeVisible();
@@ -73,7 +84,7 @@ test('lets the salesperson close a remainder', async ({ page, admin, company }) 
   await openListRow(page, 'Orders', shipment.orderNo);
 
   await getButton(page, 'Close remainder').click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('No longer needed');
+  await getTextbox(page, 'Reason').fill('No longer needed');
   await getButton(page.getByRole('dialog'), 'Close remainder').click();
 
   await expect(page.getByText('6 of 10 shipped · 4 closed')).toBeVisible();

@@ -1,4 +1,13 @@
-import { createNewUser, createUser, expect, signInUser, submitSignIn, test } from './support';
+import {
+  createNewUser,
+  createUser,
+  expect,
+  getButton,
+  getTextbox,
+  signInUser,
+  submitSignIn,
+  test,
+} from './support';
 
 test('refuses a wrong password and keeps the account', async ({ page, admin }) => {
   const { account } = await createUser(admin, 'salesperson');
@@ -16,7 +25,7 @@ test('makes a new user replace their temporary password', async ({ page, admin }
   await page.getByLabel('Temporary password').fill(temporaryPassword);
   await page.getByLabel('New password', { exact: true }).fill('my own password');
   await page.getByLabel('Repeat new password').fill('my own password');
-  await page.getByRole('button', { name: 'Save password' }).click();
+  await getButton(page, 'Save password').click();
 
   await expect(page.getByRole('heading', { name: `Hello, ${name}` })).toBeVisible();
 });
@@ -27,21 +36,21 @@ test('keeps the chosen language across a restart', async ({ page }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: '登录' })).toBeVisible();
+  await expect(getButton(page, '登录')).toBeVisible();
 });
 
 test('keeps a half-filled form when the session ends', async ({ page, admin }) => {
   const user = await createUser(admin, 'salesperson');
   await signInUser(page, user);
-  await page.getByRole('button', { name: 'My profile' }).click();
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Half typed');
+  await getButton(page, 'My profile').click();
+  await getButton(page, 'Edit profile').click();
+  await getTextbox(page, 'Name').fill('Half typed');
 
   // A password change ends the user's other sessions, and their push sockets with them.
   const newPassword = 'changed elsewhere';
   await user.api.post('/auth/password', { currentPassword: user.password, newPassword });
-  await page.getByRole('textbox', { name: 'Password' }).fill(newPassword);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await getTextbox(page, 'Password').fill(newPassword);
+  await getButton(page, 'Sign in').click();
 
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Half typed');
+  await expect(getTextbox(page, 'Name')).toHaveValue('Half typed');
 });

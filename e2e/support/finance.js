@@ -1,25 +1,14 @@
 import { addDays, format, parseISO, startOfMonth } from 'date-fns';
-
-import { createDigits, createOrder, getBusinessDate } from './factories';
+import { createDigits, getBusinessDate } from './factories';
+import { createShipment } from './shipments';
 
 /** Returns the last day of the previous business month, as `YYYY-MM-DD`. */
 export const getLastMonthEnd = () =>
   format(addDays(startOfMonth(parseISO(getBusinessDate())), -1), 'yyyy-MM-dd');
 
-/** Orders `qty` of the company's product and ships all of it. */
-export async function createUninvoicedShipment(admin, company, qty) {
-  const order = await createOrder(company, { qty });
-  return admin.api.post('/shipments', {
-    orderId: order.id,
-    carrier: 'SF Express',
-    trackingNo: `SF${createDigits(10)}`,
-    lines: [{ productId: company.product.id, qty }],
-  });
-}
-
 /** Invoices a new shipment of 3 of the company's product, which is 300.00 by default. */
 export async function createInvoice(admin, company, fields) {
-  const shipment = await createUninvoicedShipment(admin, company, 3);
+  const shipment = await createShipment(admin, company, { qty: 3 });
   return admin.api.post('/invoices', {
     no: createDigits(12),
     date: getBusinessDate(),

@@ -1,4 +1,5 @@
-import { createOrder } from './factories';
+import { getButton, getTextbox, openListRow } from './controls';
+import { createDigits, createOrder } from './factories';
 
 /** Submits an order for `qty` of the company's product, and ships `shippedQty` of it. */
 export async function createShipment(admin, company, { qty = 10, shippedQty = qty } = {}) {
@@ -6,7 +7,7 @@ export async function createShipment(admin, company, { qty = 10, shippedQty = qt
   return admin.api.post('/shipments', {
     orderId: order.id,
     carrier: 'SF Express',
-    trackingNo: 'SF1400000001',
+    trackingNo: `SF${createDigits(10)}`,
     lines: [{ productId: company.product.id, qty: shippedQty }],
   });
 }
@@ -23,16 +24,10 @@ export async function createApprovedReturn(company, shipment, qty) {
   return record;
 }
 
-/** From Workbench, opens the list behind `tileName` and then the row that holds `rowText`. */
-export async function openListRow(page, tileName, rowText) {
-  await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
-  await page.getByRole('button', { name: rowText }).click();
-}
-
 /** From Workbench, opens the return form of the shipment's order and fills it in. */
 export async function fillReturnForm(page, shipment, qty) {
   await openListRow(page, 'Orders', shipment.orderNo);
-  await page.getByRole('button', { name: 'Return goods' }).click();
-  await page.getByRole('textbox', { name: 'Quantity' }).fill(String(qty));
-  await page.getByRole('textbox', { name: 'Reason' }).fill('The screens are cracked');
+  await getButton(page, 'Return goods').click();
+  await getTextbox(page, 'Quantity').fill(String(qty));
+  await getTextbox(page, 'Reason').fill('The screens are cracked');
 }

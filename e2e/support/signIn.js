@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
+import { getButton, getTextbox } from './controls';
 
 /** Opens the app and submits the Sign-in screen, without waiting for the outcome. */
 export async function submitSignIn(page, { account, password }) {
   await page.goto('/');
-  await page.getByRole('textbox', { name: 'Account', exact: true }).fill(account);
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getTextbox(page, 'Account').fill(account);
+  await getTextbox(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
 }
 
 /** Signs in through the Sign-in screen, and waits for Workbench. */

@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+// A `scope` is a page or a locator. A string `name` must match in full.
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+/** The screens under the open one stay in the page, so text is matched among visible elements. */
+export const getVisibleText = (scope, text) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Opens the Workbench tile called `label`, whatever count follows it. */
+export const openTile = (page, label) => getButton(page, new RegExp(`^${label}`)).click();
+
+/** From Workbench, opens the list behind `tileLabel` and then the row that holds `rowText`. */
+export async function openListRow(page, tileLabel, rowText) {
+  await openTile(page, tileLabel);
+  await page.getByRole('button', { name: rowText }).click();
+}
+
+/** From Workbench, opens the newest pending review whose row matches `name`. */
+export async function openPendingReview(page, name) {
+  await page.getByRole('button', { name: /waiting for you/ }).click();
+  await page.getByRole('button', { name }).first().click();
+}
+
+export async function chooseMenuAction(page, name) {
+  await getButton(page, 'More actions').click();
+  await getButton(page.getByRole('dialog'), name).click();
+}
+
+/** Opens the picker called `label`, searches for `recordName` and chooses its one result. */
+export async function chooseRecord(page, label, recordName) {
+  await getButton(page, new RegExp(`^${label}(,|$)`)).click();
+  const sheet = page.getByRole('dialog', { name: label, exact: true });
+  await sheet.getByRole('searchbox').fill(recordName);
+  await expect(sheet.getByRole('radio')).toHaveCount(1);
+  await sheet.getByRole('radio', { name: recordName }).click();
+  await expect(sheet).toBeHidden();
+}
+
+/** The query cache as the preview has stored it, or '' before the first save. */
+export const readStoredCache = (page) =>
+  page.evaluate(() => window.localStorage.getItem('dealerlane.cache') ?? '');
