@@ -12,7 +12,7 @@ import { registerLocales } from '../i18n';
  * @typedef {object} ProcessType How the Process centre shows and routes one type. `t` reads the
  *   feature's own namespace, and a target is `{route, params}`.
  * @property {Function} RecordView a props-only component that receives `{process, record}`
- * @property {(process: object, t: Function) => {detail: string, amount?: string}} summarise
+ * @property {(process: object, t: Function) => {detail: string, amount?: string}} describeProcess
  *   the last line of a list row, already worded and formatted
  * @property {(process: object) => object} [getReopenTarget] the prefilled form for a new request
  * @property {(process: object) => object} [getApprovalTarget] a form that replaces plain approval

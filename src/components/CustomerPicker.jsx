@@ -9,7 +9,7 @@ import { joinParts } from '../utils';
 /** The customers in the user's scope, as usePagedQuery's `{queryKey, fetchPage}`. */
 export const CUSTOMER_SOURCE = {
   queryKey: ['customers'],
-  /** @returns {Promise<{items: Schemas['CustomerRowOutput'][], nextCursor: ?string}>} */
+  /** @returns {Promise<Schemas['Page_CustomerRowOutput_']>} */
   fetchPage: (params) => http.get('/customers', params),
 };
 

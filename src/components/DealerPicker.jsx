@@ -9,7 +9,7 @@ import { RecordFilterChip } from './RecordFilterChip';
 /** The dealers in the user's scope, as usePagedQuery's `{queryKey, fetchPage}`. */
 export const DEALER_SOURCE = {
   queryKey: ['dealers'],
-  /** @returns {Promise<{items: Schemas['DealerRowOutput'][], nextCursor: ?string}>} */
+  /** @returns {Promise<Schemas['Page_DealerRowOutput_']>} */
   fetchPage: (params) => http.get('/dealers', params),
 };
 

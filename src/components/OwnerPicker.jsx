@@ -8,7 +8,7 @@ import { RecordFilterChip } from './RecordFilterChip';
 /** The people who own dealers, as usePagedQuery's `{queryKey, fetchPage}`. */
 const OWNER_SOURCE = {
   queryKey: ['dealers', 'owners'],
-  /** @returns {Promise<{items: Schemas['OwnerOutput'][], nextCursor: ?string}>} */
+  /** @returns {Promise<Schemas['Page_OwnerOutput_']>} */
   fetchPage: (params) => http.get('/dealers/owners', params),
 };
 

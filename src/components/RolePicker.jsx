@@ -11,7 +11,7 @@ export const ALL_PERMISSIONS = '*';
 /** The roles that the user may see, as usePagedQuery's `{queryKey, fetchPage}`. */
 export const ROLE_SOURCE = {
   queryKey: ['roles'],
-  /** @returns {Promise<{items: Schemas['RoleRowOutput'][], nextCursor: ?string}>} */
+  /** @returns {Promise<Schemas['Page_RoleRowOutput_']>} */
   fetchPage: (params) => http.get('/roles', params),
 };
 

@@ -1,5 +1,5 @@
 /** The icon and tone of each `Process.type`. Its name is the string `processTypes.<type>`. */
-export const PROCESS_TYPE_STYLES = {
+export const STYLES_BY_PROCESS_TYPE = {
   overLimit: { icon: 'credit-card-clock-outline', tone: 'warning' },
   orderChange: { icon: 'swap-horizontal', tone: 'info' },
   special: { icon: 'sale-outline', tone: 'success' },

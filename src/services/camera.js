@@ -10,7 +10,7 @@ const PICKER_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
-const STATUS_BY_ERROR_CODE = { permission: 'denied', camera_unavailable: 'unavailable' };
+const STATUSES_BY_ERROR_CODE = { permission: 'denied', camera_unavailable: 'unavailable' };
 
 /**
  * @typedef {object} PhotoResult
@@ -27,7 +27,7 @@ async function pickPhoto(launchPicker) {
   }
   const asset = response.assets?.[0];
   if (!asset?.uri) {
-    return { status: STATUS_BY_ERROR_CODE[response.errorCode] ?? 'failed' };
+    return { status: STATUSES_BY_ERROR_CODE[response.errorCode] ?? 'failed' };
   }
   const file = {
     uri: asset.uri,

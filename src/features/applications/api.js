@@ -9,7 +9,7 @@ import { http } from '../../api';
  */
 export const submitApplication = (body) => http.postWithoutKey('/applications', body);
 
-/** @returns {Promise<{items: Schemas['ApplicationRowOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_ApplicationRowOutput_']>} */
 export const listApplications = (params) => http.get('/applications', params);
 
 /** @returns {Promise<Schemas['ApplicationOutput']>} */

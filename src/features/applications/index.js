@@ -23,7 +23,7 @@ export const signedOutScreens = { [Route.AccountApplication]: AccountApplication
 export const processTypes = {
   userApp: {
     RecordView: ApplicantCard,
-    summarise: ({ summary }, t) => ({
+    describeProcess: ({ summary }, t) => ({
       detail: joinParts(t(`accountKinds.${summary.side}`), summary.company),
     }),
     getApprovalTarget: ({ refId }) => ({ route: Route.ApplicationDetail, params: { id: refId } }),

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useWrite } from '../../api';
 import { subscribeToApiErrors } from '../../api/http';
 import { endSession, startSession, updateSessionUser, useSessionStore } from '../../stores/session';
-import { changePassword, getProfile, signIn, signOut, updateProfile } from './api';
+import * as api from './api';
 
 /** Wraps a request that answers with the profile, so that the session stores its result. */
 function withProfileUpdate(request) {
@@ -14,16 +14,18 @@ function withProfileUpdate(request) {
   };
 }
 
-export const useSignIn = (options) => useWrite(signIn, { ...options, onSuccess: startSession });
+export const useSignIn = (options) => useWrite(api.signIn, { ...options, onSuccess: startSession });
 
-export const useUpdateProfile = (options) => useWrite(withProfileUpdate(updateProfile), options);
+export const useUpdateProfile = (options) =>
+  useWrite(withProfileUpdate(api.updateProfile), options);
 
-export const useChangePassword = (options) => useWrite(withProfileUpdate(changePassword), options);
+export const useChangePassword = (options) =>
+  useWrite(withProfileUpdate(api.changePassword), options);
 
 /** Returns a function that signs out at once. Offline, the server's session is left to expire. */
 export function useSignOut() {
   return () => {
-    signOut().catch(() => undefined);
+    api.signOut().catch(() => undefined);
     endSession();
   };
 }
@@ -38,7 +40,7 @@ export function useProfileSync() {
   const firstTokenRef = useRef(token);
   const { refetch } = useQuery({
     queryKey: ['profile'],
-    queryFn: withProfileUpdate(getProfile),
+    queryFn: withProfileUpdate(api.getProfile),
     enabled: Boolean(token),
     meta: { isPersisted: false },
   });

@@ -2,7 +2,7 @@ import { http } from '../../api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<{items: Schemas['ContractRowOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_ContractRowOutput_']>} */
 export const listContracts = (params) => http.get('/contracts', params);
 
 /** @returns {Promise<Schemas['ContractOutput']>} */
@@ -11,7 +11,7 @@ export const getContract = (id) => http.get(`/contracts/${id}`);
 /** @returns {Promise<Schemas['ContractFormOutput']>} */
 export const getContractForm = (params) => http.get('/contracts/form', params);
 
-/** @returns {Promise<{items: Schemas['ValuedOrderOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_ValuedOrderOutput_']>} */
 export const listLinkableOrders = (params) => http.get('/contracts/linkable-orders', params);
 
 /**

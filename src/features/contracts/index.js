@@ -1,6 +1,6 @@
 import { Route } from '../../routes';
 import { formatMoney, joinParts } from '../../utils';
-import { ContractReviewView } from './components/ContractRecord';
+import { ContractRecordView } from './components/ContractRecord';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { ContractDetailScreen } from './screens/ContractDetailScreen';
@@ -17,8 +17,8 @@ export const screens = {
 
 export const processTypes = {
   contract: {
-    RecordView: ContractReviewView,
-    summarise: ({ subject, summary, amount }, t) => ({
+    RecordView: ContractRecordView,
+    describeProcess: ({ subject, summary, amount }, t) => ({
       detail: joinParts(subject, t('orderCount', { count: summary.orderCount })),
       amount: formatMoney(amount),
     }),

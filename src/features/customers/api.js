@@ -27,7 +27,7 @@ export const deleteCustomer = (id) => http.delete(`/customers/${id}`);
 export const reassignCustomer = ({ id, ...body }, options) =>
   http.post(`/customers/${id}/reassign`, body, options);
 
-/** @returns {Promise<{items: Schemas['RegistrationOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_RegistrationOutput_']>} */
 export const listRegistrations = (params) => http.get('/product-registrations', params);
 
 /** @returns {Promise<Schemas['RegistrationOutput']>} */
@@ -51,5 +51,5 @@ export function saveRegistration({ id, ...body }, options) {
 
 export const deleteRegistration = (id) => http.delete(`/product-registrations/${id}`);
 
-/** @returns {Promise<{items: Schemas['ProductOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_ProductOutput_']>} */
 export const listProducts = (params) => http.get('/products', params);

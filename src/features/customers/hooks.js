@@ -2,18 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
 import { CUSTOMER_SOURCE } from '../../components/CustomerPicker';
 import { useCurrentUser } from '../../hooks';
-import {
-  deleteCustomer,
-  deleteRegistration,
-  getCustomer,
-  getRegistration,
-  listRegistrations,
-  reassignCustomer,
-  saveCustomer,
-  saveRegistration,
-} from './api';
+import * as api from './api';
 
-export const REGISTRATION_SOURCE = { queryKey: ['registrations'], fetchPage: listRegistrations };
+const REGISTRATION_SOURCE = { queryKey: ['registrations'], fetchPage: api.listRegistrations };
 
 export const useIsDealerUser = () => useCurrentUser().side === 'dealer';
 
@@ -22,7 +13,7 @@ export const useCustomerList = (params) => usePagedQuery({ ...CUSTOMER_SOURCE, p
 export const useCustomerQuery = (id) =>
   useScreenQuery({
     queryKey: ['customers', id],
-    queryFn: () => getCustomer(id),
+    queryFn: () => api.getCustomer(id),
     enabled: Boolean(id),
   });
 
@@ -31,7 +22,7 @@ export const useRegistrationList = (params) => usePagedQuery({ ...REGISTRATION_S
 export const useRegistrationQuery = (id) =>
   useScreenQuery({
     queryKey: ['registrations', id],
-    queryFn: () => getRegistration(id),
+    queryFn: () => api.getRegistration(id),
     enabled: Boolean(id),
   });
 
@@ -46,15 +37,15 @@ export function useRegistrationSubjectSource(kind, customerId) {
 export function useSaveCustomer(options) {
   const { t } = useTranslation('customers');
   const successMessage = (_, { processType }) => t(processType ? 'sentForReview' : 'customerSaved');
-  return useWrite(saveCustomer, { successMessage, ...options });
+  return useWrite(api.saveCustomer, { successMessage, ...options });
 }
 
 export function useSaveRegistration(options) {
   const { t } = useTranslation('customers');
   const successMessage = (_, { isDraft }) => t(isDraft ? 'draftSaved' : 'sentForReview');
-  return useWrite(saveRegistration, { successMessage, ...options });
+  return useWrite(api.saveRegistration, { successMessage, ...options });
 }
 
-export const useDeleteCustomer = (options) => useWrite(deleteCustomer, options);
-export const useReassignCustomer = (options) => useWrite(reassignCustomer, options);
-export const useDeleteRegistration = (options) => useWrite(deleteRegistration, options);
+export const useDeleteCustomer = (options) => useWrite(api.deleteCustomer, options);
+export const useReassignCustomer = (options) => useWrite(api.reassignCustomer, options);
+export const useDeleteRegistration = (options) => useWrite(api.deleteRegistration, options);

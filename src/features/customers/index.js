@@ -1,6 +1,6 @@
 import { Route } from '../../routes';
 import { joinParts } from '../../utils';
-import { CustomerReviewView, RegistrationReviewView } from './components/ReviewViews';
+import { CustomerRecordView, RegistrationRecordView } from './components/RecordViews';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
@@ -19,9 +19,9 @@ export const screens = {
   [Route.RegistrationForm]: RegistrationFormScreen,
 };
 
-const customerReview = {
-  RecordView: CustomerReviewView,
-  summarise: ({ subject, summary }) => ({ detail: joinParts(subject, summary.region) }),
+const customerProcessType = {
+  RecordView: CustomerRecordView,
+  describeProcess: ({ subject, summary }) => ({ detail: joinParts(subject, summary.region) }),
   getReopenTarget: ({ type, record }) =>
     record.customerId && {
       route: Route.CustomerForm,
@@ -29,9 +29,9 @@ const customerReview = {
     },
 };
 
-const registrationReview = {
-  RecordView: RegistrationReviewView,
-  summarise: ({ subject, summary }, t) => ({
+const registrationProcessType = {
+  RecordView: RegistrationRecordView,
+  describeProcess: ({ subject, summary }, t) => ({
     detail: joinParts(subject, summary.productName, t('perYear', summary)),
   }),
   getReopenTarget: ({ record }) =>
@@ -42,8 +42,8 @@ const registrationReview = {
 };
 
 export const processTypes = {
-  customerApp: customerReview,
-  customerReg: customerReview,
-  productReg: registrationReview,
-  secondaryReg: registrationReview,
+  customerApp: customerProcessType,
+  customerReg: customerProcessType,
+  productReg: registrationProcessType,
+  secondaryReg: registrationProcessType,
 };

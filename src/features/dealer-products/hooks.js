@@ -2,7 +2,7 @@ import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
 import { MAX_LINE_COUNT } from './authorisations';
 
-export const useCatalog = (dealerId, params, options) =>
+export const useCatalogList = (dealerId, params, options) =>
   usePagedQuery({
     queryKey: ['dealers', dealerId, 'catalog'],
     fetchPage: (pageParams) => api.listCatalog(dealerId, pageParams),

@@ -1,4 +1,4 @@
-import { PROCESS_TYPE_STYLES } from '../../components/processTypes';
+import { STYLES_BY_PROCESS_TYPE } from '../../components/processTypes';
 import { Route } from '../../routes';
 import { formatDay, formatMoney } from '../../utils';
 
@@ -49,13 +49,13 @@ function describeDetail({ source, kind, subject, params }, t) {
   return source === 'dealer' || params?.processType === 'termChange' ? undefined : subject;
 }
 
-/** Words one entry: `{icon, tone, title, detail?, amount?, route?}`. */
+/** Formats one entry: `{icon, tone, title, detail?, amount?, route?}`. */
 export function describeActivity(entry, t) {
   const { source, kind, subject, amount, params } = entry;
   const processType = params?.processType;
   return {
     route: ROUTES_BY_SOURCE[source],
-    ...(STYLES_BY_KIND[kind] ?? PROCESS_TYPE_STYLES[processType]),
+    ...(STYLES_BY_KIND[kind] ?? STYLES_BY_PROCESS_TYPE[processType]),
     title: t(`activity.${source}.${kind}`, {
       subject,
       review: processType && t(`processTypes.${processType}`),

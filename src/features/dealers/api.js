@@ -8,10 +8,10 @@ export const countDealers = (params) => http.get('/dealers/counts', params);
 /** @returns {Promise<Schemas['DealerOverviewOutput']>} */
 export const getOverview = (id) => http.get(`/dealers/${id}/overview`);
 
-/** @returns {Promise<{items: Schemas['ActivityOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_ActivityOutput_']>} */
 export const listActivity = (id, params) => http.get(`/dealers/${id}/activity`, params);
 
-/** @returns {Promise<{items: Schemas['TermChangeOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_TermChangeOutput_']>} */
 export const listTermChanges = (params) => http.get('/payment-terms', params);
 
 /** @returns {Promise<Schemas['LimitPreviewOutput']>} */

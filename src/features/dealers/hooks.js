@@ -5,7 +5,7 @@ import * as api from './api';
 
 export const useDealerList = (params) => usePagedQuery({ ...DEALER_SOURCE, params });
 
-export const useDealerCounts = ({ search, ownerId }) =>
+export const useDealerCountsQuery = ({ search, ownerId }) =>
   useScreenQuery({
     queryKey: ['dealers', 'counts', { search, ownerId }],
     queryFn: () => api.countDealers({ search: search || undefined, ownerId }),
@@ -31,7 +31,7 @@ export const useTermChangeList = (dealerId) =>
   });
 
 /** Disabled while `creditLimit` is undefined. */
-export const useLimitPreview = (dealerId, creditLimit) =>
+export const useLimitPreviewQuery = (dealerId, creditLimit) =>
   useScreenQuery({
     queryKey: ['payment-terms', 'preview', dealerId, creditLimit],
     queryFn: () => api.previewLimit({ dealerId, creditLimit }),

@@ -22,7 +22,7 @@ export const screens = {
 export const processTypes = {
   termChange: {
     RecordView: TermChangeRecordView,
-    summarise: ({ summary, amount }, t) => ({
+    describeProcess: ({ summary, amount }, t) => ({
       detail: t('terms.summary', { count: summary.termDays }),
       amount: formatMoney(amount),
     }),

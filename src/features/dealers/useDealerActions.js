@@ -4,7 +4,7 @@ import { useRouteLink } from '../../hooks';
 import { Route } from '../../routes';
 import { createCallHandler } from '../../utils';
 
-const ACTION_ICONS = {
+const ICONS_BY_ACTION = {
   call: 'phone-outline',
   edit: 'pencil-outline',
   authorise: 'shield-check-outline',
@@ -36,19 +36,19 @@ export function useDealerActions(dealer) {
   };
   const dealerId = dealer?.id;
 
-  const ifAllowed = (action, onPress) =>
+  const guardAction = (action, onPress) =>
     dealer?.allowedActions.includes(action) ? onPress : undefined;
 
   const handlers = {
     call: createCallHandler(dealer?.contactPhone),
-    edit: ifAllowed('edit', linkTo(Route.DealerForm, { id: dealerId })),
-    authorise: ifAllowed('authorise', linkTo(Route.AuthorisationForm, { dealerId })),
-    requestPrice: ifAllowed('requestPrice', linkTo(Route.PriceForm, { dealerId, kind: 'price' })),
-    requestTerms: ifAllowed('requestTerms', linkTo(Route.PaymentTermsForm, { dealerId })),
-    addNote: ifAllowed('addNote', sheets.note.open),
-    transfer: ifAllowed('transfer', sheets.transfer.open),
-    suspend: ifAllowed('suspend', sheets.suspend.open),
-    resume: ifAllowed('resume', sheets.resume.open),
+    edit: guardAction('edit', linkTo(Route.DealerForm, { id: dealerId })),
+    authorise: guardAction('authorise', linkTo(Route.AuthorisationForm, { dealerId })),
+    requestPrice: guardAction('requestPrice', linkTo(Route.PriceForm, { dealerId, kind: 'price' })),
+    requestTerms: guardAction('requestTerms', linkTo(Route.PaymentTermsForm, { dealerId })),
+    addNote: guardAction('addNote', sheets.note.open),
+    transfer: guardAction('transfer', sheets.transfer.open),
+    suspend: guardAction('suspend', sheets.suspend.open),
+    resume: guardAction('resume', sheets.resume.open),
     finance: linkTo(Route.Finance, { dealerId }),
     recordReceipt: linkTo(Route.ReceiptForm, { dealerId }),
     recordInvoice: linkTo(Route.InvoiceForm, { dealerId }),
@@ -56,7 +56,7 @@ export function useDealerActions(dealer) {
   };
   const actionEntries = Object.entries(handlers).map(([name, onPress]) => [
     name,
-    { icon: ACTION_ICONS[name], label: t(`dealerActions.${name}`), onPress: dealer && onPress },
+    { icon: ICONS_BY_ACTION[name], label: t(`dealerActions.${name}`), onPress: dealer && onPress },
   ]);
   return { actions: Object.fromEntries(actionEntries), sheets };
 }

@@ -1,7 +1,7 @@
 import { Route } from '../../routes';
 import { compareMoney, formatMoney, formatShortDate } from '../../utils';
 
-export const ENTRY_STYLES = {
+export const STYLES_BY_ENTRY_KIND = {
   openingBalance: { icon: 'book-open-outline', tone: 'primary' },
   invoice: { icon: 'receipt-text-outline', tone: 'info' },
   receipt: { icon: 'cash-check', tone: 'success' },
@@ -35,11 +35,11 @@ function describeEntryDetail(entry, t) {
   }
 }
 
-/** Words a ledger entry as `{icon, tone, title, date, detail, amount, amountTone}`. */
+/** Formats a ledger entry as `{icon, tone, title, date, detail, amount, amountTone}`. */
 export function describeEntry(entry, t) {
   const titleKey = entry.reversedKind ? `reversals.${entry.reversedKind}` : `entries.${entry.kind}`;
   return {
-    ...ENTRY_STYLES[entry.kind],
+    ...STYLES_BY_ENTRY_KIND[entry.kind],
     title: t(titleKey, { no: entry.referenceNumber }),
     date: formatShortDate(entry.date),
     detail: describeEntryDetail(entry, t),

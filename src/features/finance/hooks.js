@@ -33,7 +33,7 @@ export const useUninvoicedShipmentList = (dealerId) =>
     params: CARD_PAGE_PARAMS,
   });
 
-export const useInvoiceQuote = (shipmentIds) =>
+export const useInvoiceQuoteQuery = (shipmentIds) =>
   useScreenQuery({
     queryKey: ['invoiceQuote', shipmentIds],
     queryFn: () => api.quoteInvoice(shipmentIds),
@@ -65,7 +65,7 @@ export const useStatementLineList = (id) =>
     params: CARD_PAGE_PARAMS,
   });
 
-export const useIssuePreview = (month) =>
+export const useIssuePreviewQuery = (month) =>
   useScreenQuery({
     queryKey: ['issuePreview', month],
     queryFn: () => api.previewIssue(month),

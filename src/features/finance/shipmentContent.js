@@ -1,6 +1,6 @@
 import { formatMoney, formatShortDate, joinParts } from '../../utils';
 
-/** Words a shipment of an invoice as the props of a row. */
+/** Formats a shipment of an invoice as the props of a row. */
 export const describeShipment = (shipment) => ({
   title: shipment.no,
   subtitle: joinParts(formatShortDate(shipment.createdAt), shipment.orderNumber),

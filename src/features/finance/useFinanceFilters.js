@@ -4,12 +4,12 @@ import { useAccountQuery } from './hooks';
 
 /** The filters that the Finance segments share. `params` goes to a list, `formParams` to a form. */
 export function useFinanceFilters(initialDealerId) {
-  const isDealer = useCurrentUser().side === 'dealer';
+  const isDealerUser = useCurrentUser().side === 'dealer';
   const [search, setSearch] = useState('');
   const [month, setMonth] = useState(null);
   // A dealer has no dealer filter, so one from the route could never be cleared.
   const [dealer, setDealer] = useState(
-    initialDealerId && !isDealer ? { id: initialDealerId } : null,
+    initialDealerId && !isDealerUser ? { id: initialDealerId } : null,
   );
   const dealerId = dealer?.id ?? null;
   // A dealer from the route comes without its name.
@@ -22,7 +22,7 @@ export function useFinanceFilters(initialDealerId) {
   }
 
   return {
-    isDealer,
+    isDealerUser,
     dealer: account ?? dealer,
     params: { search, month, dealerId },
     formParams: { dealerId },

@@ -2,7 +2,7 @@ import { http } from '../../api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<{items: Schemas['MessageOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_MessageOutput_']>} */
 export const listMessages = (params) => http.get('/messages', params);
 
 export const markMessageRead = (id) => http.postWithoutKey(`/messages/${id}/read`);

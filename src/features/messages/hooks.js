@@ -6,15 +6,15 @@ import { useCanOpenRoute, useLatestRef } from '../../hooks';
 import { useServices } from '../../services/context';
 import { useSessionStore } from '../../stores/session';
 import { WORKBENCH_QUERY_KEY } from '../workbench';
-import { listMessages, markAllMessagesRead, markMessageRead, savePushToken } from './api';
+import * as api from './api';
 import { getMessageTarget } from './messageContent';
 
 const MESSAGES_QUERY_KEY = ['messages'];
 
 export const useMessageList = (params) =>
-  usePagedQuery({ queryKey: MESSAGES_QUERY_KEY, fetchPage: listMessages, params });
+  usePagedQuery({ queryKey: MESSAGES_QUERY_KEY, fetchPage: api.listMessages, params });
 
-export const useMarkAllRead = () => useWrite(markAllMessagesRead);
+export const useMarkAllRead = () => useWrite(api.markAllMessagesRead);
 
 /** Returns a function that opens a message's record, if the user may, and marks the message read. */
 export function useOpenMessage() {
@@ -35,7 +35,7 @@ export function useOpenMessage() {
     }
     // The user asked to read, not to save: if this fails, the message just stays unread.
     if (message.id && !message.isRead) {
-      markMessageRead(message.id).then(refreshUnreadCounts, () => undefined);
+      api.markMessageRead(message.id).then(refreshUnreadCounts, () => undefined);
     }
   };
 }
@@ -61,7 +61,7 @@ export function usePushDelivery(onMessage) {
     // The app works without push, since every push is also in Messages.
     push
       .register(sessionToken)
-      .then(savePushToken)
+      .then(api.savePushToken)
       .catch(() => undefined);
 
     return () => {

@@ -1,4 +1,4 @@
-import { PROCESS_TYPE_STYLES } from '../../components/processTypes';
+import { STYLES_BY_PROCESS_TYPE } from '../../components/processTypes';
 import { Route } from '../../routes';
 import { formatMoney, formatMonth, joinParts } from '../../utils';
 
@@ -35,13 +35,13 @@ export function getMessageTarget({ processId, recordType, recordId }) {
     : { route: ROUTES_BY_RECORD_TYPE[recordType], params: { id: recordId } };
 }
 
-/** Words a message as `{icon, tone, title, subtitle, actorName, amount}`. */
+/** Formats a message as `{icon, tone, title, subtitle, actorName, amount}`. */
 export function describeMessage({ kind, params }, t) {
   const { processType, actorName, subject, dealerName, month, amount } = params;
   const type = processType && t(`processTypes.${processType}`);
   const names = new Set([subject, month && formatMonth(month), dealerName]);
   return {
-    ...(STYLES_BY_KIND[kind] ?? PROCESS_TYPE_STYLES[processType] ?? DEFAULT_STYLE),
+    ...(STYLES_BY_KIND[kind] ?? STYLES_BY_PROCESS_TYPE[processType] ?? DEFAULT_STYLE),
     title: t([`kinds.${kind}`, 'kinds.other'], { type }),
     subtitle: joinParts(...names),
     actorName,

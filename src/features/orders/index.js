@@ -1,6 +1,6 @@
 import { Route } from '../../routes';
 import { formatMoney } from '../../utils';
-import { OrderChangeView, OverLimitView } from './components/RevisionViews';
+import { OrderChangeRecordView, OverLimitRecordView } from './components/RecordViews';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { OrderChangeFormScreen } from './screens/OrderChangeFormScreen';
@@ -21,8 +21,8 @@ export const screens = {
 
 export const processTypes = {
   overLimit: {
-    RecordView: OverLimitView,
-    summarise: ({ summary, amount }, t) => ({
+    RecordView: OverLimitRecordView,
+    describeProcess: ({ summary, amount }, t) => ({
       detail: t('overTheLimit', { amount: summary.excess }),
       amount: formatMoney(amount),
     }),
@@ -30,8 +30,8 @@ export const processTypes = {
       record.status === 'draft' && { route: Route.OrderForm, params: { id: record.orderId } },
   },
   orderChange: {
-    RecordView: OrderChangeView,
-    summarise: ({ summary, amount }, t) => ({
+    RecordView: OrderChangeRecordView,
+    describeProcess: ({ summary, amount }, t) => ({
       detail: t('changedLineCount', { count: summary.changedLineCount }),
       amount: formatMoney(amount, { isSigned: true }),
     }),

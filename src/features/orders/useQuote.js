@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useScreenQuery } from '../../api';
 import { quoteChange, quoteOrder } from './api';
-import { parseLines } from './lineValues';
+import { parseLines } from './orderForm';
 
 const QUOTE_DELAY_MS = 250;
 

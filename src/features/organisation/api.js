@@ -10,7 +10,7 @@ function createSaveRequest(path) {
     id ? http.patch(`${path}/${id}`, body) : http.post(path, body, options);
 }
 
-/** @returns {Promise<{items: Schemas['UserRowOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_UserRowOutput_']>} */
 export const listUsers = (params) => http.get('/users', params);
 
 /** @returns {Promise<Schemas['UserOutput']>} */
@@ -43,13 +43,13 @@ export const saveRole = createSaveRequest('/roles');
 
 export const deleteRole = (id) => http.delete(`/roles/${id}`);
 
-/** @returns {Promise<{items: Schemas['DepartmentOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_DepartmentOutput_']>} */
 export const listDepartments = (params) => http.get('/departments', params);
 
 /** @type {(variables: Schemas['DepartmentPatch'], options: object) => Promise} */
 export const saveDepartment = createSaveRequest('/departments');
 
-/** @returns {Promise<{items: Schemas['CrmDepartmentOutput'][], nextCursor: ?string}>} */
+/** @returns {Promise<Schemas['Page_CrmDepartmentOutput_']>} */
 export const listCrmDepartments = (params) => http.get('/crm-departments', params);
 
 /** Reads every page, for the platform's picker, which cannot load more as it scrolls. */

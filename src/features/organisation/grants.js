@@ -2,7 +2,7 @@
 import { ALL_PERMISSIONS } from '../../components/RolePicker';
 
 /** In display order: daily work first, administration last. */
-export const MODULE_ICONS = {
+export const ICONS_BY_MODULE = {
   dealer: 'storefront-outline',
   authorisation: 'shield-check-outline',
   terms: 'calendar-clock-outline',

@@ -1,5 +1,5 @@
 import openapi from '../../../server/openapi.json';
-import { getModuleKey, MODULE_ICONS } from './grants';
+import { getModuleKey, ICONS_BY_MODULE } from './grants';
 import en from './locales/en.json';
 
 const PERMISSIONS = openapi.components.schemas.Permission.enum;
@@ -13,5 +13,5 @@ it("words each of the server's permissions", () => {
 });
 
 it("has an icon for each of the server's modules", () => {
-  expect(new Set(Object.keys(MODULE_ICONS))).toEqual(new Set(PERMISSIONS.map(getModuleKey)));
+  expect(new Set(Object.keys(ICONS_BY_MODULE))).toEqual(new Set(PERMISSIONS.map(getModuleKey)));
 });

@@ -21,7 +21,7 @@ export const useDisableUser = (options) => useWrite(api.disableUser, options);
 
 export const useRoleList = (params) => usePagedQuery({ ...ROLE_SOURCE, params });
 export const useRoleQuery = (id) => useRecordQuery('roles', api.getRole, id);
-export const usePermissionCatalog = () =>
+export const usePermissionCatalogQuery = () =>
   useScreenQuery({ queryKey: ['permissions'], queryFn: api.getPermissionCatalog });
 export const useSaveRole = (options) => useWrite(api.saveRole, options);
 export const useDeleteRole = (options) => useWrite(api.deleteRole, options);
@@ -30,7 +30,7 @@ export const useDepartmentList = (params) => usePagedQuery({ ...DEPARTMENT_SOURC
 export const useSaveDepartment = (options) => useWrite(api.saveDepartment, options);
 
 export const useCrmDepartmentList = (params) => usePagedQuery({ ...CRM_DEPARTMENT_SOURCE, params });
-export const useAllCrmDepartments = () =>
+export const useAllCrmDepartmentsQuery = () =>
   useScreenQuery({ queryKey: ['allCrmDepartments'], queryFn: () => api.listAllCrmDepartments() });
 export const useCrmDepartmentQuery = (id) =>
   useRecordQuery('crmDepartments', api.getCrmDepartment, id);

@@ -28,7 +28,7 @@ export function createUserSchema(user) {
   });
 }
 
-export const getUserDefaults = (user) => ({
+export const toUserValues = (user) => ({
   account: user?.account ?? '',
   name: user?.name ?? '',
   mobile: user?.mobile ?? '',
@@ -41,13 +41,13 @@ export const getUserDefaults = (user) => ({
   customerIds: user?.customerIds ?? [],
 });
 
-export function buildNewUserBody(values) {
+export function toNewUserBody(values) {
   const names = ['account', 'name', 'mobile', 'side', 'roleIds', ...FIELDS_BY_SIDE[values.side]];
   return Object.fromEntries(names.map((name) => [name, values[name]]));
 }
 
 /** Holds only the changed fields, so that it cannot undo another administrator's edit. */
-export function buildUserPatch(values, defaults) {
+export function toUserPatch(values, defaults) {
   const entries = Object.entries({ ...values, mobile: values.mobile ?? '' });
   return Object.fromEntries(
     entries.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults[name])),

@@ -1,19 +1,23 @@
 import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
-import { getPrice, listPricePurchases, listPrices, requestPrice, revokePrice } from './api';
+import * as api from './api';
 
 export const usePriceList = (params) =>
-  usePagedQuery({ queryKey: ['prices'], fetchPage: listPrices, params });
+  usePagedQuery({ queryKey: ['prices'], fetchPage: api.listPrices, params });
 
 export const usePriceQuery = (id) =>
-  useScreenQuery({ queryKey: ['prices', id], queryFn: () => getPrice(id), enabled: Boolean(id) });
+  useScreenQuery({
+    queryKey: ['prices', id],
+    queryFn: () => api.getPrice(id),
+    enabled: Boolean(id),
+  });
 
-export const usePricePurchases = (id, options) =>
+export const usePricePurchaseList = (id, options) =>
   usePagedQuery({
     queryKey: ['prices', id, 'purchases'],
-    fetchPage: (params) => listPricePurchases(id, params),
+    fetchPage: (params) => api.listPricePurchases(id, params),
     ...options,
   });
 
-export const useRequestPrice = (options) => useWrite(requestPrice, options);
+export const useRequestPrice = (options) => useWrite(api.requestPrice, options);
 
-export const useRevokePrice = (options) => useWrite(revokePrice, options);
+export const useRevokePrice = (options) => useWrite(api.revokePrice, options);

@@ -1,12 +1,12 @@
 import { Route } from '../../routes';
 import { formatMoney, joinParts } from '../../utils';
-import { PriceReviewView } from './components/PriceReviewView';
+import { PriceRecordView } from './components/PriceRecordView';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { PriceDetailScreen } from './screens/PriceDetailScreen';
 import { PriceFormScreen } from './screens/PriceFormScreen';
 import { PriceListScreen } from './screens/PriceListScreen';
-import { describeDiscount } from './wording';
+import { describeDiscount } from './priceContent';
 
 export { EndDateField } from './components/EndDateField';
 export { PriceCard } from './components/PriceCard';
@@ -16,7 +16,7 @@ export { PurchaseSummaryCard } from './components/PurchaseSummaryCard';
 export { QuotaMeter } from './components/QuotaMeter';
 export { usePriceList } from './hooks';
 export { getPeriodEnd, getRenewalStart } from './periods';
-export { describeDiscount, describeExpiry, describeQuantity } from './wording';
+export { describeDiscount, describeExpiry, describeQuantity } from './priceContent';
 
 export const locales = { en, zh };
 
@@ -27,8 +27,8 @@ export const screens = {
 };
 
 const priceProcessType = {
-  RecordView: PriceReviewView,
-  summarise: ({ subject, summary, amount }) => ({
+  RecordView: PriceRecordView,
+  describeProcess: ({ subject, summary, amount }) => ({
     detail: joinParts(subject, describeDiscount(summary.discountPercent)),
     amount: formatMoney(amount),
   }),

@@ -2,21 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery, useWrite } from '../../api';
 import { getProcessQueryKey } from '../../components/useProcessQuery';
-import { listProcesses, listTransferTargets, sendProcessAction } from './api';
+import * as api from './api';
 
 export const useProcessList = (params) =>
-  usePagedQuery({ queryKey: ['processes'], fetchPage: listProcesses, params });
+  usePagedQuery({ queryKey: ['processes'], fetchPage: api.listProcesses, params });
 
 export const createTransferTargetSource = (id) => ({
   queryKey: ['processes', id, 'reviewers'],
-  fetchPage: (params) => listTransferTargets(id, params),
+  fetchPage: (params) => api.listTransferTargets(id, params),
 });
 
 /** Shows the outcome at once, so that the buttons of a decided process cannot be tapped again. */
 export function useProcessAction(options) {
   const { t } = useTranslation('processes');
   const queryClient = useQueryClient();
-  return useWrite(sendProcessAction, {
+  return useWrite(api.sendProcessAction, {
     successMessage: (process, { action }) =>
       t(`done.${action}`, { name: process.currentReviewerName }),
     onSuccess: (process) => queryClient.setQueryData(getProcessQueryKey(process.id), process),

@@ -10,7 +10,7 @@ function UnknownRecordView() {
 // The server can be newer than the app on a phone.
 const UNKNOWN_TYPE = {
   RecordView: UnknownRecordView,
-  summarise: (process) => ({ detail: process.subject }),
+  describeProcess: (process) => ({ detail: process.subject }),
 };
 
 /** The definition that a feature registered for `type`. */

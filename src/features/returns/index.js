@@ -18,7 +18,7 @@ export const screens = {
 export const processTypes = {
   return: {
     RecordView: ReturnRecordView,
-    summarise: ({ summary, amount }, t) => ({
+    describeProcess: ({ summary, amount }, t) => ({
       detail: t('productTimesQty', summary),
       amount: formatMoney(amount),
     }),

@@ -6,12 +6,12 @@ import { useUploadPhoto } from './hooks';
 
 /**
  * Takes or chooses a photo, uploads it at once, and puts its path in `photoPath` of `form`.
- * `problem` is `{tone, message}`; it never blocks the form, because the photo is optional.
+ * `notice` is `{tone, message}`; it never blocks the form, because the photo is optional.
  */
 export function usePhotoUpload(form) {
   const { t } = useTranslation('returns');
   const { camera } = useServices();
-  const [problem, setProblem] = useState(null);
+  const [notice, setNotice] = useState(null);
 
   const setPhotoPath = (photoPath) =>
     form.setValue('photoPath', photoPath, { shouldDirty: true, shouldValidate: true });
@@ -23,24 +23,24 @@ export function usePhotoUpload(form) {
         return false;
       }
       const message = error.code === 'bodyTooLarge' ? t('photoTooLarge') : describeError(error);
-      setProblem({ tone: 'error', message });
+      setNotice({ tone: 'error', message });
       return true;
     },
   });
 
   async function uploadFrom(pickPhoto) {
-    setProblem(null);
+    setNotice(null);
     const { status, photo } = await pickPhoto();
     if (status === 'picked') {
       await write.send(photo);
     } else if (status !== 'cancelled') {
-      setProblem({ tone: 'warning', message: t(`cameraProblems.${status}`) });
+      setNotice({ tone: 'warning', message: t(`cameraProblems.${status}`) });
     }
   }
 
   return {
     write,
-    problem,
+    notice,
     takePhoto: () => uploadFrom(camera.takePhoto),
     choosePhoto: () => uploadFrom(camera.choosePhoto),
     removePhoto: () => setPhotoPath(null),

@@ -13,7 +13,7 @@ export const applicantSchema = yup.object({
   note: textRule({ max: 500, isOptional: true }),
 });
 
-export function getApplicantDefaults(application = {}) {
+export function toApplicantValues(application = {}) {
   const { name = '', company = '', mobile = '', side = null, note = '' } = application;
   return { name, company, mobile, side, note };
 }

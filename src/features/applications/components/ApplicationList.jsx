@@ -7,7 +7,7 @@ import { formatRelativeTime, joinParts } from '../../../utils';
 import { useApplicationList } from '../hooks';
 
 const STATES = ['pending', 'approved', 'rejected'];
-const DETAIL_TONES = { approved: 'success', rejected: 'error' };
+const TONES_BY_STATE = { approved: 'success', rejected: 'error' };
 
 /** The body of a screen or a tab. It opens on the pending applications. */
 export function ApplicationList() {
@@ -28,7 +28,7 @@ export function ApplicationList() {
           ? joinParts(t(`accountKinds.${application.side}`), application.mobile)
           : t(`decidedBy.${application.state}`, { name: application.handledByName })
       }
-      detailTone={DETAIL_TONES[application.state]}
+      detailTone={TONES_BY_STATE[application.state]}
       onPress={linkTo(Route.ApplicationDetail, { id: application.id })}
     />
   );

@@ -17,7 +17,8 @@ import { ApplicantCard } from './ApplicantCard';
 function Outcome({ application }) {
   const { t } = useTranslation('applications');
   const { state, handledByName, decidedAt, reason, userId } = application;
-  const openUser = useRouteLink()(Route.UserDetail, { id: userId });
+  const linkTo = useRouteLink();
+  const openUser = linkTo(Route.UserDetail, { id: userId });
   return (
     <Callout
       tone={state === 'approved' ? 'success' : 'error'}

@@ -12,11 +12,7 @@ import {
   Timeline,
   useValidatedForm,
 } from '../../../design-system';
-import {
-  ApplicantFields,
-  applicantSchema,
-  getApplicantDefaults,
-} from '../components/ApplicantFields';
+import { ApplicantFields, applicantSchema, toApplicantValues } from '../components/ApplicantFields';
 import { useSubmitApplication } from '../hooks';
 
 function Confirmation({ mobile, onDone }) {
@@ -52,7 +48,7 @@ function Confirmation({ mobile, onDone }) {
 export function AccountApplicationScreen({ navigation }) {
   const { t } = useTranslation('applications');
   const [receipt, setReceipt] = useState(null);
-  const form = useValidatedForm(applicantSchema, getApplicantDefaults());
+  const form = useValidatedForm(applicantSchema, toApplicantValues());
   const submit = useSubmitApplication({ onSuccess: setReceipt });
 
   if (receipt) {

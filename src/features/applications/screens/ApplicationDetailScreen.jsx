@@ -12,7 +12,8 @@ export function ApplicationDetailScreen({ route }) {
   const { t } = useTranslation('applications');
   const { id } = route.params;
   const query = useApplicationQuery(id);
-  const openForm = useRouteLink()(Route.ApplicationForm, { id });
+  const linkTo = useRouteLink();
+  const openForm = linkTo(Route.ApplicationForm, { id });
   const [userWithPassword, setUserWithPassword] = useState(null);
   const isPending = hasVisibleData(query) && query.data.state === 'pending';
   const editAction = { icon: 'pencil-outline', label: t('editDetails'), onPress: openForm };

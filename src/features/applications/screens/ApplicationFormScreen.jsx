@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
-import {
-  ApplicantFields,
-  applicantSchema,
-  getApplicantDefaults,
-} from '../components/ApplicantFields';
+import { ApplicantFields, applicantSchema, toApplicantValues } from '../components/ApplicantFields';
 import { useApplicationQuery, useUpdateApplication } from '../hooks';
 
-function ApplicationForm({ application, onSave }) {
+function ApplicationForm({ application, onSaved }) {
   const { t } = useTranslation('applications');
-  const form = useValidatedForm(applicantSchema, getApplicantDefaults(application));
-  const save = useUpdateApplication({ successMessage: t('saved'), onSuccess: onSave });
+  const form = useValidatedForm(applicantSchema, toApplicantValues(application));
+  const save = useUpdateApplication({ successMessage: t('saved'), onSuccess: onSaved });
   return (
     <FormScreen
       title={t('editDetails')}
@@ -30,7 +26,7 @@ export function ApplicationFormScreen({ route, navigation }) {
   return (
     <FormLoader title={t('editDetails')} queries={[query]}>
       {(application) => (
-        <ApplicationForm application={application} onSave={() => navigation.goBack()} />
+        <ApplicationForm application={application} onSaved={() => navigation.goBack()} />
       )}
     </FormLoader>
   );

@@ -15,7 +15,8 @@ export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const expiredUser = useSessionStore((state) => state.user);
-  const openApplication = useRouteLink()(Route.AccountApplication);
+  const linkTo = useRouteLink();
+  const openApplication = linkTo(Route.AccountApplication);
   // Otherwise the back button would reach the expired session's hidden screens.
   useHardwareBack(isFocused && Boolean(expiredUser), BackHandler.exitApp);
 

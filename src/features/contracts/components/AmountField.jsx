@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Callout, MoneyField, Stack } from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks';
 import { isBlank, isPositiveMoney, parseMoneyInput } from '../../../utils';
-import { describeDifference } from '../describeDifference';
-import { useContractQuote } from '../hooks';
+import { describeDifference } from '../contractContent';
+import { useContractQuoteQuery } from '../hooks';
 
 /** Keeps `amount` equal to the orders' sum until the user types another amount. */
 function useAmountPrefill(ordersTotal, initialOrdersTotal) {
@@ -25,7 +25,7 @@ function useAmountPrefill(ordersTotal, initialOrdersTotal) {
 
 function DifferenceCallout({ orderIds, amount }) {
   const { t } = useTranslation('contracts');
-  const { data: quote } = useContractQuote(orderIds, amount);
+  const { data: quote } = useContractQuoteQuery(orderIds, amount);
   const message = quote && describeDifference(quote.difference, t);
   return message ? <Callout tone="warning" message={message} /> : null;
 }

@@ -17,7 +17,7 @@ import {
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
-import { describeDifference } from '../describeDifference';
+import { describeDifference } from '../contractContent';
 
 const hasChanged = (order) => order.value !== order.submittedValue;
 
@@ -94,6 +94,6 @@ export function ContractRecord({ contract, hasLinks = true }) {
   );
 }
 
-export function ContractReviewView({ process, record }) {
+export function ContractRecordView({ process, record }) {
   return <ContractRecord contract={record} hasLinks={process.isRecordInScope} />;
 }

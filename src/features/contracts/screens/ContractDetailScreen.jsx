@@ -7,7 +7,7 @@ import { formatDateTime } from '../../../utils';
 import { ContractRecord } from '../components/ContractRecord';
 import { useContractQuery } from '../hooks';
 
-const OUTCOME_STYLES = {
+const STYLES_BY_OUTCOME = {
   approved: { icon: 'check-decagram-outline', tone: 'success' },
   withdrawn: { icon: 'undo-variant', tone: 'neutral' },
 };
@@ -27,13 +27,13 @@ function ContractBody({ contract }) {
         comment={lastStep.comment}
       />
       <ContractRecord contract={contract} />
-      {state in OUTCOME_STYLES && (
+      {state in STYLES_BY_OUTCOME && (
         <Card isDivided>
           <ListRow
             title={t(`outcomes.${state}`, { name: lastStep.userName })}
             subtitle={formatDateTime(lastStep.time)}
             onPress={linkTo(Route.ProcessDetail, { id: processId })}
-            {...OUTCOME_STYLES[state]}
+            {...STYLES_BY_OUTCOME[state]}
           />
         </Card>
       )}

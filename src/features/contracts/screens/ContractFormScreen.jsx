@@ -18,9 +18,9 @@ import { Route } from '../../../routes';
 import { choiceRule, listRule, moneyRule, reasonRule, textRule } from '../../../utils';
 import { AmountField } from '../components/AmountField';
 import { LinkedOrdersField } from '../components/LinkedOrdersField';
-import { useContractFormQuery, useContractQuote, useSubmitContract } from '../hooks';
+import { useContractFormQuery, useContractQuoteQuery, useSubmitContract } from '../hooks';
 
-const BLANK_START = { dealer: null, source: null, orders: [], unavailableOrderNumbers: [] };
+const EMPTY_FORM_DATA = { dealer: null, source: null, orders: [], unavailableOrderNumbers: [] };
 
 const schema = yup.object({
   dealerId: choiceRule(),
@@ -31,10 +31,10 @@ const schema = yup.object({
   note: textRule({ max: 500, isOptional: true }),
 });
 
-function ContractForm({ start, onSent }) {
+function ContractForm({ formData, onSaved }) {
   const { t } = useTranslation('contracts');
   // A refetch after sending would report this contract's own orders as unavailable.
-  const [{ dealer, source, orders, unavailableOrderNumbers }] = useState(start);
+  const [{ dealer, source, orders, unavailableOrderNumbers }] = useState(formData);
   const form = useValidatedForm(schema, {
     dealerId: dealer?.id ?? null,
     orderIds: orders.map((order) => order.id),
@@ -44,8 +44,8 @@ function ContractForm({ start, onSent }) {
     note: source?.note ?? '',
   });
   const [dealerId, orderIds] = useWatch({ control: form.control, name: ['dealerId', 'orderIds'] });
-  const quoteQuery = useContractQuote(orderIds);
-  const submit = useSubmitContract({ successMessage: t('sent'), onSuccess: onSent });
+  const quoteQuery = useContractQuoteQuery(orderIds);
+  const submit = useSubmitContract({ successMessage: t('sent'), onSuccess: onSaved });
   // Until the sum arrives, the amount may still be that of the previous orders.
   const isSumMissing = orderIds.length > 0 && !quoteQuery.data;
 
@@ -104,7 +104,7 @@ export function ContractFormScreen({ navigation, route }) {
   const openContract = ({ id }) => navigation.replace(Route.ContractDetail, { id });
   return (
     <FormLoader title={t('newContract')} queries={[query]}>
-      {(start = BLANK_START) => <ContractForm start={start} onSent={openContract} />}
+      {(formData = EMPTY_FORM_DATA) => <ContractForm formData={formData} onSaved={openContract} />}
     </FormLoader>
   );
 }

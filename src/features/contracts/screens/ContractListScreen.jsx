@@ -5,16 +5,16 @@ import { Badge, PagedList, RecordCard, Screen } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
-import { describeDifference } from '../describeDifference';
+import { describeDifference } from '../contractContent';
 import { useContractList } from '../hooks';
 
-const LIVE_STATES = ['pending', 'approved'];
-const STATES = [...LIVE_STATES, 'rejected', 'withdrawn'];
+const ACTIVE_STATES = ['pending', 'approved'];
+const STATES = [...ACTIVE_STATES, 'rejected', 'withdrawn'];
 
 function ContractCard({ contract, onPress }) {
   const { t } = useTranslation('contracts');
-  const isLive = LIVE_STATES.includes(contract.state);
-  const difference = isLive && describeDifference(contract.difference, t);
+  const isActive = ACTIVE_STATES.includes(contract.state);
+  const difference = isActive && describeDifference(contract.difference, t);
   return (
     <RecordCard
       title={contract.no}

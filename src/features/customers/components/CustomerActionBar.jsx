@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ReviewerNotice } from '../../../components/ReviewerNotice';
 import { ActionBar, Button, ReasonSheet, useSheet } from '../../../design-system';
 import { useSaveCustomer } from '../hooks';
-import { PROCESS_TYPES_BY_ACTION } from '../reviewTypes';
+import { PROCESS_TYPES_BY_ACTION } from '../processTypes';
 
 const VARIANTS_BY_ACTION = { apply: 'tonal', register: 'primary' };
 

@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../../hooks';
 import { joinParts } from '../../../utils';
 import { listProducts } from '../api';
 
-const CATALOGUE_SOURCE = { queryKey: ['products'], fetchPage: listProducts };
+const PRODUCT_SOURCE = { queryKey: ['products'], fetchPage: listProducts };
 
 /** A dealer picks from the products that it may order, and staff from the catalogue. */
 function ProductField(props) {
@@ -17,7 +17,7 @@ function ProductField(props) {
   const pickerProps = dealerId
     ? getOfferedProductPickerProps(dealerId)
     : {
-        source: CATALOGUE_SOURCE,
+        source: PRODUCT_SOURCE,
         describeRecord: (product) => ({ title: product.name, subtitle: product.code }),
         searchPlaceholder: t('productSearchHint'),
         empty: { icon: 'cube-outline' },

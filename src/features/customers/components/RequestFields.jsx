@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PROCESS_TYPE_STYLES } from '../../../components/processTypes';
+import { STYLES_BY_PROCESS_TYPE } from '../../../components/processTypes';
 import { ReviewerNotice } from '../../../components/ReviewerNotice';
 import { Card, CheckRow, MultilineField, Section, Stack, useField } from '../../../design-system';
 
@@ -27,7 +27,7 @@ export function RequestFields({ processTypes }) {
             <CheckRow
               key={String(processType)}
               role="radio"
-              icon={PROCESS_TYPE_STYLES[processType]?.icon ?? 'content-save-outline'}
+              icon={STYLES_BY_PROCESS_TYPE[processType]?.icon ?? 'content-save-outline'}
               title={t(`requests.${processType ?? 'none'}.label`)}
               subtitle={t(`requests.${processType ?? 'none'}.description`)}
               isChecked={field.value === processType}

@@ -15,7 +15,7 @@ import { choiceRule, taxIdRule, textRule } from '../../../utils';
 import { FormUnavailable } from '../components/FormUnavailable';
 import { RequestFields } from '../components/RequestFields';
 import { useCustomerQuery, useIsDealerUser, useSaveCustomer } from '../hooks';
-import { PROCESS_TYPES_BY_ACTION } from '../reviewTypes';
+import { PROCESS_TYPES_BY_ACTION } from '../processTypes';
 
 const schema = yup.object({
   name: textRule(),

@@ -6,7 +6,7 @@ import { Route } from '../../../routes';
 import { FormUnavailable } from '../components/FormUnavailable';
 import { RegistrationForm } from '../components/RegistrationForm';
 import { useCustomerQuery, useRegistrationQuery, useRegistrationSubjectSource } from '../hooks';
-import { PROCESS_TYPES_BY_KIND } from '../reviewTypes';
+import { PROCESS_TYPES_BY_KIND } from '../processTypes';
 
 /** What the user must do first when a kind of registration has nothing to start from. */
 const PREREQUISITES_BY_KIND = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROCESS_TYPE_STYLES } from '../../../components/processTypes';
+import { STYLES_BY_PROCESS_TYPE } from '../../../components/processTypes';
 import { Note, PagedList, RecordCard, Screen, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -8,7 +8,7 @@ import { joinParts } from '../../../utils';
 import { RegistrationMenu } from '../components/RegistrationMenu';
 import { RegistrationStateBadge } from '../components/StateBadges';
 import { useRegistrationList } from '../hooks';
-import { PROCESS_TYPES_BY_KIND } from '../reviewTypes';
+import { PROCESS_TYPES_BY_KIND } from '../processTypes';
 
 const STATES_BY_STATUS = {
   inReview: 'applied',
@@ -66,7 +66,7 @@ export function RegistrationListScreen({ route }) {
           onPress: customerId ? undefined : linkTo(Route.RegistrationForm, { kind: formKind }),
         }}
         empty={{
-          icon: PROCESS_TYPE_STYLES[PROCESS_TYPES_BY_KIND[formKind]].icon,
+          icon: STYLES_BY_PROCESS_TYPE[PROCESS_TYPES_BY_KIND[formKind]].icon,
           message: t(`registrationEmptyHints.${formKind}`),
         }}
         renderItem={(registration) => (

@@ -5,7 +5,7 @@ import { ActionBar, Button, PagedList, useSheet } from '../../../design-system';
 import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { groupCatalogRows } from '../catalogItems';
-import { useAuthorisationList, useCatalog } from '../hooks';
+import { useAuthorisationList, useCatalogList } from '../hooks';
 import { CardSegment } from './CardSegment';
 import { LineHeading } from './LineHeading';
 import { LineMenu } from './LineMenu';
@@ -21,7 +21,7 @@ const getItemType = (item) => item.type;
 function useCatalogItems({ dealerId, search, filter, canManage }) {
   const showsLines = filter === 'lines';
   const catalogParams = { search, filter: showsLines ? null : filter };
-  const catalog = useCatalog(dealerId, catalogParams, { enabled: !showsLines });
+  const catalog = useCatalogList(dealerId, catalogParams, { enabled: !showsLines });
   const lines = useAuthorisationList(
     { dealerId, search: showsLines ? search : '' },
     { enabled: showsLines || canManage },

@@ -11,7 +11,7 @@ import {
 import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { PriceCard, PurchaseCard, usePriceList } from '../../prices';
-import { ProductActions } from '../components/ProductActions';
+import { ProductActionBar } from '../components/ProductActionBar';
 import { ProductSummary } from '../components/ProductSummary';
 import { useDealerProductQuery, usePurchaseList } from '../hooks';
 
@@ -61,7 +61,7 @@ export function DealerProductDetailScreen({ route }) {
       title={product.name}
       subtitle={isDealerUser ? undefined : product.dealerName}
       actions={headerActions}
-      footer={<ProductActions product={product} menuSheet={menuSheet} />}
+      footer={<ProductActionBar product={product} menuSheet={menuSheet} />}
     >
       <PagedList
         query={{ ...listQuery, refetch }}

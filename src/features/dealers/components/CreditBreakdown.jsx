@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Headline, KeyValue, Meter, Stack } from '../../../design-system';
 import { compareMoney, formatMoney, isPositiveMoney } from '../../../utils';
-import { describeTermDays } from '../wording';
+import { describeTermDays } from '../dealerContent';
 
-const DEBT_TONES = { overdue: 'error', notYetDue: 'primary', notInvoiced: 'primaryMuted' };
+const TONES_BY_DEBT = { overdue: 'error', notYetDue: 'primary', notInvoiced: 'primaryMuted' };
 
 export const chooseBalanceTone = (amount) => (compareMoney(amount, '0') < 0 ? 'error' : undefined);
 
 /** Available credit, and what the rest of the limit is used by. */
 export function CreditBreakdown({ credit }) {
   const { t } = useTranslation('dealers');
-  const debts = Object.entries(DEBT_TONES).map(([key, tone]) => ({
+  const debts = Object.entries(TONES_BY_DEBT).map(([key, tone]) => ({
     key,
     tone,
     value: credit[key],

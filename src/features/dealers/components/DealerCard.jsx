@@ -7,7 +7,7 @@ import {
   isPositiveMoney,
   joinParts,
 } from '../../../utils';
-import { describeExpiries, describeLastOrder } from '../wording';
+import { describeExpiries, describeLastOrder } from '../dealerContent';
 
 // A remainder of a few fen would otherwise read as ¥0 overdue.
 const formatOverdue = (amount) =>

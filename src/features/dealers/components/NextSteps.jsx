@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
 import { isPositiveMoney } from '../../../utils';
-import { describeExpiries } from '../wording';
+import { describeExpiries } from '../dealerContent';
 
 function StepCard({ steps }) {
   const shownSteps = steps.filter(Boolean);
@@ -15,7 +15,7 @@ function StepCard({ steps }) {
 }
 
 /** What stands between the dealer and its next order. `userCount` is undefined while it loads. */
-export function OrderObstacles({ dealer, userCount, actions }) {
+export function OrderPrerequisites({ dealer, userCount, actions }) {
   const { t } = useTranslation('dealers');
   const describeStep = (name, { icon, onPress }) => ({
     icon,

@@ -5,10 +5,10 @@ import { OptionSheet, PagedList, Screen, useSheet } from '../../../design-system
 import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { DealerCard } from '../components/DealerCard';
-import { useDealerCounts, useDealerList } from '../hooks';
+import { useDealerCountsQuery, useDealerList } from '../hooks';
 
 const FILTERS = ['overdue', 'nearLimit', 'expiring', 'inactive', 'suspended'];
-const SORT_ICONS = {
+const ICONS_BY_SORT = {
   lastOrder: 'cart-outline',
   name: 'sort-alphabetical-ascending',
   outstanding: 'cash-multiple',
@@ -26,14 +26,14 @@ export function DealerListScreen({ route }) {
   const [sort, setSort] = useState('lastOrder');
   const [owner, setOwner] = useState(null);
   const query = useDealerList({ search, filter, sort, ownerId: owner?.id });
-  const countsQuery = useDealerCounts({ search, ownerId: owner?.id });
+  const countsQuery = useDealerCountsQuery({ search, ownerId: owner?.id });
   const counts = countsQuery.data;
 
   const filterOptions = [
     { value: null, label: t('all') },
     ...FILTERS.map((value) => ({ value, label: t(`filters.${value}`), count: counts?.[value] })),
   ];
-  const sortOptions = Object.entries(SORT_ICONS).map(([value, icon]) => ({
+  const sortOptions = Object.entries(ICONS_BY_SORT).map(([value, icon]) => ({
     value,
     icon,
     label: t(`sorts.${value}`),

@@ -4,8 +4,8 @@ import { useCurrentUser } from '../../../hooks';
 import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
 import { PriceList } from '../../prices';
-import { AuthorisationsTab } from '../tabs/AuthorisationsTab';
-import { OwnProfileTab } from '../tabs/OwnProfileTab';
+import { AuthorisationsTab } from '../components/AuthorisationsTab';
+import { OwnProfileTab } from '../components/OwnProfileTab';
 import { useTabs } from '../useTabs';
 
 const TABS = [

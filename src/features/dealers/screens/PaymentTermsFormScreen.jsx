@@ -21,7 +21,7 @@ import { Route } from '../../../routes';
 import { groupDigits, reasonRule } from '../../../utils';
 import { LimitOutcome } from '../components/LimitOutcome';
 import { creditLimitRule, termDaysRule } from '../dealerForm';
-import { useLimitPreview, useRequestTermChange } from '../hooks';
+import { useLimitPreviewQuery, useRequestTermChange } from '../hooks';
 
 const COMMON_TERM_DAYS = ['0', '30', '45', '60', '90'];
 const limitRule = creditLimitRule();
@@ -53,7 +53,7 @@ function TermDaysChips() {
 function TypedLimitOutcome({ dealer }) {
   const text = useDebouncedValue(useWatch({ name: 'creditLimit' }));
   const creditLimit = limitRule.isValidSync(text) ? limitRule.cast(text) : undefined;
-  const { data: preview } = useLimitPreview(dealer.id, creditLimit);
+  const { data: preview } = useLimitPreviewQuery(dealer.id, creditLimit);
   return (
     <LimitOutcome
       credit={dealer.credit}

@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../design-system';
 import { formatMonth, getCurrentMonth, shiftMonth } from '../../../utils';
-import { useIssuePreview, useIssueStatements } from '../hooks';
+import { useIssuePreviewQuery, useIssueStatements } from '../hooks';
 
 function IssuePreview({ month, newCount, existingCount }) {
   const { t } = useTranslation('finance');
@@ -34,7 +34,7 @@ function IssueControls({ issue, onIssued }) {
   const { t } = useTranslation('finance');
   const lastFinishedMonth = shiftMonth(getCurrentMonth(), -1);
   const [month, setMonth] = useState(lastFinishedMonth);
-  const previewQuery = useIssuePreview(month);
+  const previewQuery = useIssuePreviewQuery(month);
   return (
     <>
       <Row>

@@ -3,7 +3,7 @@ import { Badge, RecordCard } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney, formatMonth, formatShortDate, joinParts } from '../../../utils';
-import { describeEntry, ENTRY_STYLES, getEntryTarget } from '../entryContent';
+import { describeEntry, getEntryTarget, STYLES_BY_ENTRY_KIND } from '../entryContent';
 import { PaymentBadge, StatementBadge, TONES_BY_STATEMENT_STATE } from './StateBadges';
 
 function DocumentCard({ document, kind, route, extraDetail, ...cardProps }) {
@@ -11,8 +11,8 @@ function DocumentCard({ document, kind, route, extraDetail, ...cardProps }) {
   const isVoided = Boolean(document.voidedAt);
   return (
     <RecordCard
-      icon={ENTRY_STYLES[kind].icon}
-      tone={isVoided ? 'neutral' : ENTRY_STYLES[kind].tone}
+      icon={STYLES_BY_ENTRY_KIND[kind].icon}
+      tone={isVoided ? 'neutral' : STYLES_BY_ENTRY_KIND[kind].tone}
       title={document.no}
       detail={joinParts(formatShortDate(document.date), extraDetail)}
       amount={formatMoney(document.amount)}
@@ -25,7 +25,7 @@ function DocumentCard({ document, kind, route, extraDetail, ...cardProps }) {
 
 export function InvoiceCard({ record: invoice, dealerName }) {
   const { t } = useTranslation('finance');
-  const isAwaited = ['unpaid', 'partlyPaid'].includes(invoice.paymentState);
+  const isOpen = ['unpaid', 'partlyPaid'].includes(invoice.paymentState);
   return (
     <DocumentCard
       document={invoice}
@@ -33,7 +33,7 @@ export function InvoiceCard({ record: invoice, dealerName }) {
       route={Route.InvoiceDetail}
       subtitle={dealerName}
       badge={<PaymentBadge invoice={invoice} />}
-      extraDetail={isAwaited && t('dueOn', { date: formatShortDate(invoice.dueDate) })}
+      extraDetail={isOpen && t('dueOn', { date: formatShortDate(invoice.dueDate) })}
     />
   );
 }

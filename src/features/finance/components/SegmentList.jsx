@@ -16,8 +16,8 @@ function listMonthOptions() {
   });
 }
 
-function getSearchHintKey(hasNumbers, isDealer) {
-  if (isDealer) {
+function getSearchHintKey(hasNumbers, isDealerUser) {
+  if (isDealerUser) {
     return hasNumbers ? 'filters.searchNumber' : undefined;
   }
   return hasNumbers ? 'filters.searchNumberOrDealer' : 'filters.searchDealer';
@@ -45,11 +45,11 @@ export function SegmentList({
   ...listProps
 }) {
   const { t } = useTranslation('finance');
-  const { isDealer } = filters;
+  const { isDealerUser } = filters;
   const { search, month, dealerId } = filters.params;
-  const canChooseDealer = usePermission('dealer.read') && !isDealer;
+  const canChooseDealer = usePermission('dealer.read') && !isDealerUser;
   const totalsQuery = useTotalsQuery({ month, dealerId });
-  const searchHintKey = getSearchHintKey(hasNumbers, isDealer);
+  const searchHintKey = getSearchHintKey(hasNumbers, isDealerUser);
 
   function clearFilters() {
     filters.clearFilters();
@@ -60,7 +60,7 @@ export function SegmentList({
   const totals = search ? null : (
     <>
       {hasVisibleData(totalsQuery) && (
-        <TotalsView totals={totalsQuery.data} isOneDealer={isDealer || Boolean(dealerId)} />
+        <TotalsView totals={totalsQuery.data} isOneDealer={isDealerUser || Boolean(dealerId)} />
       )}
       {totalsQuery.isLoading && <Skeleton hasHeadline rowCount={0} />}
     </>
@@ -98,7 +98,7 @@ export function SegmentList({
       isFiltered={Boolean(month || dealerId || hasOwnFilter)}
       onClearFilters={clearFilters}
       renderItem={(record) => (
-        <RecordView record={record} dealerName={isDealer ? undefined : record.dealerName} />
+        <RecordView record={record} dealerName={isDealerUser ? undefined : record.dealerName} />
       )}
       {...listProps}
     />

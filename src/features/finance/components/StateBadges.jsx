@@ -29,8 +29,9 @@ export function PaymentBadge({ invoice: { paymentState, overdueDays } }) {
 /** Returns `describeState(state)`. An issued statement is a task for the dealer, not for staff. */
 export function useStatementStateLabel() {
   const { t } = useTranslation('finance');
-  const isDealer = useCurrentUser().side === 'dealer';
-  return (state) => t(`statementStates.${state === 'issued' && isDealer ? 'toConfirm' : state}`);
+  const isDealerUser = useCurrentUser().side === 'dealer';
+  return (state) =>
+    t(`statementStates.${state === 'issued' && isDealerUser ? 'toConfirm' : state}`);
 }
 
 export function StatementBadge({ state, tone = TONES_BY_STATEMENT_STATE[state] }) {

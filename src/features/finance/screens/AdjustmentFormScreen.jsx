@@ -11,11 +11,11 @@ import {
 import { getToday } from '../../../utils';
 import { AccountCard, EntryDateField } from '../components/AccountFields';
 import { usePostAdjustment } from '../hooks';
-import { adjustmentSchema } from '../schemas';
+import { adjustmentSchema } from '../financeForms';
 
 const DIRECTIONS = ['credit', 'debit'];
 
-const buildAdjustmentBody = ({ direction, amount, ...fields }) => ({
+const toAdjustmentBody = ({ direction, amount, ...fields }) => ({
   ...fields,
   amount: direction === 'credit' ? `-${amount}` : amount,
 });
@@ -38,7 +38,7 @@ export function AdjustmentFormScreen({ navigation, route }) {
       title={t('adjust')}
       form={form}
       write={post}
-      toVariables={buildAdjustmentBody}
+      toVariables={toAdjustmentBody}
       submitLabel={t('adjustment.submit')}
     >
       <AccountCard />

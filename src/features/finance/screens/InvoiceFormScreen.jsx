@@ -14,14 +14,14 @@ import { ShipmentsField } from '../components/ShipmentsField';
 import {
   UNINVOICED_DEALER_SOURCE,
   useAccountQuery,
-  useInvoiceQuote,
+  useInvoiceQuoteQuery,
   useRecordInvoice,
 } from '../hooks';
-import { invoiceSchema } from '../schemas';
+import { invoiceSchema } from '../financeForms';
 
 function QuoteSummary() {
   const { t } = useTranslation('finance');
-  const quote = useInvoiceQuote(useWatch({ name: 'shipmentIds' })).data;
+  const quote = useInvoiceQuoteQuery(useWatch({ name: 'shipmentIds' })).data;
   return (
     <>
       <KeyValue label={t('totals.tax')} amount={formatMoney(quote?.taxAmount)} tone="secondary" />

@@ -10,7 +10,7 @@ import {
 import { getToday } from '../../../utils';
 import { AccountCard, EntryDateField } from '../components/AccountFields';
 import { useRecordReceipt } from '../hooks';
-import { receiptSchema } from '../schemas';
+import { receiptSchema } from '../financeForms';
 
 const METHODS = ['bankTransfer', 'acceptanceBill', 'cheque', 'cash', 'other'];
 

@@ -12,7 +12,7 @@ import { Route } from '../../../routes';
 import { formatMoney, formatMonth, joinParts } from '../../../utils';
 import { PagedCard } from '../components/PagedCard';
 import { StatementBadge } from '../components/StateBadges';
-import { StatementActions } from '../components/StatementActions';
+import { StatementActionBar } from '../components/StatementActionBar';
 import { StatementHistory } from '../components/StatementHistory';
 import { describeEntry, getEntryTarget } from '../entryContent';
 import { useStatementLineList, useStatementQuery } from '../hooks';
@@ -33,9 +33,9 @@ function LineRow({ line }) {
 function StatementBody({ statement, lineQuery }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
-  const isDealer = useCurrentUser().side === 'dealer';
+  const isDealerUser = useCurrentUser().side === 'dealer';
   // While a dispute is under way, it matters more than the lines.
-  const isUnderDiscussion = statement.state !== 'confirmed' && statement.history.length > 1;
+  const hasOpenDispute = statement.state !== 'confirmed' && statement.history.length > 1;
   return (
     <>
       <HeadlineCard
@@ -47,7 +47,7 @@ function StatementBody({ statement, lineQuery }) {
           value: formatMoney(statement[name]),
         }))}
       />
-      {!isDealer && (
+      {!isDealerUser && (
         <Card isDivided>
           <ListRow
             avatarName={statement.dealerName}
@@ -56,7 +56,7 @@ function StatementBody({ statement, lineQuery }) {
           />
         </Card>
       )}
-      {isUnderDiscussion && <StatementHistory statement={statement} />}
+      {hasOpenDispute && <StatementHistory statement={statement} />}
       <Section title={t('statement.lineCount', { count: statement.lineCount })}>
         <PagedCard
           query={lineQuery}
@@ -64,7 +64,7 @@ function StatementBody({ statement, lineQuery }) {
           renderRow={(line) => <LineRow key={line.id} line={line} />}
         />
       </Section>
-      {!isUnderDiscussion && <StatementHistory statement={statement} />}
+      {!hasOpenDispute && <StatementHistory statement={statement} />}
     </>
   );
 }
@@ -79,7 +79,7 @@ export function StatementDetailScreen({ route }) {
       title={month ? formatMonth(month) : t('statement.title')}
       subtitle={month && t('statement.title')}
       query={query}
-      footer={(statement) => <StatementActions statement={statement} />}
+      footer={(statement) => <StatementActionBar statement={statement} />}
     >
       {(statement) => <StatementBody statement={statement} lineQuery={lineQuery} />}
     </DetailScreen>

@@ -16,7 +16,7 @@ import {
 } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { describeFieldError, showErrorToast } from '../../../utils';
-import { MAX_LINE_COUNT, toFormLine } from '../lineValues';
+import { MAX_LINE_COUNT, toFormLine } from '../orderForm';
 import { EditableLine } from './EditableLine';
 
 /** The scrolling body of an order form: `header`, the lines in `name`, then `children`. */

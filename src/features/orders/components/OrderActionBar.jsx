@@ -8,7 +8,9 @@ import { useCancelOrder, useCloseOrder } from '../hooks';
 export function OrderActionBar({ order }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
-  const [discardSheet, cancelSheet, closeSheet] = [useSheet(), useSheet(), useSheet()];
+  const discardSheet = useSheet();
+  const cancelSheet = useSheet();
+  const closeSheet = useSheet();
   const cancel = useCancelOrder({ successMessage: t('orderCancelled') });
   const close = useCloseOrder({ successMessage: t('remainderClosed') });
   const { id } = order;

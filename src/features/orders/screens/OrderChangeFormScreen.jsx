@@ -16,7 +16,7 @@ import { formatMoney, joinParts, reasonRule } from '../../../utils';
 import { LinesEditor } from '../components/LinesEditor';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { useOrderQuery, useRequestChange } from '../hooks';
-import { linesRule, toFormLine } from '../lineValues';
+import { linesRule, toFormLine } from '../orderForm';
 import { useQuote } from '../useQuote';
 
 const schema = yup.object({ newLines: linesRule, reason: reasonRule() });

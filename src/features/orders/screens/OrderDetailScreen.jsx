@@ -28,7 +28,7 @@ const REVIEW_TONES_BY_EVENT = {
 };
 
 /** Points to the review, while it is the latest thing that happened to the order. */
-function ReviewCallout({ event }) {
+function LatestReviewCallout({ event }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
   const tone = REVIEW_TONES_BY_EVENT[event?.kind];
@@ -67,7 +67,7 @@ function OrderBody({ order }) {
           </Text>
         </Stack>
       </Card>
-      <ReviewCallout event={order.timeline.at(-1)} />
+      <LatestReviewCallout event={order.timeline.at(-1)} />
       <Section title={t('productCount', { count: order.lines.length })}>
         <Card isDivided>
           {order.lines.map((line) => (

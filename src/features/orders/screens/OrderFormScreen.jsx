@@ -18,7 +18,7 @@ import { DeliveryFields } from '../components/DeliveryFields';
 import { LinesEditor } from '../components/LinesEditor';
 import { OverLimitCallout, QuoteSummary } from '../components/QuoteSummary';
 import { useOrderFormQuery, useSaveDraft, useSubmitOrder } from '../hooks';
-import { linesRule, toFormLine } from '../lineValues';
+import { linesRule, toFormLine } from '../orderForm';
 import { useQuote } from '../useQuote';
 
 const DEFAULT_LEAD_DAYS = 7;

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
 
-const HOLDING_STYLES = {
+const STYLES_BY_HOLDING = {
   dealers: { icon: 'storefront-outline', tone: 'primary' },
   customers: { icon: 'domain', tone: 'info' },
   pendingReviews: { icon: 'clipboard-clock-outline', tone: 'warning' },
 };
 
 export const listHeldKinds = (holdings) =>
-  Object.keys(HOLDING_STYLES).filter((kind) => holdings[kind].count > 0);
+  Object.keys(STYLES_BY_HOLDING).filter((kind) => holdings[kind].count > 0);
 
 /** The dealers, customers and pending reviews that depend on a user. */
 export function Holdings({ holdings }) {
@@ -28,7 +28,7 @@ export function Holdings({ holdings }) {
           key={kind}
           title={t(`holdings.${kind}`, { count: holdings[kind].count })}
           subtitle={describeNames(holdings[kind])}
-          {...HOLDING_STYLES[kind]}
+          {...STYLES_BY_HOLDING[kind]}
         />
       ))}
     </Card>

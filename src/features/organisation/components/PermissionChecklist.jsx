@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ALL_PERMISSIONS } from '../../../components/RolePicker';
 import { Card, CheckRow, FieldError, Section, SwitchRow, useField } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
-import { isGranted, MODULE_ICONS, setModuleGrants } from '../grants';
+import { ICONS_BY_MODULE, isGranted, setModuleGrants } from '../grants';
 
 /** Returns `canGrant(permission)`. Only an administrator grants what they do not hold. */
 export function useCanGrant() {
@@ -31,7 +31,7 @@ function ModuleCard({ module, grants, onChange, isReadOnly }) {
   return (
     <Card isDivided>
       <SwitchRow
-        icon={MODULE_ICONS[module.key]}
+        icon={ICONS_BY_MODULE[module.key]}
         tone={grantedKeys.length > 0 ? 'primary' : 'neutral'}
         title={t(`modules.${module.key}`)}
         subtitle={
@@ -65,7 +65,7 @@ export function PermissionChecklist({ modules, isReadOnly }) {
   const { value: grants, onChange } = useField('permissions');
   const hasAll = grants.includes(ALL_PERMISSIONS);
   const otherGrants = grants.filter((grant) => grant !== ALL_PERMISSIONS);
-  const moduleOrder = Object.keys(MODULE_ICONS);
+  const moduleOrder = Object.keys(ICONS_BY_MODULE);
   const sortedModules = [...modules].sort(
     (left, right) => moduleOrder.indexOf(left.key) - moduleOrder.indexOf(right.key),
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout, Card, ListRow, Section } from '../../../design-system';
 import { joinParts } from '../../../utils';
-import { getModuleKey, MODULE_ICONS } from '../grants';
+import { getModuleKey, ICONS_BY_MODULE } from '../grants';
 
 function PermissionRows({ permissions }) {
   const { t } = useTranslation('organisation');
@@ -13,7 +13,7 @@ function PermissionRows({ permissions }) {
     );
   return (
     <Card isDivided>
-      {Object.entries(MODULE_ICONS)
+      {Object.entries(ICONS_BY_MODULE)
         .filter(([moduleKey]) => describeModule(moduleKey))
         .map(([moduleKey, icon]) => (
           <ListRow

@@ -19,11 +19,11 @@ const schema = yup.object({
   managerId: choiceRule({ isOptional: true }),
 });
 
-function CrmDepartmentForm({ title, department = {}, onSave }) {
+function CrmDepartmentForm({ title, department = {}, onSaved }) {
   const { t } = useTranslation('organisation');
   const { id, name = '', code = '', parentId = null, managerId = null } = department;
   const form = useValidatedForm(schema, { name, code, parentId, managerId });
-  const save = useSaveCrmDepartment({ successMessage: t('crm.saved'), onSuccess: onSave });
+  const save = useSaveCrmDepartment({ successMessage: t('crm.saved'), onSuccess: onSaved });
   return (
     <FormScreen
       title={title}
@@ -65,7 +65,7 @@ export function CrmDepartmentFormScreen({ route, navigation }) {
   const goBack = () => navigation.goBack();
   return (
     <FormLoader title={title} queries={[query]}>
-      {(department) => <CrmDepartmentForm title={title} department={department} onSave={goBack} />}
+      {(department) => <CrmDepartmentForm title={title} department={department} onSaved={goBack} />}
     </FormLoader>
   );
 }

@@ -6,7 +6,7 @@ import { Route } from '../../../routes';
 import { DepartmentCard } from '../components/DepartmentCard';
 import { DepartmentSheet } from '../components/DepartmentSheet';
 import { TreeRow } from '../components/TreeRow';
-import { useAllCrmDepartments, useDepartmentList, useSaveDepartment } from '../hooks';
+import { useAllCrmDepartmentsQuery, useDepartmentList, useSaveDepartment } from '../hooks';
 
 // Names may repeat, and then the code tells them apart.
 function toCrmOption({ id, name, code }, _index, crmDepartments) {
@@ -19,7 +19,7 @@ export function DepartmentTreeScreen() {
   const linkTo = useRouteLink();
   const [search, setSearch] = useState('');
   const query = useDepartmentList({ search });
-  const crmOptions = useAllCrmDepartments().data?.map(toCrmOption);
+  const crmOptions = useAllCrmDepartmentsQuery().data?.map(toCrmOption);
   const sheet = useSheet();
   const map = useSaveDepartment({ successMessage: t('departments.mapped') });
 

@@ -16,7 +16,7 @@ import { Route } from '../../../routes';
 import { listRule, textRule } from '../../../utils';
 import { PermissionChecklist } from '../components/PermissionChecklist';
 import { RolePresets } from '../components/RolePresets';
-import { useDeleteRole, usePermissionCatalog, useRoleQuery, useSaveRole } from '../hooks';
+import { useDeleteRole, usePermissionCatalogQuery, useRoleQuery, useSaveRole } from '../hooks';
 
 const schema = yup.object({ name: textRule(), permissions: listRule({ min: 0, max: 100 }) });
 
@@ -91,7 +91,7 @@ export function RoleFormScreen({ route, navigation }) {
   const { t } = useTranslation('organisation');
   const { id } = route.params;
   const title = t(id ? 'roles.edit' : 'roles.add');
-  const queries = [useRoleQuery(id), usePermissionCatalog()];
+  const queries = [useRoleQuery(id), usePermissionCatalogQuery()];
   return (
     <FormLoader title={title} queries={queries}>
       {(role, catalog) => (

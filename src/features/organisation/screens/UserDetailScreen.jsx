@@ -7,7 +7,7 @@ import { Route } from '../../../routes';
 import { DisableUserSheet, useTransferableKinds } from '../components/DisableUserSheet';
 import { Holdings, listHeldKinds } from '../components/Holdings';
 import { PermissionSummary } from '../components/PermissionSummary';
-import { UserActions } from '../components/UserActions';
+import { UserActionBar } from '../components/UserActionBar';
 import { LinkedCustomers, PasswordNotice, UserProfile } from '../components/UserProfile';
 import { useHoldingsQuery, useUserQuery } from '../hooks';
 
@@ -31,7 +31,8 @@ export function UserDetailScreen({ route }) {
   const query = useUserQuery(id);
   const holdingsQuery = useHoldingsQuery(id);
   const disableSheet = useSheet();
-  const openForm = useRouteLink()(Route.UserForm, { id });
+  const linkTo = useRouteLink();
+  const openForm = linkTo(Route.UserForm, { id });
   const [userWithPassword, setUserWithPassword] = useState(null);
   const editAction = { icon: 'pencil-outline', label: t('users.edit'), onPress: openForm };
 
@@ -45,7 +46,7 @@ export function UserDetailScreen({ route }) {
       actions={[query.data?.allowedActions.includes('edit') && editAction]}
       footer={(user) => (
         <>
-          <UserActions
+          <UserActionBar
             user={user}
             onDisable={disableSheet.open}
             onResetPassword={setUserWithPassword}

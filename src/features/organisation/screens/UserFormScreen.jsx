@@ -4,12 +4,12 @@ import { CredentialsScreen } from '../../../components/CredentialsScreen';
 import { FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
 import { UserFields } from '../components/UserFields';
 import { useSaveUser, useUserQuery } from '../hooks';
-import { buildNewUserBody, buildUserPatch, createUserSchema, getUserDefaults } from '../userForm';
+import { createUserSchema, toNewUserBody, toUserPatch, toUserValues } from '../userForm';
 
 function NewUserForm({ onDone }) {
   const { t } = useTranslation('organisation');
   const [userWithPassword, setUserWithPassword] = useState(null);
-  const form = useValidatedForm(createUserSchema(), getUserDefaults());
+  const form = useValidatedForm(createUserSchema(), toUserValues());
   const save = useSaveUser({ onSuccess: setUserWithPassword });
   const { setValue } = form;
   const side = form.watch('side');
@@ -25,7 +25,7 @@ function NewUserForm({ onDone }) {
       title={t('users.add')}
       form={form}
       write={save}
-      toVariables={buildNewUserBody}
+      toVariables={toNewUserBody}
       submitLabel={t('actions.save')}
     >
       <UserFields />
@@ -35,7 +35,7 @@ function NewUserForm({ onDone }) {
 
 function EditUserForm({ user, onDone }) {
   const { t } = useTranslation('organisation');
-  const [defaults] = useState(getUserDefaults(user));
+  const [defaults] = useState(toUserValues(user));
   const form = useValidatedForm(createUserSchema(user), defaults);
   const save = useSaveUser({ successMessage: t('users.saved'), onSuccess: onDone });
   return (
@@ -44,7 +44,7 @@ function EditUserForm({ user, onDone }) {
       subtitle={user.account}
       form={form}
       write={save}
-      toVariables={(values) => ({ id: user.id, ...buildUserPatch(values, defaults) })}
+      toVariables={(values) => ({ id: user.id, ...toUserPatch(values, defaults) })}
       submitLabel={t('actions.save')}
     >
       <UserFields user={user} />

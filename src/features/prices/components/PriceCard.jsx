@@ -8,8 +8,8 @@ import {
   describeExpiry,
   describePeriod,
   describeQuantity,
-  isEndingSoon,
-} from '../wording';
+  isExpiringSoon,
+} from '../priceContent';
 import { PriceStatusBadge } from './PriceStatusBadge';
 
 const OPEN_STATUSES = ['inReview', 'inForce', 'upcoming'];
@@ -30,7 +30,7 @@ export function PriceCard({ price, showsDealer, isInHistory }) {
       amountTone={OPEN_STATUSES.includes(price.status) ? undefined : 'secondary'}
       onPress={linkTo(Route.PriceDetail, { id: price.id })}
     >
-      {price.status === 'inForce' && isEndingSoon(price.daysLeft) && (
+      {price.status === 'inForce' && isExpiringSoon(price.daysLeft) && (
         <Row>
           <Badge label={describeExpiry(price)} tone="warning" />
         </Row>

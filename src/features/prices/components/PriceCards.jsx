@@ -3,7 +3,7 @@ import { Card, Headline, KeyValue, Link, Note, Stack, Text } from '../../../desi
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDate, formatMoney } from '../../../utils';
-import { describeDiscount } from '../wording';
+import { describeDiscount } from '../priceContent';
 import { QuotaMeter } from './QuotaMeter';
 
 const QUOTA_METER_STATUSES = ['inForce', 'usedUp', 'expired', 'revoked'];

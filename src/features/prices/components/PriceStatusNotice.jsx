@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../design-system';
-import { describeExpiry, isEndingSoon } from '../wording';
+import { describeExpiry, isExpiringSoon } from '../priceContent';
 
 /** Explains why a price does not apply to the next order, or that it is about to stop. */
 export function PriceStatusNotice({ price }) {
@@ -18,7 +18,7 @@ export function PriceStatusNotice({ price }) {
     case 'usedUp':
       return <Callout message={text} />;
     case 'inForce':
-      return isEndingSoon(price.daysLeft) ? (
+      return isExpiringSoon(price.daysLeft) ? (
         <Callout tone="warning" title={describeExpiry(price)} />
       ) : null;
     default:

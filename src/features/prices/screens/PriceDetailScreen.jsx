@@ -15,7 +15,7 @@ import { PriceHeadlineCard, PriceTermsCard } from '../components/PriceCards';
 import { PriceStatusBadge } from '../components/PriceStatusBadge';
 import { PriceStatusNotice } from '../components/PriceStatusNotice';
 import { PurchaseCard } from '../components/PurchaseCard';
-import { usePricePurchases, usePriceQuery, useRevokePrice } from '../hooks';
+import { usePricePurchaseList, usePriceQuery, useRevokePrice } from '../hooks';
 
 function PriceOrders({ query, unit }) {
   const { t } = useTranslation('prices');
@@ -36,7 +36,7 @@ function PriceOrders({ query, unit }) {
   ) : null;
 }
 
-function PriceActions({ price }) {
+function PriceActionBar({ price }) {
   const { t } = useTranslation('prices');
   const linkTo = useRouteLink();
   const revokeSheet = useSheet();
@@ -79,13 +79,13 @@ export function PriceDetailScreen({ route }) {
   const { t } = useTranslation('prices');
   const linkTo = useRouteLink();
   const query = usePriceQuery(route.params.id);
-  const purchases = usePricePurchases(route.params.id, { enabled: usePermission('order.read') });
+  const purchases = usePricePurchaseList(route.params.id, { enabled: usePermission('order.read') });
 
   return (
     <DetailScreen
       title={t(`priceSources.${query.data?.kind ?? 'price'}`)}
       query={query}
-      footer={(price) => <PriceActions price={price} />}
+      footer={(price) => <PriceActionBar price={price} />}
     >
       {(price) => (
         <>

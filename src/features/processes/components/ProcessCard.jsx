@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { PROCESS_TYPE_STYLES } from '../../../components/processTypes';
+import { STYLES_BY_PROCESS_TYPE } from '../../../components/processTypes';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { RecordCard } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { countDaysUntil, formatRelativeTime, joinParts } from '../../../utils';
 import { useProcessType } from '../useProcessType';
 
-const LONG_WAIT_DAYS = 2;
+const OVERDUE_DAY_COUNT = 2;
 
 /** In the reviewer's queue every process is pending, so the waiting time replaces the state. */
 export function ProcessCard({ process, isInQueue, onPress }) {
   const { t } = useTranslation();
-  const { summarise, namespace } = useProcessType(process.type);
+  const { describeProcess, namespace } = useProcessType(process.type);
   const { t: translateFeature } = useTranslation(namespace);
   const isStaff = useCurrentUser().side !== 'dealer';
   const time = formatRelativeTime(process.createdAt);
-  const hasWaitedLong = -countDaysUntil(process.createdAt) >= LONG_WAIT_DAYS;
+  const isOverdue = -countDaysUntil(process.createdAt) >= OVERDUE_DAY_COUNT;
   const stateProps = isInQueue
-    ? { meta: time, metaTone: hasWaitedLong ? 'warning' : 'secondary' }
+    ? { meta: time, metaTone: isOverdue ? 'warning' : 'secondary' }
     : { badge: <ProcessStateBadge state={process.state} /> };
 
   return (
@@ -29,9 +29,9 @@ export function ProcessCard({ process, isInQueue, onPress }) {
         !isInQueue && time,
       )}
       onPress={onPress}
-      {...PROCESS_TYPE_STYLES[process.type]}
+      {...STYLES_BY_PROCESS_TYPE[process.type]}
       {...stateProps}
-      {...summarise(process, translateFeature)}
+      {...describeProcess(process, translateFeature)}
     />
   );
 }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useProcessQuery } from '../../../components/useProcessQuery';
 import { Callout, DetailScreen, Section, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
-import { FollowUpActions } from '../components/FollowUpActions';
+import { FollowUpActionBar } from '../components/FollowUpActionBar';
 import { ProcessHistory } from '../components/ProcessHistory';
-import { ReviewerActions } from '../components/ReviewerActions';
+import { ReviewerActionBar } from '../components/ReviewerActionBar';
 import { useProcessType } from '../useProcessType';
 
 function ProcessBody({ process }) {
@@ -28,19 +28,19 @@ function ProcessBody({ process }) {
   );
 }
 
-function ProcessActions({ process, menuSheet }) {
+function ProcessActionBar({ process, menuSheet }) {
   const linkTo = useRouteLink();
   const { getApprovalTarget, getReopenTarget } = useProcessType(process.type);
   const linkToTarget = (target) => (target ? linkTo(target.route, target.params) : undefined);
 
   return process.allowedActions.includes('approve') ? (
-    <ReviewerActions
+    <ReviewerActionBar
       process={process}
       menuSheet={menuSheet}
       onOpenApprovalForm={linkToTarget(getApprovalTarget?.(process))}
     />
   ) : (
-    <FollowUpActions process={process} onReopen={linkToTarget(getReopenTarget?.(process))} />
+    <FollowUpActionBar process={process} onReopen={linkToTarget(getReopenTarget?.(process))} />
   );
 }
 
@@ -58,7 +58,7 @@ export function ProcessDetailScreen({ route }) {
       actions={[allowedActions?.includes('transfer') && menuAction]}
       query={query}
       footer={(process) => (
-        <ProcessActions key={process.id} process={process} menuSheet={menuSheet} />
+        <ProcessActionBar key={process.id} process={process} menuSheet={menuSheet} />
       )}
     >
       {(process) => <ProcessBody process={process} />}

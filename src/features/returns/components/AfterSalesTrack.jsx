@@ -12,7 +12,7 @@ const REMAINING_STEPS_BY_STATE = {
   pending: ['review', 'goods', 'credit'],
   approved: ['goods', 'credit'],
 };
-const CURRENT_ICONS = { review: 'clock-outline', goods: 'truck-outline' };
+const ICONS_BY_CURRENT_STEP = { review: 'clock-outline', goods: 'truck-outline' };
 
 function describePastStep({ step, time, userName, text }, record, t) {
   const isShort = step === 'received' && record.receivedQty < record.qty;
@@ -32,7 +32,7 @@ function describeRemainingStep(step, isCurrent, record, t) {
   return isCurrent
     ? {
         state: 'current',
-        icon: CURRENT_ICONS[step],
+        icon: ICONS_BY_CURRENT_STEP[step],
         title: t(`currentSteps.${step}`),
         subtitle: hint,
       }

@@ -47,9 +47,9 @@ export function PhotoField({ upload }) {
   return (
     <FieldFrame label={t('photo')} error={field.error} isOptional>
       <PhotoControls upload={upload} photoPath={field.value} />
-      {upload.problem ? (
+      {upload.notice ? (
         <View role="alert">
-          <Callout {...upload.problem} />
+          <Callout {...upload.notice} />
         </View>
       ) : null}
     </FieldFrame>

@@ -46,7 +46,8 @@ function ReceiveSheet({ sheet, record, write }) {
 export function ReturnActionBar({ record }) {
   const { t } = useTranslation('returns');
   const linkTo = useRouteLink();
-  const [cancelSheet, receiveSheet] = [useSheet(), useSheet()];
+  const cancelSheet = useSheet();
+  const receiveSheet = useSheet();
   const cancel = useCancelReturn({ successMessage: t('returnCancelled') });
   const receive = useReceiveReturn({
     successMessage: ({ amount }) => t('dealerCredited', { amount }),

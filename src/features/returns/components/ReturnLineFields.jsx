@@ -10,14 +10,14 @@ export function ReturnLineFields({ lines }) {
   const { setValue } = useFormContext();
   const productId = useWatch({ name: 'productId' });
   const selectedLine = lines.find((line) => line.productId === productId);
-  const isProductGone = Boolean(productId) && !selectedLine;
+  const isProductMissing = Boolean(productId) && !selectedLine;
   const describeMaximum = (line) => t('returnable', { qty: line.returnableQty, unit: line.unit });
 
   useEffect(() => {
-    if (isProductGone) {
+    if (isProductMissing) {
       setValue('productId', null);
     }
-  }, [isProductGone, setValue]);
+  }, [isProductMissing, setValue]);
 
   // The chosen product stays, even if another request took the last of it: otherwise a sole
   // remaining product would be preselected in its place.

@@ -4,7 +4,7 @@ import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../desig
 import { useCurrentUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
-import { describeGoods, isDeclined } from '../returnValues';
+import { describeGoods, isDeclined } from '../returnContent';
 import { ReturnPhoto } from './ReturnPhoto';
 import { ReturnStateBadge } from './ReturnStateBadge';
 

@@ -6,7 +6,7 @@ import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
 import { ReturnStateBadge, TONES_BY_STATE } from '../components/ReturnStateBadge';
 import { useReturnList } from '../hooks';
-import { describeGoods, isDeclined } from '../returnValues';
+import { describeGoods, isDeclined } from '../returnContent';
 
 export function ReturnListScreen({ route }) {
   const { t } = useTranslation('returns');

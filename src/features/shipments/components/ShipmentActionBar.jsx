@@ -17,7 +17,8 @@ const eventSchema = yup.object({ text: reasonRule(), place: textRule({ isOptiona
 
 export function ShipmentActionBar({ shipment }) {
   const { t } = useTranslation('shipments');
-  const [eventSheet, deliverySheet] = [useSheet(), useSheet()];
+  const eventSheet = useSheet();
+  const deliverySheet = useSheet();
   const addEvent = useAddLogisticsEvent({ successMessage: t('eventAdded') });
   const deliver = useDeliverShipment({ successMessage: t('deliveryConfirmed') });
   const { id, allowedActions } = shipment;

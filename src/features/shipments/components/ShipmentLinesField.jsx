@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, QuantityField, Section, spacing, Text } from '../../../design-system';
 import { joinParts } from '../../../utils';
-import { getQuantityName, listRemainingQuantities, listZeroQuantities } from '../shipmentValues';
+import { getQuantityName, getRemainingQuantities, getZeroQuantities } from '../shipmentForm';
 
 export function ShipmentLinesField({ lines }) {
   const { t } = useTranslation('shipments');
@@ -15,7 +15,7 @@ export function ShipmentLinesField({ lines }) {
   });
 
   function toggleQuantities() {
-    const quantities = (shipsEverything ? listZeroQuantities : listRemainingQuantities)(lines);
+    const quantities = (shipsEverything ? getZeroQuantities : getRemainingQuantities)(lines);
     setValue('quantities', quantities, {
       shouldDirty: true,
       shouldValidate: formState.isSubmitted,

@@ -78,7 +78,8 @@ export function ShipmentDetailScreen({ route }) {
   const { t } = useTranslation('shipments');
   const { id } = route.params;
   const query = useShipmentQuery(id);
-  const [menuSheet, voidSheet] = [useSheet(), useSheet()];
+  const menuSheet = useSheet();
+  const voidSheet = useSheet();
   const voidShipment = useVoidShipment({ successMessage: t('shipmentVoided') });
   const menuAction = { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open };
 

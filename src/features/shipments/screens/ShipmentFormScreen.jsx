@@ -21,10 +21,10 @@ import { useCreateShipment, useShipmentFormQuery } from '../hooks';
 import {
   countShippedLines,
   createShipmentSchema,
-  listRemainingQuantities,
+  getRemainingQuantities,
   toFormErrors,
   toShipmentBody,
-} from '../shipmentValues';
+} from '../shipmentForm';
 
 /** The key of the text that says why `order` cannot ship, if it cannot. */
 function findBlockingReason({ status, lines }) {
@@ -40,7 +40,7 @@ function ShipmentForm({ order, onRefusal }) {
   const form = useValidatedForm(createShipmentSchema(order.lines), {
     carrier: order.recentCarriers.length === 1 ? order.recentCarriers[0] : '',
     trackingNo: '',
-    quantities: listRemainingQuantities(order.lines),
+    quantities: getRemainingQuantities(order.lines),
   });
   const shippedLineCount = useWatch({
     control: form.control,

@@ -1,0 +1,74 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  createUser,
+  failWith,
+  mockApi,
+  renderWithProviders,
+  setConnected,
+  submitSignIn,
+} from '../../../../dev/testing';
+import { Route } from '../../../routes';
+
+const renderSignIn = () => renderWithProviders(Route.SignIn, { user: null });
+
+it('opens the Workbench after a correct password', async () => {
+  mockApi('post', '/auth/login', { token: 'token', user: createUser({ name: 'Sun Min' }) });
+  await renderSignIn();
+
+  await submitSignIn('sun.min', 'correct horse');
+
+  expect(await screen.findByText('Hello, Sun Min')).toBeVisible();
+});
+
+it('sends the password exactly as typed', async () => {
+  const requests = mockApi('post', '/auth/login', { token: 'token', user: createUser() });
+  await renderSignIn();
+
+  await submitSignIn('chen.wei', ' Ｐass word ');
+  await screen.findByText('Hello, Chen Wei');
+
+  expect(requests[0].body.password).toBe(' Ｐass word ');
+});
+
+it('says in the form that the password is wrong', async () => {
+  mockApi('post', '/auth/login', failWith(401, 'invalidCredentials'));
+  await renderSignIn();
+
+  await submitSignIn('chen.wei', 'wrong');
+
+  expect(await screen.findByText('The account or password is incorrect.')).toBeVisible();
+});
+
+it('disables Sign in when offline', async () => {
+  await setConnected(false);
+  await renderSignIn();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeDisabled();
+});
+
+it('switches to Chinese', async () => {
+  await renderSignIn();
+
+  await userEvent.press(await screen.findByRole('radio', { name: '中文' }));
+
+  expect(await screen.findByRole('button', { name: '登录' })).toBeVisible();
+});
+
+it('offers only the password change while the password is temporary', async () => {
+  await renderWithProviders(Route.Workbench, { user: createUser({ mustChangePassword: true }) });
+
+  expect(await screen.findByText('Choose your password')).toBeVisible();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+it('opens the Workbench once the temporary password is replaced', async () => {
+  mockApi('post', '/auth/password', createUser());
+  await renderWithProviders(Route.Workbench, { user: createUser({ mustChangePassword: true }) });
+
+  await userEvent.paste(await screen.findByLabelText('Temporary password'), 'temporary');
+  await userEvent.paste(screen.getByLabelText('New password'), 'my own password');
+  await userEvent.paste(screen.getByLabelText('Repeat new password'), 'my own password');
+  await userEvent.press(screen.getByRole('button', { name: 'Save password' }));
+
+  expect(await screen.findByText('Hello, Chen Wei')).toBeVisible();
+});

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { ProcessStateBadge } from '../../../components/StatusBadges';
+import {
+  Card,
+  Divider,
+  Headline,
+  KeyValue,
+  Link,
+  ListRow,
+  Note,
+  Stack,
+} from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { joinParts } from '../../../utils';
+import { useIsDealerUser } from '../hooks';
+import { CustomerFacts, CustomerHeading } from './CustomerProfile';
+
+function useCustomerLink({ customerId }) {
+  const linkTo = useRouteLink();
+  return customerId ? linkTo(Route.CustomerDetail, { id: customerId }) : undefined;
+}
+
+export function CustomerRecordView({ process, record }) {
+  const { t } = useTranslation('customers');
+  const openCustomer = useCustomerLink(record);
+  return (
+    <Card>
+      <CustomerHeading
+        name={record.customer.name}
+        badge={<ProcessStateBadge state={process.state} />}
+      />
+      {process.state === 'pending' && (
+        <Note text={t(`requests.${process.type}.effect`, { name: process.initiatorName })} />
+      )}
+      <CustomerFacts customer={record.customer} />
+      {openCustomer ? <Link label={t('openCustomer')} onPress={openCustomer} /> : null}
+    </Card>
+  );
+}
+
+export function RegistrationRecordView({ process, record }) {
+  const { t } = useTranslation('customers');
+  const openCustomer = useCustomerLink(record);
+  const isDealerUser = useIsDealerUser();
+  const { customer, registration } = record;
+  const { predecessor, unit } = registration;
+
+  return (
+    <>
+      <Card>
+        <Headline
+          label={t('qtyPerYear')}
+          value={t('quantity', registration)}
+          badge={<ProcessStateBadge state={process.state} />}
+        />
+        <Stack gap="sm">
+          <KeyValue label={t('product')} value={registration.productName} />
+          <KeyValue label={t('productCode')} value={registration.productCode} />
+          <KeyValue label={t('projectName')} value={registration.projectName} />
+        </Stack>
+        <Note
+          label={t('registeredBefore')}
+          text={
+            predecessor &&
+            joinParts(predecessor.projectName, t('perYear', { ...predecessor, unit }))
+          }
+        />
+      </Card>
+      <Card gap="sm">
+        <ListRow
+          avatarName={customer.name}
+          title={customer.name}
+          subtitle={t(process.dealerId ? 'secondTierCustomer' : 'directCustomer')}
+          onPress={openCustomer}
+        />
+        <Divider bold />
+        <CustomerFacts customer={customer}>
+          {process.dealerId && !isDealerUser ? (
+            <KeyValue label={t('dealerPicker.label')} value={process.dealerName} />
+          ) : null}
+        </CustomerFacts>
+      </Card>
+    </>
+  );
+}

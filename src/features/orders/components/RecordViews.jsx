@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { ProcessStateBadge } from '../../../components/StatusBadges';
+import {
+  Card,
+  ExpandableCard,
+  Headline,
+  KeyValue,
+  Link,
+  Note,
+  Stack,
+} from '../../../design-system';
+import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
+import { formatMoney } from '../../../utils';
+import { ChangedLineRows } from './ChangedLineRows';
+import { CreditProjectionCard } from './CreditProjectionCard';
+import { DeliveryCard } from './DeliveryCard';
+import { OrderLineRow } from './OrderLineRow';
+
+const NAMED_PRODUCT_COUNT = 3;
+
+function RevisionHeadline({ process, record, label, value, children }) {
+  const linkTo = useRouteLink();
+  const isDealerUser = useCurrentUser().side === 'dealer';
+  const linkInScope = (route, id) => (process.isRecordInScope ? linkTo(route, { id }) : undefined);
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Headline label={label} value={value} badge={<ProcessStateBadge state={process.state} />} />
+        {!isDealerUser && (
+          <Link
+            label={process.dealerName}
+            onPress={linkInScope(Route.DealerDetail, record.dealerId)}
+          />
+        )}
+        <Link label={record.no} onPress={linkInScope(Route.OrderDetail, record.orderId)} />
+      </Stack>
+      {children}
+      <Note text={record.reason} />
+    </Card>
+  );
+}
+
+function RevisionCredit({ process, record, afterLabel }) {
+  const { t } = useTranslation('orders');
+  const isReviewer = process.allowedActions.includes('approve');
+  return record.credit ? (
+    <CreditProjectionCard
+      credit={record.credit}
+      title={t(isReviewer ? 'creditIfYouApprove' : 'creditIfApproved')}
+      afterLabel={afterLabel}
+    />
+  ) : null;
+}
+
+export function OverLimitRecordView(props) {
+  const { t } = useTranslation('orders');
+  const { record } = props;
+  const names = record.newLines.slice(0, NAMED_PRODUCT_COUNT).map((line) => line.productName);
+  return (
+    <>
+      <RevisionHeadline {...props} label={t('orderTotal')} value={formatMoney(record.total)} />
+      <RevisionCredit {...props} afterLabel={t('withThisOrder')} />
+      <ExpandableCard
+        title={t('productCount', { count: record.newLines.length })}
+        subtitle={names.join(t('listSeparator'))}
+      >
+        {record.newLines.map((line) => (
+          <OrderLineRow key={line.productId} line={line} />
+        ))}
+      </ExpandableCard>
+      <DeliveryCard order={record} />
+    </>
+  );
+}
+
+export function OrderChangeRecordView(props) {
+  const { t } = useTranslation('orders');
+  const { record } = props;
+  const difference = formatMoney(record.difference, { isSigned: true });
+  return (
+    <>
+      <RevisionHeadline {...props} label={t('changeInTotal')} value={difference}>
+        <Stack gap="sm">
+          <KeyValue label={t('oldTotal')} amount={formatMoney(record.oldTotal)} />
+          <KeyValue label={t('newTotal')} amount={formatMoney(record.total)} />
+        </Stack>
+      </RevisionHeadline>
+      <ChangedLineRows oldLines={record.oldLines} newLines={record.newLines} />
+      <RevisionCredit {...props} afterLabel={t('withThisChange')} />
+      <DeliveryCard order={record} />
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  createDealerUser,
+  dropConnection,
+  failWith,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+  setConnected,
+} from '../../../../dev/testing';
+import { createCredit, createOrder, createOrderLine } from '../../../../dev/testing/orders';
+import { Route } from '../../../routes';
+
+const createQuote = (fields) => ({
+  lines: [createOrderLine()],
+  total: '1000.00',
+  credit: createCredit(),
+  isOverLimit: false,
+  reviewer: null,
+  ...fields,
+});
+
+async function openReorderForm({ quote = createQuote(), ...formFields } = {}) {
+  const quoteRequests = mockApi('post', '/orders/quote', quote);
+  mockApi('get', '/orders/form', {
+    credit: createCredit(),
+    addresses: [],
+    hasCustomers: false,
+    source: createOrder(),
+    lines: [createOrderLine()],
+    unavailableProductNames: [],
+    ...formFields,
+  });
+  const params = { reorderId: 'order-1' };
+  await renderWithProviders(Route.OrderForm, { user: createDealerUser(), params });
+  await screen.findByLabelText('Drive 1 quantity');
+  return quoteRequests;
+}
+
+async function pressSubmit() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Submit order', disabled: false }),
+  );
+}
+
+it('names the shortfall and the reviewer when the quote is over the limit', async () => {
+  const credit = createCredit({ excess: '500.00' });
+  await openReorderForm({
+    quote: createQuote({ isOverLimit: true, credit, reviewer: { name: 'Chen Wei' } }),
+  });
+
+  expect(await screen.findByText('¥500.00 over your credit limit')).toBeVisible();
+  expect(screen.getByText(/Chen Wei will review this order/)).toBeVisible();
+});
+
+it('sends the quoted total with the order', async () => {
+  const requests = mockApi('post', '/orders', failWith(409, 'dealerSuspended'));
+  await openReorderForm();
+
+  await pressSubmit();
+
+  await screen.findByText('This dealer is suspended.');
+  expect(requests[0].body).toMatchObject({
+    lines: [{ productId: 'product-1', qty: 10 }],
+    expectedTotal: '1000.00',
+  });
+});
+
+it('disables Submit until the quote matches what was typed', async () => {
+  await openReorderForm();
+  await screen.findByRole('button', { name: 'Submit order', disabled: false });
+
+  await fireEvent.changeText(screen.getByLabelText('Drive 1 quantity'), '11');
+
+  expect(screen.getByRole('button', { name: 'Submit order' })).toBeDisabled();
+});
+
+it('explains a quantity that is not a whole number', async () => {
+  await openReorderForm();
+
+  await fireEvent.changeText(screen.getByLabelText('Drive 1 quantity'), '1.5');
+  await pressSubmit();
+
+  expect((await screen.findAllByText('Enter a whole number.'))[0]).toBeVisible();
+});
+
+it('names the products that a reorder leaves out', async () => {
+  await openReorderForm({ unavailableProductNames: ['Old drive', 'Old motor'] });
+
+  expect(screen.getByText('Old drive, Old motor')).toBeVisible();
+});
+
+it('keeps the idempotency key although the quote changed after a lost response', async () => {
+  const requests = mockApi('post', '/orders', dropConnection);
+  await openReorderForm();
+  await pressSubmit();
+  await screen.findByRole('button', { name: 'Retry' });
+  mockApi('post', '/orders/quote', createQuote({ total: '1200.00' }));
+  await setConnected(false);
+  await setConnected(true);
+
+  await pressSubmit();
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('shares the key of a lost submit with Save draft', async () => {
+  const requests = mockApi('post', '/orders', dropConnection);
+  await openReorderForm();
+  await pressSubmit();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Save draft');
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].idempotencyKey).toBe(requests[0].idempotencyKey);
+});
+
+it('leads to the order that an earlier attempt created', async () => {
+  const order = createOrder({ id: 'order-2', no: 'SO-202701-0002' });
+  mockApi('post', '/orders', failWith(409, 'idempotencyKeyReused', { params: { result: order } }));
+  mockApi('get', '/orders/order-2', order);
+  await openReorderForm();
+  await pressSubmit();
+  await screen.findByText('Your earlier attempt was saved, without these changes.');
+
+  await pressButton('View');
+
+  expect(await screen.findByText('SO-202701-0002')).toBeVisible();
+});
+
+it('mounts only the first lines of a 200-line order', async () => {
+  const lines = Array.from({ length: 200 }, (_, index) => createOrderLine(index + 1));
+
+  await openReorderForm({ lines, quote: createQuote({ lines }) });
+
+  expect(screen.getAllByLabelText(/^Drive \d+ quantity$/).length).toBeLessThan(30);
+});
