@@ -2,7 +2,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const { createNodeResolver, importX } = require('eslint-plugin-import-x');
 
 const EXTENSIONS = ['.js', '.jsx', '.mjs'];
-const TEST_FILES = ['**/*.test.{js,jsx}', 'jest.setup.js', 'dev/testing/**', 'src/testing/**'];
+const TEST_FILES = ['**/*.test.{js,jsx}', 'dev/testing/**'];
 
 // The layers of src/, from the top. A layer imports only from itself and the layers after it.
 const LAYERS = [

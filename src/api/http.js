@@ -84,6 +84,12 @@ export const http = {
   delete: (url) => sendRequest({ method: 'delete', url }),
 };
 
+/** Returns a write that patches the record at `path` when given an `id`, and else creates one. */
+export function createSaveRequest(path) {
+  return ({ id, ...body }, options) =>
+    id ? http.patch(`${path}/${id}`, body) : http.post(path, body, options);
+}
+
 /** Resolves to whether the API answers its health check within `timeoutMs`. */
 export function checkHealth(timeoutMs) {
   return client.get('/health', { timeout: timeoutMs }).then(

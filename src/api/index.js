@@ -1,5 +1,4 @@
-export { ApiError } from './ApiError';
 export { useIsOnline } from './connectivity';
-export { http } from './http';
-export { usePagedQuery, useScreenQuery } from './queries';
+export { createSaveRequest, http } from './http';
+export { MAX_PAGE_SIZE, usePagedQuery, useRecordQuery, useScreenQuery } from './queries';
 export { useWrite } from './useWrite';

@@ -3,6 +3,8 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useMemo } from 'react';
 
 const PAGE_SIZE = 30;
+/** The largest `limit` that the API accepts. */
+export const MAX_PAGE_SIZE = 100;
 
 /**
  * `useQuery` for a screen. It fetches only while the screen is focused, and again whenever the user
@@ -38,4 +40,13 @@ export function usePagedQuery({ queryKey, fetchPage, params = {}, ...options }) 
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   const listKey = JSON.stringify([queryKey, activeParams]);
   return { ...query, items, firstPage: query.data?.pages[0], listKey };
+}
+
+/** Reads one record with `getRecord(id)`. Without `id`, as in a form for a new one, it is disabled. */
+export function useRecordQuery({ queryKey, getRecord, id }) {
+  return useScreenQuery({
+    queryKey: [...queryKey, id],
+    queryFn: () => getRecord(id),
+    enabled: Boolean(id),
+  });
 }

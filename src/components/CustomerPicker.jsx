@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { http } from '../api';
 import { RecordField } from '../design-system';
-import { useCurrentUser } from '../hooks';
+import { useIsDealerUser } from '../hooks';
 import { joinParts } from '../utils';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
@@ -19,7 +19,7 @@ export const CUSTOMER_SOURCE = {
  */
 export function CustomerField({ params, ...props }) {
   const { t } = useTranslation();
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   return (
     <RecordField
       name="customerId"

@@ -4,7 +4,7 @@ import { Callout } from '../design-system';
 import { describeError } from '../utils';
 
 /** The `{id, name}` of whoever would review a request that the user started now. */
-export function useReviewerQuery() {
+function useReviewerQuery() {
   return useScreenQuery({
     queryKey: ['processes', 'reviewer'],
     queryFn: () => http.get('/processes/reviewer'),

@@ -1,10 +1,8 @@
-import { http, useScreenQuery } from '../api';
+import { http, useRecordQuery } from '../api';
 
-/** One dealer's profile and terms. Without `id` the query is disabled. */
-export function useDealerQuery(id) {
-  return useScreenQuery({
-    queryKey: ['dealers', id],
-    queryFn: () => http.get(`/dealers/${id}`),
-    enabled: Boolean(id),
-  });
-}
+/** @returns {Promise<import('../api/schema').components['schemas']['DealerOutput']>} */
+const getDealer = (id) => http.get(`/dealers/${id}`);
+
+/** One dealer's profile and terms. */
+export const useDealerQuery = (id) =>
+  useRecordQuery({ queryKey: ['dealers'], getRecord: getDealer, id });

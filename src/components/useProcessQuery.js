@@ -1,12 +1,10 @@
-import { http, useScreenQuery } from '../api';
+import { http, useRecordQuery } from '../api';
 
-export const getProcessQueryKey = (id) => ['processes', id];
+export const PROCESSES_QUERY_KEY = ['processes'];
 
-/** One process with its record. Without `id` the query is disabled, as in a form not reopened. */
-export function useProcessQuery(id) {
-  return useScreenQuery({
-    queryKey: getProcessQueryKey(id),
-    queryFn: () => http.get(`/processes/${id}`),
-    enabled: Boolean(id),
-  });
-}
+/** @returns {Promise<import('../api/schema').components['schemas']['ProcessOutput']>} */
+const getProcess = (id) => http.get(`/processes/${id}`);
+
+/** One process with its record. */
+export const useProcessQuery = (id) =>
+  useRecordQuery({ queryKey: PROCESSES_QUERY_KEY, getRecord: getProcess, id });

@@ -1,6 +1,6 @@
 export { Divider } from 'react-native-paper';
 
-export { ThemeProvider, useColors, useToneColors } from './theme/ThemeProvider';
+export { ThemeProvider, useColors } from './theme/ThemeProvider';
 export { MIN_TOUCH_SIZE, radius, shadows, spacing } from './theme/tokens';
 
 export { Gradient } from './basics/Gradient';
@@ -11,7 +11,7 @@ export { Touchable } from './basics/Touchable';
 
 export { Badge, CountBadge } from './content/Badge';
 export { Callout, Note } from './content/Callout';
-export { Card } from './content/Card';
+export { Card, CardSegment } from './content/Card';
 export { FigureRow, Headline, HeadlineCard } from './content/Headline';
 export { Avatar, IconChip } from './content/IconChip';
 export { KeyValue } from './content/KeyValue';
@@ -24,11 +24,9 @@ export { Timeline } from './content/Timeline';
 
 export { Button } from './controls/Button';
 export { Chip, FilterChips } from './controls/Chips';
-export { FloatingButton } from './controls/FloatingButton';
 export { IconButton } from './controls/IconButton';
 export { Link } from './controls/Link';
 export { NativePicker } from './controls/NativePicker';
-export { SearchField } from './controls/SearchField';
 export { Tabs } from './controls/Tabs';
 export { CheckRow, SwitchRow } from './controls/ToggleRows';
 
@@ -40,6 +38,7 @@ export { Detail, DetailScreen, QueryContent } from './data/Detail';
 export { EmptyState } from './data/EmptyState';
 export { PagedList } from './data/PagedList';
 export { hasVisibleData, StaleDataBanner, useRefreshControl } from './data/QueryStates';
+export { ShowMoreButton } from './data/ShowMoreButton';
 export { Skeleton } from './data/Skeleton';
 
 export { MenuSheet, OptionSheet } from './sheets/ChoiceSheets';
@@ -48,14 +47,15 @@ export { RecordPickerSheet } from './sheets/RecordPickerSheet';
 export { Sheet } from './sheets/Sheet';
 export { useSheet } from './sheets/useSheet';
 
-export { CheckField, ChoiceField, PickerField, SelectField } from './form/ChoiceFields';
+export { ChoiceField, PickerField, SelectField } from './form/ChoiceFields';
 export { DateField } from './form/DateField';
-export { ChooserField, FieldError, FieldFrame } from './form/FieldFrame';
+export { FieldError, FieldFrame } from './form/FieldFrame';
 export { FormLoader } from './form/FormLoader';
 export { ErrorHint, FormScreen, OfflineFormBanner } from './form/FormScreen';
 export { FormSheet, ReasonSheet } from './form/FormSheet';
 export { QuantityField } from './form/QuantityField';
 export { RecordField } from './form/RecordField';
+export { SuggestionChips } from './form/SuggestionChips';
 export {
   CodeField,
   IntegerField,

@@ -6,3 +6,5 @@ export const CurrentUserContext = createContext(null);
 export const useCurrentUser = () => useContext(CurrentUserContext);
 
 export const usePermission = (permission) => useCurrentUser().permissions.includes(permission);
+
+export const useIsDealerUser = () => useCurrentUser().side === 'dealer';

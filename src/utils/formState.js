@@ -35,6 +35,11 @@ export function applyFieldErrors(form, fieldErrors) {
   return names.length > 0 && names.every(Boolean);
 }
 
+/** Sets the field `name` as if the user had: the form becomes dirty and the field is validated. */
+export function changeFieldValue(form, name, value) {
+  form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+}
+
 /** Makes the current values the defaults, so that leaving the form no longer asks first. */
 export function markFormSaved(form) {
   form?.reset(form.getValues(), { keepValues: true });

@@ -1,5 +1,7 @@
+export * from './collections';
 export * from './dates';
 export * from './errorMessages';
+export { applyFieldErrors, changeFieldValue } from './formState';
 export * from './money';
 export * from './phoneCalls';
 export * from './rules';

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useLatestRef } from '../../hooks';
-import { Row, Stack } from '../basics/Layout';
+import { Row } from '../basics/Layout';
 import { Chip } from '../controls/Chips';
 import { NativePicker } from '../controls/NativePicker';
-import { CheckRow } from '../controls/ToggleRows';
 import { OptionSheet } from '../sheets/ChoiceSheets';
 import { useSheet } from '../sheets/useSheet';
-import { ChooserField, ErrorText, FieldFrame } from './FieldFrame';
+import { ChooserField, FieldFrame } from './FieldFrame';
 import { useField } from './useField';
 
 /** Fills an empty field with `soleValue`, when there is one, without making the form dirty. */
@@ -88,22 +87,5 @@ export function PickerField({ name, options, placeholder, isDisabled, ...frame }
         hasError={Boolean(field.error)}
       />
     </FieldFrame>
-  );
-}
-
-/** A boolean. */
-export function CheckField({ name, label, hint, isDisabled }) {
-  const field = useField(name);
-  return (
-    <Stack gap="none">
-      <CheckRow
-        title={label}
-        subtitle={hint}
-        isChecked={field.value}
-        isDisabled={isDisabled}
-        onChange={field.onChange}
-      />
-      <ErrorText message={field.error} />
-    </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api';
+import { toggleItem } from '../../utils';
 import { describeByName, RecordPickerSheet } from '../sheets/RecordPickerSheet';
 import { useSheet } from '../sheets/useSheet';
 import { usePreselection } from './ChoiceFields';
@@ -43,10 +44,8 @@ export function RecordField({
   usePreselection(name, soleRecord?.id, () => onSelect?.(soleRecord, true));
 
   function selectRecord(record, isSelected) {
-    const otherIds = selectedIds.filter((id) => id !== record.id);
-    const nextIds = isSelected ? [...otherIds, record.id] : otherIds;
     setPickedRecords((records) => [...records, record]);
-    field.onChange(isMultiple ? nextIds : record.id);
+    field.onChange(isMultiple ? toggleItem(selectedIds, record.id, isSelected) : record.id);
     onSelect?.(record, isSelected);
   }
 

@@ -1,11 +1,11 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useWrite } from '../../api';
 import * as api from './api';
 
 export const useApplicationList = (params) =>
   usePagedQuery({ queryKey: ['applications'], fetchPage: api.listApplications, params });
 
 export const useApplicationQuery = (id) =>
-  useScreenQuery({ queryKey: ['applications', id], queryFn: () => api.getApplication(id) });
+  useRecordQuery({ queryKey: ['applications'], getRecord: api.getApplication, id });
 
 export const useSubmitApplication = (options) => useWrite(api.submitApplication, options);
 export const useUpdateApplication = (options) => useWrite(api.updateApplication, options);

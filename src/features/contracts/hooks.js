@@ -1,11 +1,16 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
+
+export const LINKABLE_ORDER_SOURCE = {
+  queryKey: ['contracts', 'linkableOrders'],
+  fetchPage: api.listLinkableOrders,
+};
 
 export const useContractList = (params) =>
   usePagedQuery({ queryKey: ['contracts'], fetchPage: api.listContracts, params });
 
 export const useContractQuery = (id) =>
-  useScreenQuery({ queryKey: ['contracts', id], queryFn: () => api.getContract(id) });
+  useRecordQuery({ queryKey: ['contracts'], getRecord: api.getContract, id });
 
 export const useContractFormQuery = ({ orderId, sourceProcessId }) =>
   useScreenQuery({

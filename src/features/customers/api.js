@@ -50,6 +50,3 @@ export function saveRegistration({ id, ...body }, options) {
 }
 
 export const deleteRegistration = (id) => http.delete(`/product-registrations/${id}`);
-
-/** @returns {Promise<Schemas['Page_ProductOutput_']>} */
-export const listProducts = (params) => http.get('/products', params);

@@ -1,30 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useWrite } from '../../api';
 import { CUSTOMER_SOURCE } from '../../components/CustomerPicker';
-import { useCurrentUser } from '../../hooks';
+import { useIsDealerUser } from '../../hooks';
 import * as api from './api';
 
 const REGISTRATION_SOURCE = { queryKey: ['registrations'], fetchPage: api.listRegistrations };
 
-export const useIsDealerUser = () => useCurrentUser().side === 'dealer';
-
 export const useCustomerList = (params) => usePagedQuery({ ...CUSTOMER_SOURCE, params });
 
 export const useCustomerQuery = (id) =>
-  useScreenQuery({
-    queryKey: ['customers', id],
-    queryFn: () => api.getCustomer(id),
-    enabled: Boolean(id),
-  });
+  useRecordQuery({ queryKey: ['customers'], getRecord: api.getCustomer, id });
 
 export const useRegistrationList = (params) => usePagedQuery({ ...REGISTRATION_SOURCE, params });
 
 export const useRegistrationQuery = (id) =>
-  useScreenQuery({
-    queryKey: ['registrations', id],
-    queryFn: () => api.getRegistration(id),
-    enabled: Boolean(id),
-  });
+  useRecordQuery({ queryKey: ['registrations'], getRecord: api.getRegistration, id });
 
 /** The picker source of what a new registration starts from: customers, or approved registrations. */
 export function useRegistrationSubjectSource(kind, customerId) {

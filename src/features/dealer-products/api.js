@@ -16,9 +16,6 @@ export const listPurchases = (ids, params) => http.get(`${getProductPath(ids)}/p
 /** @returns {Promise<Schemas['Page_AuthorisationOutput_']>} */
 export const listAuthorisations = (params) => http.get('/authorisations', params);
 
-/** @returns {Promise<Schemas['Page_ProductLineOutput_']>} */
-export const listProductLines = (params) => http.get('/product-lines', params);
-
 /** @returns {Promise<Schemas['ExpiryPage']>} */
 export const listExpiries = (params) => http.get('/expiries', params);
 

@@ -11,6 +11,3 @@ export const MAX_LINE_COUNT = 100;
 
 export const lineIdsRule = () =>
   listRule({ max: MAX_LINE_COUNT }).min(1, createRuleMessage('noLineChosen'));
-
-export const toggleId = (ids, id, isIncluded) =>
-  isIncluded ? [...ids, id] : ids.filter((otherId) => otherId !== id);

@@ -1,4 +1,5 @@
 import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { PRODUCT_LINE_SOURCE } from '../../components/catalogSources';
 import * as api from './api';
 import { MAX_LINE_COUNT } from './authorisations';
 
@@ -28,8 +29,7 @@ export const useAuthorisationList = (params, options) =>
     ...options,
   });
 
-export const useProductLineList = (params) =>
-  usePagedQuery({ queryKey: ['productLines'], fetchPage: api.listProductLines, params });
+export const useProductLineList = (params) => usePagedQuery({ ...PRODUCT_LINE_SOURCE, params });
 
 export const useExpiryList = (params) =>
   usePagedQuery({ queryKey: ['expiries'], fetchPage: api.listExpiries, params });

@@ -46,9 +46,3 @@ export function toDealerBody({ addresses, ...values }) {
     addresses: addresses.map(({ text }) => text).filter(Boolean),
   };
 }
-
-/** Keeps the fields of `body` that differ from `dealer`, so that a colleague's edit survives. */
-export function pickChangedFields(body, dealer) {
-  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(dealer[name]);
-  return Object.fromEntries(Object.entries(body).filter(isChanged));
-}

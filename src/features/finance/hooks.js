@@ -1,25 +1,20 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { MAX_PAGE_SIZE, usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
 
-// The API's largest page, for rows that show inside a card.
-const CARD_PAGE_PARAMS = { limit: 100 };
-const NOT_PERSISTED = { isPersisted: false };
+// For rows that show inside a card.
+const CARD_PAGE_PARAMS = { limit: MAX_PAGE_SIZE };
 
 export const useTotalsQuery = (params) =>
   useScreenQuery({ queryKey: ['financeTotals', params], queryFn: () => api.getTotals(params) });
 
 export const useAccountQuery = (dealerId) =>
-  useScreenQuery({
-    queryKey: ['accounts', dealerId],
-    queryFn: () => api.getAccount(dealerId),
-    enabled: Boolean(dealerId),
-  });
+  useRecordQuery({ queryKey: ['accounts'], getRecord: api.getAccount, id: dealerId });
 
 export const useInvoiceList = (params) =>
   usePagedQuery({ queryKey: ['invoices'], fetchPage: api.listInvoices, params });
 
 export const useInvoiceQuery = (id) =>
-  useScreenQuery({ queryKey: ['invoices', id], queryFn: () => api.getInvoice(id) });
+  useRecordQuery({ queryKey: ['invoices'], getRecord: api.getInvoice, id });
 
 export const UNINVOICED_DEALER_SOURCE = {
   queryKey: ['uninvoicedDealers'],
@@ -38,7 +33,7 @@ export const useInvoiceQuoteQuery = (shipmentIds) =>
     queryKey: ['invoiceQuote', shipmentIds],
     queryFn: () => api.quoteInvoice(shipmentIds),
     enabled: shipmentIds.length > 0,
-    meta: NOT_PERSISTED,
+    meta: { isPersisted: false },
     // A quote is refused once its shipments are invoiced, so a write must not refetch it.
     staleTime: 'static',
   });
@@ -47,7 +42,7 @@ export const useReceiptList = (params) =>
   usePagedQuery({ queryKey: ['receipts'], fetchPage: api.listReceipts, params });
 
 export const useReceiptQuery = (id) =>
-  useScreenQuery({ queryKey: ['receipts', id], queryFn: () => api.getReceipt(id) });
+  useRecordQuery({ queryKey: ['receipts'], getRecord: api.getReceipt, id });
 
 export const useLedgerEntryList = (params) =>
   usePagedQuery({ queryKey: ['ledgerEntries'], fetchPage: api.listLedgerEntries, params });
@@ -56,7 +51,7 @@ export const useStatementList = (params) =>
   usePagedQuery({ queryKey: ['statements'], fetchPage: api.listStatements, params });
 
 export const useStatementQuery = (id) =>
-  useScreenQuery({ queryKey: ['statements', id], queryFn: () => api.getStatement(id) });
+  useRecordQuery({ queryKey: ['statements'], getRecord: api.getStatement, id });
 
 export const useStatementLineList = (id) =>
   usePagedQuery({
@@ -69,7 +64,7 @@ export const useIssuePreviewQuery = (month) =>
   useScreenQuery({
     queryKey: ['issuePreview', month],
     queryFn: () => api.previewIssue(month),
-    meta: NOT_PERSISTED,
+    meta: { isPersisted: false },
   });
 
 export const useRecordInvoice = (options) => useWrite(api.recordInvoice, options);

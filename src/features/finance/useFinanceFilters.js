@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useCurrentUser } from '../../hooks';
+import { useIsDealerUser } from '../../hooks';
 import { useAccountQuery } from './hooks';
 
 /** The filters that the Finance segments share. `params` goes to a list, `formParams` to a form. */
 export function useFinanceFilters(initialDealerId) {
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const [search, setSearch] = useState('');
   const [month, setMonth] = useState(null);
   // A dealer has no dealer filter, so one from the route could never be cleared.

@@ -1,11 +1,11 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
 
 export const useOrderList = (params) =>
   usePagedQuery({ queryKey: ['orders'], fetchPage: api.listOrders, params });
 
 export const useOrderQuery = (id) =>
-  useScreenQuery({ queryKey: ['orders', id], queryFn: () => api.getOrder(id) });
+  useRecordQuery({ queryKey: ['orders'], getRecord: api.getOrder, id });
 
 export const useOrderFormQuery = (sourceOrderId) =>
   useScreenQuery({

@@ -1,14 +1,6 @@
-import { http } from '../../api';
+import { createSaveRequest, http, MAX_PAGE_SIZE } from '../../api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
-
-const MAX_PAGE_SIZE = 100;
-
-/** Returns a request that patches the record when its variables hold an `id`, and else creates one. */
-function createSaveRequest(path) {
-  return ({ id, ...body }, options) =>
-    id ? http.patch(`${path}/${id}`, body) : http.post(path, body, options);
-}
 
 /** @returns {Promise<Schemas['Page_UserRowOutput_']>} */
 export const listUsers = (params) => http.get('/users', params);

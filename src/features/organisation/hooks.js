@@ -1,4 +1,4 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import { ROLE_SOURCE } from '../../components/RolePicker';
 import * as api from './api';
 
@@ -9,18 +9,18 @@ export const CRM_DEPARTMENT_SOURCE = {
   fetchPage: api.listCrmDepartments,
 };
 
-const useRecordQuery = (name, getRecord, id) =>
-  useScreenQuery({ queryKey: [name, id], queryFn: () => getRecord(id), enabled: Boolean(id) });
-
 export const useUserList = (params) => usePagedQuery({ ...USER_SOURCE, params });
-export const useUserQuery = (id) => useRecordQuery('users', api.getUser, id);
-export const useHoldingsQuery = (id) => useRecordQuery('holdings', api.getHoldings, id);
+export const useUserQuery = (id) =>
+  useRecordQuery({ queryKey: ['users'], getRecord: api.getUser, id });
+export const useHoldingsQuery = (id) =>
+  useRecordQuery({ queryKey: ['holdings'], getRecord: api.getHoldings, id });
 export const useSaveUser = (options) => useWrite(api.saveUser, options);
 export const useResetPassword = (options) => useWrite(api.resetPassword, options);
 export const useDisableUser = (options) => useWrite(api.disableUser, options);
 
 export const useRoleList = (params) => usePagedQuery({ ...ROLE_SOURCE, params });
-export const useRoleQuery = (id) => useRecordQuery('roles', api.getRole, id);
+export const useRoleQuery = (id) =>
+  useRecordQuery({ queryKey: ['roles'], getRecord: api.getRole, id });
 export const usePermissionCatalogQuery = () =>
   useScreenQuery({ queryKey: ['permissions'], queryFn: api.getPermissionCatalog });
 export const useSaveRole = (options) => useWrite(api.saveRole, options);
@@ -33,5 +33,5 @@ export const useCrmDepartmentList = (params) => usePagedQuery({ ...CRM_DEPARTMEN
 export const useAllCrmDepartmentsQuery = () =>
   useScreenQuery({ queryKey: ['allCrmDepartments'], queryFn: () => api.listAllCrmDepartments() });
 export const useCrmDepartmentQuery = (id) =>
-  useRecordQuery('crmDepartments', api.getCrmDepartment, id);
+  useRecordQuery({ queryKey: ['crmDepartments'], getRecord: api.getCrmDepartment, id });
 export const useSaveCrmDepartment = (options) => useWrite(api.saveCrmDepartment, options);

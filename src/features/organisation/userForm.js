@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { rolesRule } from '../../components/RolePicker';
-import { choiceRule, listRule, mobileRule, textRule } from '../../utils';
+import { choiceRule, listRule, mobileRule, pickChangedFields, textRule } from '../../utils';
 
 const FIELDS_BY_SIDE = {
   sales: ['superiorId', 'deptId', 'crmDeptId', 'customerIds'],
@@ -48,8 +48,5 @@ export function toNewUserBody(values) {
 
 /** Holds only the changed fields, so that it cannot undo another administrator's edit. */
 export function toUserPatch(values, defaults) {
-  const entries = Object.entries({ ...values, mobile: values.mobile ?? '' });
-  return Object.fromEntries(
-    entries.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults[name])),
-  );
+  return pickChangedFields({ ...values, mobile: values.mobile ?? '' }, defaults);
 }

@@ -1,15 +1,11 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useWrite } from '../../api';
 import * as api from './api';
 
 export const usePriceList = (params) =>
   usePagedQuery({ queryKey: ['prices'], fetchPage: api.listPrices, params });
 
 export const usePriceQuery = (id) =>
-  useScreenQuery({
-    queryKey: ['prices', id],
-    queryFn: () => api.getPrice(id),
-    enabled: Boolean(id),
-  });
+  useRecordQuery({ queryKey: ['prices'], getRecord: api.getPrice, id });
 
 export const usePricePurchaseList = (id, options) =>
   usePagedQuery({

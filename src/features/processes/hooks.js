@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery, useWrite } from '../../api';
-import { getProcessQueryKey } from '../../components/useProcessQuery';
+import { PROCESSES_QUERY_KEY } from '../../components/useProcessQuery';
 import * as api from './api';
 
 export const useProcessList = (params) =>
-  usePagedQuery({ queryKey: ['processes'], fetchPage: api.listProcesses, params });
+  usePagedQuery({ queryKey: PROCESSES_QUERY_KEY, fetchPage: api.listProcesses, params });
 
 export const createTransferTargetSource = (id) => ({
-  queryKey: ['processes', id, 'reviewers'],
+  queryKey: [...PROCESSES_QUERY_KEY, id, 'reviewers'],
   fetchPage: (params) => api.listTransferTargets(id, params),
 });
 
@@ -19,7 +19,7 @@ export function useProcessAction(options) {
   return useWrite(api.sendProcessAction, {
     successMessage: (process, { action }) =>
       t(`done.${action}`, { name: process.currentReviewerName }),
-    onSuccess: (process) => queryClient.setQueryData(getProcessQueryKey(process.id), process),
+    onSuccess: (process) => queryClient.setQueryData([...PROCESSES_QUERY_KEY, process.id], process),
     ...options,
   });
 }

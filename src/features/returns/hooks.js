@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
 
 export const RETURNABLE_ORDER_SOURCE = {
@@ -11,7 +11,7 @@ export const useReturnList = (params) =>
   usePagedQuery({ queryKey: ['returns'], fetchPage: api.listReturns, params });
 
 export const useReturnQuery = (id) =>
-  useScreenQuery({ queryKey: ['returns', id], queryFn: () => api.getReturn(id) });
+  useRecordQuery({ queryKey: ['returns'], getRecord: api.getReturn, id });
 
 export const useReturnFormQuery = ({ orderId, sourceProcessId }) =>
   useScreenQuery({

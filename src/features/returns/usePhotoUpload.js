@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import { describeError } from '../../utils';
+import { changeFieldValue, describeError } from '../../utils';
 import { useUploadPhoto } from './hooks';
 
 /**
@@ -13,8 +13,7 @@ export function usePhotoUpload(form) {
   const { camera } = useServices();
   const [notice, setNotice] = useState(null);
 
-  const setPhotoPath = (photoPath) =>
-    form.setValue('photoPath', photoPath, { shouldDirty: true, shouldValidate: true });
+  const setPhotoPath = (photoPath) => changeFieldValue(form, 'photoPath', photoPath);
 
   const write = useUploadPhoto({
     onSuccess: ({ photoPath }) => setPhotoPath(photoPath),

@@ -1,4 +1,4 @@
-import { usePagedQuery, useScreenQuery, useWrite } from '../../api';
+import { usePagedQuery, useRecordQuery, useScreenQuery, useWrite } from '../../api';
 import * as api from './api';
 
 export const useShipmentList = (params) =>
@@ -8,7 +8,7 @@ export const useWaitingOrderList = (params) =>
   usePagedQuery({ queryKey: ['shipments', 'queue'], fetchPage: api.listWaitingOrders, params });
 
 export const useShipmentQuery = (id) =>
-  useScreenQuery({ queryKey: ['shipments', id], queryFn: () => api.getShipment(id) });
+  useRecordQuery({ queryKey: ['shipments'], getRecord: api.getShipment, id });
 
 export const useShipmentFormQuery = (orderId) =>
   useScreenQuery({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
+import { PRODUCT_LINE_SOURCE } from '../../../components/catalogSources';
 import {
   Button,
   Callout,
@@ -17,9 +18,9 @@ import {
   useSheet,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, moneyRule, textRule } from '../../../utils';
+import { changeFieldValue, choiceRule, moneyRule, textRule } from '../../../utils';
 import { ProductLineSheet } from '../components/ProductLineSheet';
-import { PRODUCT_LINE_SOURCE, useProductQuery, useSaveProduct } from '../hooks';
+import { useProductQuery, useSaveProduct } from '../hooks';
 
 const schema = yup.object({
   name: textRule(),
@@ -79,7 +80,7 @@ function ProductForm({ title, product }) {
 
   function selectNewLine(line) {
     setKnownLine(line);
-    form.setValue('productLineId', line.id, { shouldDirty: true, shouldValidate: true });
+    changeFieldValue(form, 'productLineId', line.id);
   }
 
   return (

@@ -14,8 +14,8 @@ import {
   useField,
   useSheet,
 } from '../../../design-system';
-import { formatDay, formatMoney, joinParts } from '../../../utils';
-import { listLinkableOrders } from '../api';
+import { formatDay, formatMoney, joinParts, toggleItem } from '../../../utils';
+import { LINKABLE_ORDER_SOURCE } from '../hooks';
 
 function describeOrder(order) {
   return {
@@ -39,9 +39,8 @@ export function LinkedOrdersField({ dealerId, initialOrders }) {
   const orders = field.value.map((id) => knownOrders.find((order) => order.id === id));
 
   function setOrderLinked(order, isLinked) {
-    const otherIds = field.value.filter((id) => id !== order.id);
     setKnownOrders((previous) => [order, ...previous]);
-    field.onChange(isLinked ? [...otherIds, order.id] : otherIds);
+    field.onChange(toggleItem(field.value, order.id, isLinked));
   }
 
   return (
@@ -76,11 +75,7 @@ export function LinkedOrdersField({ dealerId, initialOrders }) {
       <RecordPickerSheet
         sheet={sheet}
         title={t('linkOrders')}
-        source={{
-          queryKey: ['contracts', 'linkableOrders'],
-          fetchPage: listLinkableOrders,
-          params: { dealerId },
-        }}
+        source={{ ...LINKABLE_ORDER_SOURCE, params: { dealerId } }}
         describeRecord={describeOrder}
         searchPlaceholder={t('orderSearchHint')}
         empty={{ icon: 'cart-outline', message: t('noLinkableOrders') }}

@@ -10,10 +10,9 @@ import {
   Note,
   Stack,
 } from '../../../design-system';
-import { useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { joinParts } from '../../../utils';
-import { useIsDealerUser } from '../hooks';
 import { CustomerFacts, CustomerHeading } from './CustomerProfile';
 
 function useCustomerLink({ customerId }) {

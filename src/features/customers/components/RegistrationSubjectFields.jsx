@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PRODUCT_SOURCE } from '../../../components/catalogSources';
 import { CustomerField } from '../../../components/CustomerPicker';
 import { getOfferedProductPickerProps } from '../../../components/offeredProducts';
 import { RecordField } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { joinParts } from '../../../utils';
-import { listProducts } from '../api';
-
-const PRODUCT_SOURCE = { queryKey: ['products'], fetchPage: listProducts };
 
 /** A dealer picks from the products that it may order, and staff from the catalogue. */
 function ProductField(props) {

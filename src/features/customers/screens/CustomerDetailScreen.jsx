@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, DetailScreen, Divider, KeyValue, MenuSheet, useSheet } from '../../../design-system';
-import { useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { CustomerActionBar } from '../components/CustomerActionBar';
 import { CustomerGuidance } from '../components/CustomerGuidance';
@@ -10,7 +10,7 @@ import { CustomerReviews } from '../components/CustomerReviews';
 import { DeleteCustomerSheet } from '../components/DeleteCustomerSheet';
 import { ReassignCustomerSheet } from '../components/ReassignCustomerSheet';
 import { CustomerStateBadge } from '../components/StateBadges';
-import { useCustomerQuery, useIsDealerUser } from '../hooks';
+import { useCustomerQuery } from '../hooks';
 
 function CustomerBody({ customer }) {
   const { t } = useTranslation('customers');

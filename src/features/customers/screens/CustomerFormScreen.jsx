@@ -9,12 +9,12 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { usePermission } from '../../../hooks';
+import { useIsDealerUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
 import { choiceRule, taxIdRule, textRule } from '../../../utils';
 import { FormUnavailable } from '../components/FormUnavailable';
 import { RequestFields } from '../components/RequestFields';
-import { useCustomerQuery, useIsDealerUser, useSaveCustomer } from '../hooks';
+import { useCustomerQuery, useSaveCustomer } from '../hooks';
 import { PROCESS_TYPES_BY_ACTION } from '../processTypes';
 
 const schema = yup.object({

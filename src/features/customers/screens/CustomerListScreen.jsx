@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, Tabs } from '../../../design-system';
-import { useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { CustomerCard } from '../components/CustomerCard';
-import { useCustomerList, useIsDealerUser } from '../hooks';
+import { useCustomerList } from '../hooks';
 
 const PARAMS_BY_STATUS = {
   inReview: { hasPendingReview: true },

@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../api';
-import { ActionBar, Button, PagedList, useSheet } from '../../../design-system';
-import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
+import { ActionBar, Button, CardSegment, PagedList, useSheet } from '../../../design-system';
+import { useIsDealerUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { groupCatalogRows } from '../catalogItems';
 import { useAuthorisationList, useCatalogList } from '../hooks';
-import { CardSegment } from './CardSegment';
 import { LineHeading } from './LineHeading';
 import { LineMenu } from './LineMenu';
 import { ProductRow } from './ProductRow';
@@ -38,7 +37,7 @@ export function DealerProductList({ dealerId, header }) {
   const { t } = useTranslation('dealer-products');
   const linkTo = useRouteLink();
   const isOnline = useIsOnline();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const canManage = usePermission('authorisation.manage');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(null);

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckRow, PagedList } from '../../../design-system';
-import { joinParts } from '../../../utils';
+import { CardSegment, CheckRow, PagedList } from '../../../design-system';
+import { joinParts, toggleItem } from '../../../utils';
 import { describeExpiry } from '../../prices';
-import { toggleId } from '../authorisations';
 import { useProductLineList } from '../hooks';
-import { CardSegment } from './CardSegment';
 
 /** Every product line, to choose from. One that `authorisations` cover today is shown but fixed. */
 export function ProductLineChecklist({ header, authorisations, selectedIds, onChange }) {
@@ -27,7 +25,7 @@ export function ProductLineChecklist({ header, authorisations, selectedIds, onCh
           isChecked={selectedIds.includes(line.id) || isAuthorised}
           // A line that someone else authorised meanwhile must stay free to deselect.
           isDisabled={isAuthorised && !selectedIds.includes(line.id)}
-          onChange={(isChecked) => onChange(toggleId(selectedIds, line.id, isChecked))}
+          onChange={(isChecked) => onChange(toggleItem(selectedIds, line.id, isChecked))}
         />
       </CardSegment>
     );

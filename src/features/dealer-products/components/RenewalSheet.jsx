@@ -11,14 +11,9 @@ import {
   Stack,
   useField,
 } from '../../../design-system';
-import { choiceRule, getToday, joinParts } from '../../../utils';
+import { choiceRule, getToday, joinParts, toggleItem } from '../../../utils';
 import { describeExpiry, EndDateField, getPeriodEnd, getRenewalStart } from '../../prices';
-import {
-  AUTHORISATION_MONTH_COUNTS,
-  DEFAULT_MONTH_COUNT,
-  lineIdsRule,
-  toggleId,
-} from '../authorisations';
+import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT, lineIdsRule } from '../authorisations';
 import { useRenewLines } from '../hooks';
 
 // A longer checklist starts closed, so that the button stays in view.
@@ -56,7 +51,7 @@ function LineChecklist({ lines, showsDealer }) {
             key={line.id}
             {...describeLine(line, showsDealer)}
             isChecked={selectedIds.includes(line.id)}
-            onChange={(isChecked) => onChange(toggleId(selectedIds, line.id, isChecked))}
+            onChange={(isChecked) => onChange(toggleItem(selectedIds, line.id, isChecked))}
           />
         ))}
       </ExpandableCard>

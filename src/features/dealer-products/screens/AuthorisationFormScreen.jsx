@@ -11,7 +11,7 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, getToday, textRule } from '../../../utils';
+import { changeFieldValue, choiceRule, getToday, textRule } from '../../../utils';
 import { EndDateField, getPeriodEnd } from '../../prices';
 import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT, lineIdsRule } from '../authorisations';
 import { ProductLineChecklist } from '../components/ProductLineChecklist';
@@ -63,9 +63,7 @@ function AuthorisationForm({ dealer, authorisations }) {
         header={terms}
         authorisations={authorisations}
         selectedIds={lineIds}
-        onChange={(ids) =>
-          form.setValue('productLineIds', ids, { shouldDirty: true, shouldValidate: true })
-        }
+        onChange={(ids) => changeFieldValue(form, 'productLineIds', ids)}
       />
     </FormScreen>
   );

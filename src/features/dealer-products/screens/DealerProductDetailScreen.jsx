@@ -8,7 +8,7 @@ import {
   Tabs,
   useSheet,
 } from '../../../design-system';
-import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { PriceCard, PurchaseCard, usePriceList } from '../../prices';
 import { ProductActionBar } from '../components/ProductActionBar';
@@ -22,7 +22,7 @@ const getRecordKey = (record) => record.id ?? record.orderId;
 export function DealerProductDetailScreen({ route }) {
   const { t } = useTranslation('dealer-products');
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const canReadOrders = usePermission('order.read');
   const [tab, setTab] = useState('history');
   const menuSheet = useSheet();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDealerQuery } from '../../../components/useDealerQuery';
 import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
+import { useIsDealerUser } from '../../../hooks';
 import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
 import { PriceList } from '../../prices';
@@ -72,7 +72,7 @@ function StaffDealerScreen({ route }) {
 
 /** A dealer's own user who follows a link to their company gets My info. */
 export function DealerDetailScreen({ route }) {
-  return useCurrentUser().side === 'dealer' ? (
+  return useIsDealerUser() ? (
     <MyInfoScreen route={route} />
   ) : (
     <StaffDealerScreen key={route.params.id} route={route} />

@@ -5,15 +5,10 @@ import { useDealerQuery } from '../../../components/useDealerQuery';
 import { Callout, FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
 import { useCurrentUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
+import { pickChangedFields } from '../../../utils';
 import { OpeningTermsFields } from '../components/OpeningTermsFields';
 import { ProfileFields } from '../components/ProfileFields';
-import {
-  newDealerSchema,
-  pickChangedFields,
-  profileSchema,
-  toDealerBody,
-  toProfileValues,
-} from '../dealerForm';
+import { newDealerSchema, profileSchema, toDealerBody, toProfileValues } from '../dealerForm';
 import { useCreateDealer, useUpdateDealer } from '../hooks';
 
 function NewDealerForm({ navigation }) {

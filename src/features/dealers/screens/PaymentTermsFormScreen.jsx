@@ -1,4 +1,4 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { ReviewerNotice } from '../../../components/ReviewerNotice';
@@ -7,13 +7,12 @@ import { useProcessQuery } from '../../../components/useProcessQuery';
 import {
   Callout,
   Card,
-  Chip,
   FormLoader,
   FormScreen,
   IntegerField,
   MoneyField,
   MultilineField,
-  Row,
+  SuggestionChips,
   useValidatedForm,
 } from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks';
@@ -33,21 +32,12 @@ const schema = yup.object({
 
 function TermDaysChips() {
   const { t } = useTranslation('dealers');
-  const { setValue } = useFormContext();
-  const typedDays = useWatch({ name: 'termDays' });
-  return (
-    <Row wrap>
-      {COMMON_TERM_DAYS.map((days) => (
-        <Chip
-          key={days}
-          label={days}
-          accessibilityLabel={t('terms.days', { count: Number(days) })}
-          isSelected={typedDays === days}
-          onPress={() => setValue('termDays', days, { shouldDirty: true, shouldValidate: true })}
-        />
-      ))}
-    </Row>
-  );
+  const options = COMMON_TERM_DAYS.map((days) => ({
+    value: days,
+    label: days,
+    accessibilityLabel: t('terms.days', { count: Number(days) }),
+  }));
+  return <SuggestionChips name="termDays" options={options} />;
 }
 
 function TypedLimitOutcome({ dealer }) {

@@ -8,7 +8,7 @@ import {
   ReasonSheet,
   useSheet,
 } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDateTime, joinParts } from '../../../utils';
 
@@ -16,7 +16,7 @@ import { formatDateTime, joinParts } from '../../../utils';
 export function DealerLink({ record }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
-  return useCurrentUser().side === 'dealer' ? null : (
+  return useIsDealerUser() ? null : (
     <KeyValue
       label={t('dealer')}
       value={record.dealerName}

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout, CheckRow, FieldError, Section, useField } from '../../../design-system';
+import { toggleItem } from '../../../utils';
 import { useUninvoicedShipmentList } from '../hooks';
 import { describeShipment } from '../shipmentContent';
 import { PagedCard } from './PagedCard';
@@ -42,8 +43,6 @@ export function ShipmentsField({ dealerId }) {
 
   const isAllSelected = selectedIds.length === query.items.length;
   const toggleAll = () => onChange(isAllSelected ? [] : query.items.map(({ id }) => id));
-  const selectShipment = (id, isSelected) =>
-    onChange(isSelected ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));
 
   return (
     <Section
@@ -62,7 +61,7 @@ export function ShipmentsField({ dealerId }) {
             key={shipment.id}
             {...describeShipment(shipment)}
             isChecked={selectedIds.includes(shipment.id)}
-            onChange={(isChecked) => selectShipment(shipment.id, isChecked)}
+            onChange={(isChecked) => onChange(toggleItem(selectedIds, shipment.id, isChecked))}
           />
         )}
       />

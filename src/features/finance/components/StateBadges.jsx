@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
+import { useIsDealerUser } from '../../../hooks';
 
 const TONES_BY_PAYMENT_STATE = {
   unpaid: 'primary',
@@ -29,7 +29,7 @@ export function PaymentBadge({ invoice: { paymentState, overdueDays } }) {
 /** Returns `describeState(state)`. An issued statement is a task for the dealer, not for staff. */
 export function useStatementStateLabel() {
   const { t } = useTranslation('finance');
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   return (state) =>
     t(`statementStates.${state === 'issued' && isDealerUser ? 'toConfirm' : state}`);
 }

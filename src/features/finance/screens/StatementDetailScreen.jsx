@@ -7,7 +7,7 @@ import {
   ListRow,
   Section,
 } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney, formatMonth, joinParts } from '../../../utils';
 import { PagedCard } from '../components/PagedCard';
@@ -33,7 +33,7 @@ function LineRow({ line }) {
 function StatementBody({ statement, lineQuery }) {
   const { t } = useTranslation('finance');
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   // While a dispute is under way, it matters more than the lines.
   const hasOpenDispute = statement.state !== 'confirmed' && statement.history.length > 1;
   return (

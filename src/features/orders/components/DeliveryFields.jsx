@@ -8,15 +8,13 @@ import {
   TextField,
   useSheet,
 } from '../../../design-system';
-import { getToday } from '../../../utils';
+import { changeFieldValue, getToday } from '../../../utils';
 
 /** `children` are further fields for the same card. */
 export function DeliveryFields({ addresses, children }) {
   const { t } = useTranslation('orders');
-  const { getValues, setValue } = useFormContext();
+  const form = useFormContext();
   const sheet = useSheet();
-  const chooseAddress = (address) =>
-    setValue('deliveryAddress', address, { shouldDirty: true, shouldValidate: true });
 
   return (
     <Card>
@@ -30,7 +28,7 @@ export function DeliveryFields({ addresses, children }) {
             <IconButton
               icon="chevron-down"
               label={t('savedAddresses')}
-              onPress={() => sheet.open(getValues('deliveryAddress'))}
+              onPress={() => sheet.open(form.getValues('deliveryAddress'))}
               isPlain
             />
           )
@@ -43,7 +41,7 @@ export function DeliveryFields({ addresses, children }) {
         title={t('savedAddresses')}
         options={addresses.map((address) => ({ value: address, label: address }))}
         value={sheet.value}
-        onChange={chooseAddress}
+        onChange={(address) => changeFieldValue(form, 'deliveryAddress', address)}
       />
     </Card>
   );

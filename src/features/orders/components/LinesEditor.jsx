@@ -87,7 +87,7 @@ export function LinesEditor({ name, quote, header, children }) {
           </Card>
         }
         ListFooterComponent={
-          <Stack style={styles.footer}>
+          <Stack style={fields.length === 0 && styles.footer}>
             <FieldError name={name} />
             {children}
           </Stack>

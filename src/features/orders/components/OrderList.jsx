@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from '../../../components/OrderCard';
 import { PagedList } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { useOrderList } from '../hooks';
 
@@ -19,7 +19,7 @@ const STATUSES_BY_FILTER = {
 export function OrderList({ dealerId, initialFilter = null, header }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(initialFilter);
   const query = useOrderList({ dealerId, search, status: STATUSES_BY_FILTER[filter] });

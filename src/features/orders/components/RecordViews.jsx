@@ -9,7 +9,7 @@ import {
   Note,
   Stack,
 } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
 import { ChangedLineRows } from './ChangedLineRows';
@@ -21,7 +21,7 @@ const NAMED_PRODUCT_COUNT = 3;
 
 function RevisionHeadline({ process, record, label, value, children }) {
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const linkInScope = (route, id) => (process.isRecordInScope ? linkTo(route, { id }) : undefined);
   return (
     <Card>

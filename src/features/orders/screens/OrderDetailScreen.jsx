@@ -10,7 +10,7 @@ import {
   Stack,
   Text,
 } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDateTime, formatMoney } from '../../../utils';
 import { DeliveryCard } from '../components/DeliveryCard';
@@ -46,7 +46,7 @@ function LatestReviewCallout({ event }) {
 function OrderBody({ order }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   return (
     <>
       <Card>

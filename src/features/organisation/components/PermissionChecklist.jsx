@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ALL_PERMISSIONS } from '../../../components/RolePicker';
 import { Card, CheckRow, FieldError, Section, SwitchRow, useField } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { toggleItem } from '../../../utils';
 import { ICONS_BY_MODULE, isGranted, setModuleGrants } from '../grants';
 
 /** Returns `canGrant(permission)`. Only an administrator grants what they do not hold. */
@@ -23,10 +24,6 @@ function ModuleCard({ module, grants, onChange, isReadOnly }) {
   const grantableKeys = keys.filter(canGrant);
   const hasChecklist = keys.length > 1;
   const setPermissions = (permissions) => onChange(setModuleGrants(grants, module, permissions));
-
-  function togglePermission(key, isChecked) {
-    setPermissions(isChecked ? [...grantedKeys, key] : grantedKeys.filter((item) => item !== key));
-  }
 
   return (
     <Card isDivided>
@@ -51,7 +48,7 @@ function ModuleCard({ module, grants, onChange, isReadOnly }) {
             subtitle={describeSides(sides, t)}
             isChecked={grantedKeys.includes(key)}
             isDisabled={isReadOnly || !canGrant(key)}
-            onChange={(isChecked) => togglePermission(key, isChecked)}
+            onChange={(isChecked) => setPermissions(toggleItem(grantedKeys, key, isChecked))}
           />
         ))}
     </Card>

@@ -1,22 +1,22 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, FieldFrame, Row } from '../../../design-system';
+import { changeFieldValue } from '../../../utils';
 import { useCanGrant } from './PermissionChecklist';
 
 /** Replaces the form's permissions with a preset's, and names the role unless the user has. */
 export function RolePresets({ presets }) {
   const { t } = useTranslation('organisation');
-  const { getValues, setValue } = useFormContext();
+  const form = useFormContext();
   const grants = useWatch({ name: 'permissions' });
   const canGrant = useCanGrant();
   const grantablePresets = presets.filter((preset) => preset.permissions.every(canGrant));
   const getName = (preset) => t(`presets.${preset.key}`);
 
   function applyPreset(preset) {
-    const options = { shouldDirty: true, shouldValidate: true };
-    setValue('permissions', preset.permissions, options);
-    if (['', ...presets.map(getName)].includes(getValues('name').trim())) {
-      setValue('name', getName(preset), options);
+    changeFieldValue(form, 'permissions', preset.permissions);
+    if (['', ...presets.map(getName)].includes(form.getValues('name').trim())) {
+      changeFieldValue(form, 'name', getName(preset));
     }
   }
 

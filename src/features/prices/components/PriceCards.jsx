@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Headline, KeyValue, Link, Note, Stack, Text } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDate, formatMoney } from '../../../utils';
 import { describeDiscount } from '../priceContent';
@@ -11,7 +11,7 @@ const QUOTA_METER_STATUSES = ['inForce', 'usedUp', 'expired', 'revoked'];
 /** The price, its discount, links to its product and dealer, and the reason for it. */
 export function PriceHeadlineCard({ price, label, badge }) {
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const { dealerId, productId } = price;
   const linkInScope = (route, params) =>
     price.isDealerInScope ? linkTo(route, params) : undefined;

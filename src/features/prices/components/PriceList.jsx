@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { usePriceList } from '../hooks';
 import { PriceCard } from './PriceCard';
@@ -13,7 +13,7 @@ const RARE_STATUSES = ['usedUp', 'replaced', 'revoked', 'withdrawn'];
 export function PriceList({ dealerId, header }) {
   const { t } = useTranslation('prices');
   const linkTo = useRouteLink();
-  const isDealerUser = useCurrentUser().side === 'dealer';
+  const isDealerUser = useIsDealerUser();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState(null);
   const query = usePriceList({ dealerId, search, status });

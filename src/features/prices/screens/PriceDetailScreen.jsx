@@ -6,6 +6,7 @@ import {
   KeyValue,
   ReasonSheet,
   Section,
+  ShowMoreButton,
   useSheet,
 } from '../../../design-system';
 import { usePermission, useRouteLink } from '../../../hooks';
@@ -24,14 +25,7 @@ function PriceOrders({ query, unit }) {
       {query.items.map((purchase) => (
         <PurchaseCard key={purchase.orderId} purchase={purchase} unit={unit} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label={t('showMore')}
-          variant="text"
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   ) : null;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { STYLES_BY_PROCESS_TYPE } from '../../../components/processTypes';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { RecordCard } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
+import { useIsDealerUser } from '../../../hooks';
 import { countDaysUntil, formatRelativeTime, joinParts } from '../../../utils';
 import { useProcessType } from '../useProcessType';
 
@@ -13,7 +13,7 @@ export function ProcessCard({ process, isInQueue, onPress }) {
   const { t } = useTranslation();
   const { describeProcess, namespace } = useProcessType(process.type);
   const { t: translateFeature } = useTranslation(namespace);
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   const time = formatRelativeTime(process.createdAt);
   const isOverdue = -countDaysUntil(process.createdAt) >= OVERDUE_DAY_COUNT;
   const stateProps = isInQueue

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, Stack, Tabs } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
+import { useIsDealerUser } from '../../../hooks';
 import { ProcessList } from '../components/ProcessList';
 
 const STAFF_TABS = ['pending', 'reviewed', 'initiated', 'related'];
@@ -9,7 +9,7 @@ const DEALER_TABS = ['related'];
 
 export function ProcessCentreScreen({ route, navigation }) {
   const { t } = useTranslation('processes');
-  const tabs = useCurrentUser().side === 'dealer' ? DEALER_TABS : STAFF_TABS;
+  const tabs = useIsDealerUser() ? DEALER_TABS : STAFF_TABS;
   const tab = tabs.includes(route.params.tab) ? route.params.tab : tabs[0];
   // Null while the search field is closed.
   const [search, setSearch] = useState(null);

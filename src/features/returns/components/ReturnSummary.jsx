@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
 import { describeGoods, isDeclined } from '../returnContent';
@@ -19,7 +19,7 @@ function getAmountLabelKey(record) {
 export function ReturnSummary({ record, isInScope = true, children }) {
   const { t } = useTranslation('returns');
   const linkTo = useRouteLink();
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   const linkInScope = (route, id) => (isInScope ? linkTo(route, { id }) : undefined);
 
   return (

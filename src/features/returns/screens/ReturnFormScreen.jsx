@@ -13,7 +13,7 @@ import {
   RecordField,
   useValidatedForm,
 } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
+import { useIsDealerUser } from '../../../hooks';
 import { Route } from '../../../routes';
 import { choiceRule, formatDay, integerRule, joinParts, reasonRule } from '../../../utils';
 import { PhotoField } from '../components/PhotoField';
@@ -34,7 +34,7 @@ const schema = yup.object({
 function ReturnForm({ presetQuery }) {
   const { t } = useTranslation('returns');
   const navigation = useNavigation();
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   const { order: presetOrder, source } = presetQuery.data ?? {};
   const form = useValidatedForm(schema, {
     orderId: presetOrder?.id ?? null,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, RecordCard, Screen } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
 import { ReturnStateBadge, TONES_BY_STATE } from '../components/ReturnStateBadge';
@@ -12,7 +12,7 @@ export function ReturnListScreen({ route }) {
   const { t } = useTranslation('returns');
   const linkTo = useRouteLink();
   const { orderId } = route.params;
-  const showsDealer = useCurrentUser().side !== 'dealer' && !orderId;
+  const showsDealer = !useIsDealerUser() && !orderId;
   const [search, setSearch] = useState('');
   const [state, setState] = useState(null);
   const query = useReturnList({ orderId, search, state });

@@ -5,12 +5,12 @@ import {
   Button,
   ConfirmSheet,
   FormSheet,
+  SuggestionChips,
   TextField,
   useSheet,
 } from '../../../design-system';
 import { reasonRule, textRule } from '../../../utils';
 import { useAddLogisticsEvent, useDeliverShipment } from '../hooks';
-import { SuggestionChips } from './SuggestionChips';
 
 const COMMON_EVENTS = ['pickedUp', 'atSortingCentre', 'outForDelivery'];
 const eventSchema = yup.object({ text: reasonRule(), place: textRule({ isOptional: true }) });
@@ -22,6 +22,10 @@ export function ShipmentActionBar({ shipment }) {
   const addEvent = useAddLogisticsEvent({ successMessage: t('eventAdded') });
   const deliver = useDeliverShipment({ successMessage: t('deliveryConfirmed') });
   const { id, allowedActions } = shipment;
+  const eventOptions = COMMON_EVENTS.map((key) => t(`commonEvents.${key}`)).map((text) => ({
+    value: text,
+    label: text,
+  }));
 
   return (
     <>
@@ -53,10 +57,7 @@ export function ShipmentActionBar({ shipment }) {
         toVariables={(values) => ({ id, ...values })}
       >
         <TextField name="text" label={t('eventText')} />
-        <SuggestionChips
-          name="text"
-          suggestions={COMMON_EVENTS.map((key) => t(`commonEvents.${key}`))}
-        />
+        <SuggestionChips name="text" options={eventOptions} />
         <TextField name="place" label={t('eventPlace')} isOptional />
       </FormSheet>
       <ConfirmSheet

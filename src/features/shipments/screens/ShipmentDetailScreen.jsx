@@ -9,7 +9,7 @@ import {
   Section,
   useSheet,
 } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney, formatWeekdayDate, groupDigits, joinParts } from '../../../utils';
 import { LogisticsTimeline } from '../components/LogisticsTimeline';
@@ -20,7 +20,7 @@ import { useShipmentQuery, useVoidShipment } from '../hooks';
 function OrderFactsCard({ shipment }) {
   const { t } = useTranslation('shipments');
   const linkTo = useRouteLink();
-  const isStaff = useCurrentUser().side !== 'dealer';
+  const isStaff = !useIsDealerUser();
   return (
     <Card gap="lg">
       <KeyValue

@@ -9,14 +9,14 @@ import {
   FormScreen,
   ListRow,
   Stack,
+  SuggestionChips,
   Text,
   TextField,
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { applyFieldErrors } from '../../../utils/formState';
+import { applyFieldErrors } from '../../../utils';
 import { ShipmentLinesField } from '../components/ShipmentLinesField';
-import { SuggestionChips } from '../components/SuggestionChips';
 import { useCreateShipment, useShipmentFormQuery } from '../hooks';
 import {
   countShippedLines,
@@ -94,7 +94,10 @@ function ShipmentForm({ order, onRefusal }) {
       <Card gap="lg">
         <Stack gap="sm">
           <TextField name="carrier" label={t('carrier')} />
-          <SuggestionChips name="carrier" suggestions={order.recentCarriers} />
+          <SuggestionChips
+            name="carrier"
+            options={order.recentCarriers.map((value) => ({ value, label: value }))}
+          />
         </Stack>
         <CodeField name="trackingNo" label={t('trackingNumber')} autoCapitalize="characters" />
       </Card>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeProducts } from '../../../components/describeProducts';
 import { PagedList, RecordCard, Screen } from '../../../design-system';
-import { useCurrentUser, useRouteLink } from '../../../hooks';
+import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
 import { ShipmentStatusBadge, STYLES_BY_STATUS } from '../components/ShipmentStatusBadge';
@@ -12,7 +12,7 @@ export function ShipmentListScreen({ route }) {
   const { t } = useTranslation('shipments');
   const linkTo = useRouteLink();
   const { orderId } = route.params;
-  const showsDealer = useCurrentUser().side !== 'dealer' && !orderId;
+  const showsDealer = !useIsDealerUser() && !orderId;
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState(null);
   const query = useShipmentList({ orderId, search, status });
