@@ -4,6 +4,7 @@ import hashlib
 import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from fastapi import Request
 from sqlalchemy import case, update
@@ -34,7 +35,13 @@ class RateLimit:
 
 
 def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """An IPv6 client counts as its /64 network, in which it can take any address."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 async def count_attempt(database: Database, limit: RateLimit, subject: str) -> None:
