@@ -60,12 +60,21 @@ class Database:
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
         # A request counts an attempt while it holds a connection: one shared pool could deadlock.
         self.rate_limit_engine = create_engine(pool_size=2, **server_settings)
+        # The push listener, which is always connected or reconnecting, keeps this current.
+        self.is_reachable = True
+
+    def check_reachable(self) -> None:
+        """Fail before the pool's queue, where a failed connection attempt wakes no waiter."""
+        if not self.is_reachable:
+            raise ConnectionError("The last attempt to connect to the database failed")
 
     def create_session(self) -> Session:
+        self.check_reachable()
         return Session(self._engine, expire_on_commit=False)
 
     def create_read_session(self) -> Session:
         """Skip BEGIN and ROLLBACK, which add nothing to READ COMMITTED reads."""
+        self.check_reachable()
         return Session(self._autocommit_engine)
 
     async def close_connections(self) -> None:

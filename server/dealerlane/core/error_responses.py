@@ -6,6 +6,7 @@ import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from dealerlane.core.database_errors import get_driver_error
 from dealerlane.core.errors import (
@@ -74,6 +75,10 @@ def install_error_handlers(app: FastAPI) -> None:
             path: describe_field_error(detail) for path, detail in errors.items()
         }
         return build_error_response(api_error)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_: Request, __: ClientDisconnect) -> Response:
+        return build_error_response(ApiError("invalidInput", "Body is incomplete"), 400)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> Response:

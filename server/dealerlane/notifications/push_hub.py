@@ -48,23 +48,28 @@ class PushHub:
                 await self._listen_until_disconnected()
             except DATABASE_ERRORS as error:
                 logger.warning("push_listener_disconnected", cause=type(error).__name__)
-            # The pooled connections died with this one; later requests should not meet them.
-            await self._database.close_connections()
-            await asyncio.sleep(CONNECTION_CHECK_INTERVAL_SECONDS)
+            if self.is_listening.is_set():
+                self.is_listening.clear()
+                # The pooled connections died with this one; later requests should not meet them.
+                await self._database.close_connections()
+            else:
+                self._database.is_reachable = False
+                await asyncio.sleep(CONNECTION_CHECK_INTERVAL_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:
         connection = await connect_database()
         is_closed = asyncio.Event()
         connection.add_termination_listener(lambda _: is_closed.set())
         try:
-            await connection.add_listener(USER_EVENT_CHANNEL, self._dispatch_event)
+            async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+                await connection.add_listener(USER_EVENT_CHANNEL, self._dispatch_event)
+            self._database.is_reachable = True
             self.is_listening.set()
             while True:
                 with suppress(TimeoutError):
                     await asyncio.wait_for(is_closed.wait(), CONNECTION_CHECK_INTERVAL_SECONDS)
                 await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
         finally:
-            self.is_listening.clear()
             connection.terminate()
 
     def _dispatch_event(self, _connection: object, _pid: int, _channel: str, payload: Any) -> None:

@@ -8,13 +8,9 @@ PART_HEADER = b'--x\r\nContent-Disposition: form-data; name="photo"; filename="a
 JSON_HEADERS = {"content-type": "application/json"}
 
 
-def send_endless_body(client, path, headers):
-    """Return the status, and the number of chunks that the server read."""
-    messages, chunks = [], []
-
-    async def receive():
-        chunks.append(CHUNK if chunks else PART_HEADER)
-        return {"type": "http.request", "body": chunks[-1], "more_body": True}
+def post_stream(client, path, headers, receive):
+    """Call the ASGI app directly, because the test client sends a body whole. Return the status."""
+    messages = []
 
     async def send(message):
         messages.append(message)
@@ -22,7 +18,25 @@ def send_endless_body(client, path, headers):
     encoded_headers = [(name.encode(), value.encode()) for name, value in headers.items()]
     scope = {"type": "http", "method": "POST", "path": path, "query_string": b""}
     client.portal.call(client.app, scope | {"headers": encoded_headers}, receive, send)
-    return messages[0]["status"], len(chunks)
+    return messages[0]["status"]
+
+
+def send_endless_body(client, path, headers):
+    """Return the status, and the number of chunks that the server read."""
+    chunks = []
+
+    async def receive():
+        chunks.append(CHUNK if chunks else PART_HEADER)
+        return {"type": "http.request", "body": chunks[-1], "more_body": True}
+
+    return post_stream(client, path, headers, receive), len(chunks)
+
+
+def test_abandoned_body_is_not_a_server_error(client):
+    async def receive():
+        return {"type": "http.disconnect"}
+
+    assert post_stream(client, "/orders", {"idempotency-key": "key"}, receive) == 400
 
 
 def test_body_declared_too_large_is_not_read(client):

@@ -32,6 +32,21 @@ def test_requests_get_503_while_the_database_is_down(api, cluster, dealer, produ
         assert send_each_kind_of_request(api, dealer, product) == {UNAVAILABLE}
 
 
+def test_burst_does_not_wait_for_the_pool_while_the_database_is_down(api, cluster, servers):
+    log_path = servers[0].log_path
+    earlier_length = len(log_path.read_text())
+
+    def read_new_log():
+        return log_path.read_text()[earlier_length:]
+
+    with stop_database(cluster):
+        wait_until(lambda: read_new_log().count("push_listener_disconnected") >= 2)
+        responses = run_concurrently(*[lambda: api.request("GET", "/health")] * 40)
+
+    assert {describe_error(response) for response in responses} == {UNAVAILABLE}
+    assert "TimeoutError" not in read_new_log()
+
+
 def test_requests_get_503_while_the_database_hangs(api, cluster, dealer, product):
     with cluster.suspend_processes():
         assert send_each_kind_of_request(api, dealer, product) == {UNAVAILABLE}
