@@ -44,5 +44,9 @@ export function mockApi(method, path, answer) {
 export const failWith = (status, code, details) => () =>
   HttpResponse.json({ code, message: code, params: {}, fieldErrors: {}, ...details }, { status });
 
+/** An `answer` that refuses the value of `field`. */
+export const failField = (status, field, code, params = {}) =>
+  failWith(status, code, { params, fieldErrors: { [field]: { code, params } } });
+
 /** An `answer` that drops the connection. */
 export const dropConnection = () => HttpResponse.error();

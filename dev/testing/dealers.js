@@ -65,3 +65,18 @@ export function mockDealer(fields, overview) {
     createPage([{ id: 'user-3', name: 'Lin Yue', dealerCount: 2 }]),
   );
 }
+
+export const createTermChange = (fields) => ({
+  id: 'change-1',
+  processId: 'process-1',
+  state: 'pending',
+  oldTermDays: 45,
+  oldCreditLimit: '500000.00',
+  termDays: 60,
+  creditLimit: '150000.00',
+  reason: 'Pays late',
+  initiatorName: 'Chen Wei',
+  currentReviewerName: 'Zhang Min',
+  createdAt: '2027-01-04T01:30:00Z',
+  ...fields,
+});

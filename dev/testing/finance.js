@@ -1,5 +1,7 @@
+import { screen } from '@testing-library/react-native';
 import { mockApi } from './api';
-import { createUser } from './factories';
+import { createPage, createUser } from './factories';
+import { renderWithProviders } from './renderWithProviders';
 
 const DEALER_FIELDS = { dealerId: 'dealer-1', dealerName: 'Huadong Electric Trading' };
 const DOCUMENT_FIELDS = {
@@ -115,3 +117,11 @@ export const mockAccount = () =>
     overdue: '0.00',
     firstOpenDate: '2026-12-01',
   });
+
+export async function renderFinanceForm(route) {
+  mockAccount();
+  mockApi('get', '/dealers', createPage([]));
+  mockApi('get', '/finance/uninvoiced-dealers', createPage([]));
+  await renderWithProviders(route, { user: createAccountant(), params: { dealerId: 'dealer-1' } });
+  await screen.findByText('Huadong Electric Trading');
+}

@@ -1,5 +1,13 @@
-export { pressButton, submitSignIn } from './actions';
-export { dropConnection, failWith, mockApi } from './api';
+export * from './actions';
+export { dropConnection, failField, failWith, mockApi } from './api';
 export { setConnected } from './connection';
+export * from './contracts';
+export * from './customers';
+export * from './dealers';
 export * from './factories';
+export * from './finance';
+export * from './orders';
+export * from './organisation';
+export * from './prices';
 export { renderWithProviders } from './renderWithProviders';
+export * from './shipments';

@@ -12,7 +12,7 @@ export const createOrderLine = (index = 1, fields = {}) => ({
   ...fields,
 });
 
-export const createCredit = (fields) => ({
+export const createCreditProjection = (fields) => ({
   creditLimit: '10000.00',
   outstanding: '8000.00',
   available: '2000.00',

@@ -1,6 +1,5 @@
 // A list and a form of made-up parts, for the tests of the shared components.
 import { useNavigation } from '@react-navigation/native';
-import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import * as yup from 'yup';
 import { http, usePagedQuery, useWrite } from '../../src/api';
@@ -14,6 +13,7 @@ import {
   useValidatedForm,
 } from '../../src/design-system';
 import { moneyRule, textRule } from '../../src/utils';
+import { fillField } from './actions';
 
 export const partSource = {
   queryKey: ['parts'],
@@ -56,6 +56,6 @@ export function PartForm() {
 }
 
 export async function fillPartForm({ name = 'Valve', price = '80' } = {}) {
-  await userEvent.paste(await screen.findByLabelText('Name'), name);
-  await userEvent.paste(screen.getByLabelText('Price'), price);
+  await fillField('Name', name);
+  await fillField('Price', price);
 }

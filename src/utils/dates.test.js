@@ -39,6 +39,6 @@ it.each([
   ['2027-01-31T13:00:00Z', 'Yesterday'],
   ['2027-01-30T02:00:00Z', '2 days ago'],
   ['2026-12-22T02:00:00Z', '22 Dec 2026'],
-])('words %s as %s', (instant, expected) => {
+])('describes %s as %s', (instant, expected) => {
   expect(formatRelativeTime(instant)).toBe(expected);
 });

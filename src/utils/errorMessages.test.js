@@ -1,7 +1,7 @@
 import { registerLocales } from '../i18n';
 import { describeError, describeFieldError } from './errorMessages';
 
-it("words a code from a feature's errors, formatting its params", () => {
+it("describes a code from a feature's errors, formatting its params", () => {
   const en = { errors: { totalChanged: 'The total is now {{total, money}}.' } };
   registerLocales('sample', { en, zh: {} });
 
@@ -14,6 +14,6 @@ it('never shows an unknown code', () => {
   expect(describeError({ code: 'addedByANewerServer' })).toBe('Something went wrong on our side.');
 });
 
-it('words a shared code as a field error beside a field', () => {
+it('describes a shared code as a field error beside a field', () => {
   expect(describeFieldError({ code: 'duplicate' })).toBe('This is already in use.');
 });

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createPage,
   dropConnection,
   failWith,
+  fillField,
   mockApi,
   pressButton,
   renderWithProviders,
@@ -54,7 +55,7 @@ it('has no create button for a user who cannot create', async () => {
 
 it('clears a search that has no matches', async () => {
   await renderLoadedList();
-  await userEvent.paste(screen.getByLabelText('Search'), 'gasket');
+  await fillField('Search', 'gasket');
   await screen.findByText('No matches');
 
   await pressButton('Clear filters');

@@ -1,5 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { dropConnection, mockApi, pressButton, renderWithProviders } from '../../../dev/testing';
+import { screen } from '@testing-library/react-native';
+import {
+  dropConnection,
+  fillField,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../dev/testing';
 import { useCreatePart } from '../../../dev/testing/samples';
 import { Button, ReasonSheet, useSheet } from '..';
 
@@ -18,7 +24,7 @@ function RetireParts() {
 async function typeReason(reason) {
   await renderWithProviders(<RetireParts />);
   await pressButton('Retire valve');
-  await userEvent.paste(screen.getByLabelText('Reason'), reason);
+  await fillField('Reason', reason);
 }
 
 it.each([
@@ -70,7 +76,7 @@ it('takes a new idempotency key for another record after a lost response', async
   const requests = mockApi('post', '/parts', {});
 
   await pressButton('Retire pump');
-  await userEvent.paste(screen.getByLabelText('Reason'), 'Cracked');
+  await fillField('Reason', 'Cracked');
   await pressButton('Save');
 
   await screen.findByText('Retired');

@@ -1,6 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as yup from 'yup';
-import { createPage, mockApi, pressButton, renderWithProviders } from '../../../dev/testing';
+import {
+  createPage,
+  fillField,
+  mockApi,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from '../../../dev/testing';
 import { partSource, useCreatePart } from '../../../dev/testing/samples';
 import {
   DateField,
@@ -81,8 +88,8 @@ it('picks a record that only a search finds', async () => {
   await renderField(<RecordField name="value" label="Part" source={partSource} />);
 
   await pressButton('Part');
-  await userEvent.paste(screen.getByLabelText('Search'), 'gas');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Gasket' }));
+  await fillField('Search', 'gas');
+  await pressControl('radio', 'Gasket');
 
   expect(screen.getByRole('button', { name: 'Part, Gasket' })).toBeVisible();
 });
@@ -94,8 +101,8 @@ it('toggles records in a multiple choice', async () => {
   ]);
 
   await pressButton(/^Parts/);
-  await userEvent.press(await screen.findByRole('checkbox', { name: 'Pump' }));
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Valve' }));
+  await pressControl('checkbox', 'Pump');
+  await pressControl('checkbox', 'Valve');
   await pressButton('Done');
 
   expect(await submitValue()).toEqual(['p2']);

@@ -4,12 +4,12 @@ import en from './locales/en.json';
 
 const PERMISSIONS = openapi.components.schemas.Permission.enum;
 
-it("words each of the server's permissions", () => {
-  const wordedPermissions = Object.entries(en.permissions).flatMap(([moduleKey, labels]) =>
+it("has a label for each of the server's permissions", () => {
+  const translatedPermissions = Object.entries(en.permissions).flatMap(([moduleKey, labels]) =>
     Object.keys(labels).map((action) => `${moduleKey}.${action}`),
   );
 
-  expect(new Set(wordedPermissions)).toEqual(new Set(PERMISSIONS));
+  expect(new Set(translatedPermissions)).toEqual(new Set(PERMISSIONS));
 });
 
 it("has an icon for each of the server's modules", () => {

@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   failWith,
+  fillField,
   mockApi,
   pressButton,
+  pressControl,
   renderWithProviders,
   setConnected,
 } from '../../../../dev/testing';
@@ -12,10 +14,10 @@ const renderForm = () => renderWithProviders(Route.AccountApplication, { user: n
 
 async function submitApplication(mobile) {
   await renderForm();
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Han Xue');
-  await userEvent.paste(screen.getByLabelText('Company'), 'Huadong');
-  await userEvent.paste(screen.getByLabelText('Mobile'), mobile);
-  await userEvent.press(screen.getByRole('radio', { name: 'Dealer' }));
+  await fillField('Name', 'Han Xue');
+  await fillField('Company', 'Huadong');
+  await fillField('Mobile', mobile);
+  await pressControl('radio', 'Dealer');
   await pressButton('Submit');
 }
 

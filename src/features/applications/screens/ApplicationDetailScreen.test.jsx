@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createPage, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
 import {
   createApplication,
+  createPage,
   createRole,
   createUserWithPassword,
-} from '../../../../dev/testing/organisation';
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const DECISION = { handledByName: 'Chen Wei', decidedAt: '2027-01-10T03:00:00Z' };

@@ -1,8 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createUser,
   failWith,
+  fillField,
   mockApi,
+  pressButton,
+  pressControl,
   renderWithProviders,
   setConnected,
   submitSignIn,
@@ -49,7 +52,7 @@ it('disables Sign in when offline', async () => {
 it('switches to Chinese', async () => {
   await renderSignIn();
 
-  await userEvent.press(await screen.findByRole('radio', { name: '中文' }));
+  await pressControl('radio', '中文');
 
   expect(await screen.findByRole('button', { name: '登录' })).toBeVisible();
 });
@@ -65,10 +68,10 @@ it('opens the Workbench once the temporary password is replaced', async () => {
   mockApi('post', '/auth/password', createUser());
   await renderWithProviders(Route.Workbench, { user: createUser({ mustChangePassword: true }) });
 
-  await userEvent.paste(await screen.findByLabelText('Temporary password'), 'temporary');
-  await userEvent.paste(screen.getByLabelText('New password'), 'my own password');
-  await userEvent.paste(screen.getByLabelText('Repeat new password'), 'my own password');
-  await userEvent.press(screen.getByRole('button', { name: 'Save password' }));
+  await fillField('Temporary password', 'temporary');
+  await fillField('New password', 'my own password');
+  await fillField('Repeat new password', 'my own password');
+  await pressButton('Save password');
 
   expect(await screen.findByText('Hello, Chen Wei')).toBeVisible();
 });

@@ -1,19 +1,21 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createAuthorisation,
+  createDealerProduct,
   createDealerUser,
   createPage,
   mockApi,
   pressButton,
+  pressControl,
   renderWithProviders,
   setConnected,
 } from '../../../../dev/testing';
-import { createAuthorisation, createDealerProduct } from '../../../../dev/testing/prices';
 import { DealerProductList } from './DealerProductList';
 
 const createExpiringLine = (fields) =>
   createAuthorisation({ status: 'expiring', daysLeft: 12, ...fields });
 
-async function openList({ product, lines = [createExpiringLine()], user } = {}) {
+async function renderList({ product, lines = [createExpiringLine()], user } = {}) {
   const row = { authorisation: lines[0], product: createDealerProduct(product) };
   mockApi('get', '/authorisations', createPage(lines));
   const requests = mockApi('get', '/dealers/dealer-1/catalog', createPage([row]));
@@ -24,38 +26,43 @@ async function openList({ product, lines = [createExpiringLine()], user } = {}) 
 
 it("shows a special price's discount and remaining quota", async () => {
   const quota = { qty: 100, remainingQty: 60 };
-  await openList({ product: { priceSource: 'special', discountPercent: '14.81', quota } });
+  await renderList({ product: { priceSource: 'special', discountPercent: '14.81', quota } });
 
   expect(screen.getByText('Special price · 14.81% off · 60 of 100 left')).toBeVisible();
 });
 
-it('shows a request in review and the quantity bought', async () => {
-  await openList({ product: { pendingPrice: '88.00', purchasedQty: 1200 } });
+it('shows the price of a request in review', async () => {
+  await renderList({ product: { pendingPrice: '88.00' } });
 
   expect(screen.getByText('¥88.00 in review')).toBeVisible();
+});
+
+it('shows the quantity bought', async () => {
+  await renderList({ product: { purchasedQty: 1200 } });
+
   expect(screen.getByText('SD-750 · 1,200 pcs in 12 months')).toBeVisible();
 });
 
 it('shows no price for an excluded product', async () => {
-  await openList({ product: { isExcluded: true } });
+  await renderList({ product: { isExcluded: true } });
 
   expect(screen.queryByText('¥100.00')).toBeNull();
 });
 
 it('filters on the server', async () => {
-  const requests = await openList();
+  const requests = await renderList();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Own price' }));
+  await pressControl('radio', 'Own price');
 
   await waitFor(() => expect(requests.at(-1).query.filter).toBe('ownPrice'));
 });
 
 it('lists the authorisations alone under Product lines', async () => {
-  await openList({
+  await renderList({
     lines: [createExpiringLine(), createAuthorisation({ id: 'a2', productLineName: 'Sensors' })],
   });
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Product lines' }));
+  await pressControl('radio', 'Product lines');
 
   expect(await screen.findByText('Sensors')).toBeVisible();
   expect(screen.queryByText('Servo drive')).toBeNull();
@@ -63,12 +70,12 @@ it('lists the authorisations alone under Product lines', async () => {
 
 it('renews a second line together with the first', async () => {
   const renewals = mockApi('post', '/authorisations/renew', []);
-  await openList({
+  await renderList({
     lines: [createExpiringLine(), createExpiringLine({ id: 'a2', productLineName: 'Sensors' })],
   });
 
   await pressButton('Renew Servo systems');
-  await userEvent.press(await screen.findByRole('checkbox', { name: /Sensors/ }));
+  await pressControl('checkbox', /Sensors/);
   await pressButton('Confirm renewal');
 
   await waitFor(() =>
@@ -78,7 +85,7 @@ it('renews a second line together with the first', async () => {
 
 it('needs a reason to revoke a line', async () => {
   const revocations = mockApi('post', '/authorisations/:id/revoke');
-  await openList();
+  await renderList();
 
   await pressButton('More actions for Servo systems');
   await pressButton('Revoke authorisation');
@@ -89,14 +96,14 @@ it('needs a reason to revoke a line', async () => {
 });
 
 it('is read-only for a dealer', async () => {
-  await openList({ user: createDealerUser({ permissions: ['price.read'] }) });
+  await renderList({ user: createDealerUser({ permissions: ['price.read'] }) });
 
   expect(screen.getByText('Expires in 12 days')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Renew|Authorise/ })).toBeNull();
 });
 
 it('keeps the rows and disables Renew when offline', async () => {
-  await openList();
+  await renderList();
 
   await setConnected(false);
 

@@ -1,6 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { createPage, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
-import { mockDealer } from '../../../../dev/testing/dealers';
+import { screen } from '@testing-library/react-native';
+import {
+  createPage,
+  fillField,
+  mockApi,
+  mockDealer,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const createEntry = (fields) => ({
@@ -35,7 +41,7 @@ it.each([
     { source: 'process', kind: 'approve', params: { processType: 'termChange' } },
   ],
   ['−¥500.00', { source: 'ledger', kind: 'receipt', amount: '-500.00', params: null }],
-])('words an entry as "%s"', async (text, fields) => {
+])('describes an entry as "%s"', async (text, fields) => {
   await renderActivity([createEntry(fields)]);
 
   expect(await screen.findByText(text)).toBeVisible();
@@ -57,7 +63,7 @@ it('adds a note', async () => {
   await renderActivity([createEntry({ kind: 'created' })]);
 
   await pressButton('Add note');
-  await userEvent.paste(screen.getByLabelText('Note'), ' Pays on Friday ');
+  await fillField('Note', ' Pays on Friday ');
   await pressButton('Save');
   await screen.findByText('Note added');
 

@@ -1,18 +1,20 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createUser,
-  failWith,
+  failField,
+  fillField,
   mockApi,
+  mockDealer,
   pressButton,
   renderWithProviders,
 } from '../../../../dev/testing';
-import { createDealer, mockDealer } from '../../../../dev/testing/dealers';
 import { Route } from '../../../routes';
+import { createDealer } from '../api';
 
 async function fillRequiredFields() {
-  await userEvent.paste(await screen.findByLabelText('Company name'), 'Wuxi Drives');
-  await userEvent.paste(screen.getByLabelText('Tax ID'), '９１330100-ma0000001f');
-  await userEvent.paste(screen.getByLabelText('Region'), 'Jiangsu');
+  await fillField('Company name', 'Wuxi Drives');
+  await fillField('Tax ID', '９１330100-ma0000001f');
+  await fillField('Region', 'Jiangsu');
 }
 
 it("creates a salesperson's dealer without terms or blank addresses", async () => {
@@ -42,8 +44,8 @@ it('lets head office enter first terms and a prepayment', async () => {
 
   await fillRequiredFields();
   await screen.findByRole('button', { name: 'Salesperson, Lin Yue' });
-  await userEvent.paste(screen.getByLabelText('Credit limit'), '80,000');
-  await userEvent.paste(screen.getByLabelText('Opening balance'), '-1,200.5');
+  await fillField('Credit limit', '80,000');
+  await fillField('Opening balance', '-1,200.5');
   await pressButton('Create dealer');
   await screen.findByText('Available credit');
 
@@ -51,8 +53,7 @@ it('lets head office enter first terms and a prepayment', async () => {
 });
 
 it('shows a taken tax ID beside its field', async () => {
-  const fieldErrors = { taxId: { code: 'dealerAlreadyExists', params: {} } };
-  mockApi('post', '/dealers', failWith(409, 'dealerAlreadyExists', { fieldErrors }));
+  mockApi('post', '/dealers', failField(409, 'taxId', 'dealerAlreadyExists'));
   await renderWithProviders(Route.DealerForm);
 
   await fillRequiredFields();
@@ -68,7 +69,7 @@ it('sends only what was edited', async () => {
 
   await pressButton('Remove Address 1');
   await pressButton('Add address');
-  await userEvent.paste(screen.getByLabelText('Address 2'), 'Depot 3');
+  await fillField('Address 2', 'Depot 3');
   await pressButton('Save');
   await screen.findByText('Changes saved');
 

@@ -1,15 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createPage,
   createUser,
   failWith,
   mockApi,
   pressButton,
+  pressControl,
   renderWithProviders,
 } from '../../../../dev/testing';
-import { createDealer } from '../../../../dev/testing/dealers';
 import { Route } from '../../../routes';
 import { getToday, shiftDate } from '../../../utils';
+import { createDealer } from '../api';
 
 const COUNTS = { total: 24, overdue: 2, nearLimit: 3, expiring: 4, inactive: 0, suspended: 0 };
 
@@ -44,7 +45,7 @@ it.each([
 it('asks the server for the chosen filter', async () => {
   const requests = await renderList([createDealer()]);
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Near limit 3' }));
+  await pressControl('radio', 'Near limit 3');
 
   await waitFor(() => expect(requests.at(-1).query.filter).toBe('nearLimit'));
 });
@@ -53,7 +54,7 @@ it('asks the server for the chosen sort', async () => {
   const requests = await renderList([createDealer()]);
 
   await pressButton('Sort by');
-  await userEvent.press(screen.getByRole('radio', { name: /Outstanding/ }));
+  await pressControl('radio', /Outstanding/);
 
   await waitFor(() => expect(requests.at(-1).query.sort).toBe('outstanding'));
 });
@@ -68,7 +69,7 @@ it('lets a manager filter by owner', async () => {
   const requests = await renderList([createDealer()], { user });
 
   await pressButton('Salesperson');
-  await userEvent.press(await screen.findByRole('radio', { name: /Lin Yue/ }));
+  await pressControl('radio', /Lin Yue/);
 
   await waitFor(() => expect(requests.at(-1).query.ownerId).toBe('user-3'));
 });

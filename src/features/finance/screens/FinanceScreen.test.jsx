@@ -1,18 +1,18 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import {
-  createDealerUser,
-  createPage,
-  failWith,
-  mockApi,
-  renderWithProviders,
-} from '../../../../dev/testing';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAccountant,
+  createDealerUser,
   createInvoice,
+  createPage,
   createReceipt,
+  failWith,
   mockAccount,
+  mockApi,
   mockTotals,
-} from '../../../../dev/testing/finance';
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 import { formatMonth, getCurrentMonth, shiftMonth } from '../../../utils';
 
@@ -63,9 +63,9 @@ it('keeps the chosen month in the next segment', async () => {
   const requests = mockApi('get', '/receipts', createPage([]));
   await renderFinance(dealerUser);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'All months' }));
-  await userEvent.press(screen.getByRole('radio', { name: formatMonth(lastMonth) }));
-  await userEvent.press(screen.getByRole('tab', { name: 'Receipts' }));
+  await pressButton('All months');
+  await pressControl('radio', formatMonth(lastMonth));
+  await pressControl('tab', 'Receipts');
 
   await waitFor(() => expect(requests[0].query.month).toBe(lastMonth));
 });
@@ -107,9 +107,9 @@ it('issues the last finished month after saying how many dealers it reaches', as
   await renderFinance(createAccountant(), { segment: 'statements' });
   await screen.findByText('No records yet');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Issue statements' }));
+  await pressButton('Issue statements');
   await screen.findByText('9 dealers will get a statement');
-  await userEvent.press(screen.getByRole('button', { name: 'Issue' }));
+  await pressButton('Issue');
 
   expect(await screen.findByText('9 statements issued')).toBeOnTheScreen();
   expect(requests[0].body).toEqual({ month: lastMonth });

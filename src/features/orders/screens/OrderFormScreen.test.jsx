@@ -1,6 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  createCreditProjection,
   createDealerUser,
+  createOrder,
+  createOrderLine,
   dropConnection,
   failWith,
   mockApi,
@@ -8,22 +11,21 @@ import {
   renderWithProviders,
   setConnected,
 } from '../../../../dev/testing';
-import { createCredit, createOrder, createOrderLine } from '../../../../dev/testing/orders';
 import { Route } from '../../../routes';
 
 const createQuote = (fields) => ({
   lines: [createOrderLine()],
   total: '1000.00',
-  credit: createCredit(),
+  credit: createCreditProjection(),
   isOverLimit: false,
   reviewer: null,
   ...fields,
 });
 
-async function openReorderForm({ quote = createQuote(), ...formFields } = {}) {
+async function renderReorderForm({ quote = createQuote(), ...formFields } = {}) {
   const quoteRequests = mockApi('post', '/orders/quote', quote);
   mockApi('get', '/orders/form', {
-    credit: createCredit(),
+    credit: createCreditProjection(),
     addresses: [],
     hasCustomers: false,
     source: createOrder(),
@@ -37,15 +39,11 @@ async function openReorderForm({ quote = createQuote(), ...formFields } = {}) {
   return quoteRequests;
 }
 
-async function pressSubmit() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Submit order', disabled: false }),
-  );
-}
+const pressSubmit = () => pressButton('Submit order');
 
 it('names the shortfall and the reviewer when the quote is over the limit', async () => {
-  const credit = createCredit({ excess: '500.00' });
-  await openReorderForm({
+  const credit = createCreditProjection({ excess: '500.00' });
+  await renderReorderForm({
     quote: createQuote({ isOverLimit: true, credit, reviewer: { name: 'Chen Wei' } }),
   });
 
@@ -55,7 +53,7 @@ it('names the shortfall and the reviewer when the quote is over the limit', asyn
 
 it('sends the quoted total with the order', async () => {
   const requests = mockApi('post', '/orders', failWith(409, 'dealerSuspended'));
-  await openReorderForm();
+  await renderReorderForm();
 
   await pressSubmit();
 
@@ -67,7 +65,7 @@ it('sends the quoted total with the order', async () => {
 });
 
 it('disables Submit until the quote matches what was typed', async () => {
-  await openReorderForm();
+  await renderReorderForm();
   await screen.findByRole('button', { name: 'Submit order', disabled: false });
 
   await fireEvent.changeText(screen.getByLabelText('Drive 1 quantity'), '11');
@@ -76,7 +74,7 @@ it('disables Submit until the quote matches what was typed', async () => {
 });
 
 it('explains a quantity that is not a whole number', async () => {
-  await openReorderForm();
+  await renderReorderForm();
 
   await fireEvent.changeText(screen.getByLabelText('Drive 1 quantity'), '1.5');
   await pressSubmit();
@@ -85,14 +83,14 @@ it('explains a quantity that is not a whole number', async () => {
 });
 
 it('names the products that a reorder leaves out', async () => {
-  await openReorderForm({ unavailableProductNames: ['Old drive', 'Old motor'] });
+  await renderReorderForm({ unavailableProductNames: ['Old drive', 'Old motor'] });
 
   expect(screen.getByText('Old drive, Old motor')).toBeVisible();
 });
 
 it('keeps the idempotency key although the quote changed after a lost response', async () => {
   const requests = mockApi('post', '/orders', dropConnection);
-  await openReorderForm();
+  await renderReorderForm();
   await pressSubmit();
   await screen.findByRole('button', { name: 'Retry' });
   mockApi('post', '/orders/quote', createQuote({ total: '1200.00' }));
@@ -107,7 +105,7 @@ it('keeps the idempotency key although the quote changed after a lost response',
 
 it('shares the key of a lost submit with Save draft', async () => {
   const requests = mockApi('post', '/orders', dropConnection);
-  await openReorderForm();
+  await renderReorderForm();
   await pressSubmit();
   await screen.findByRole('button', { name: 'Retry' });
 
@@ -121,7 +119,7 @@ it('leads to the order that an earlier attempt created', async () => {
   const order = createOrder({ id: 'order-2', no: 'SO-202701-0002' });
   mockApi('post', '/orders', failWith(409, 'idempotencyKeyReused', { params: { result: order } }));
   mockApi('get', '/orders/order-2', order);
-  await openReorderForm();
+  await renderReorderForm();
   await pressSubmit();
   await screen.findByText('Your earlier attempt was saved, without these changes.');
 
@@ -133,7 +131,7 @@ it('leads to the order that an earlier attempt created', async () => {
 it('mounts only the first lines of a 200-line order', async () => {
   const lines = Array.from({ length: 200 }, (_, index) => createOrderLine(index + 1));
 
-  await openReorderForm({ lines, quote: createQuote({ lines }) });
+  await renderReorderForm({ lines, quote: createQuote({ lines }) });
 
   expect(screen.getAllByLabelText(/^Drive \d+ quantity$/).length).toBeLessThan(30);
 });

@@ -1,5 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { createPage, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
+import { screen } from '@testing-library/react-native';
+import {
+  createPage,
+  fillField,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const DEPARTMENT = {
@@ -34,7 +40,7 @@ it('adds a department under the chosen row', async () => {
   await renderTree([DEPARTMENT]);
 
   await pressButton('Add a department under Sales Division');
-  await userEvent.paste(await screen.findByLabelText('Name'), 'North');
+  await fillField('Name', 'North');
   await pressButton('Save');
 
   await screen.findByText('Department saved');

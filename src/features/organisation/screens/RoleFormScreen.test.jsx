@@ -1,6 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createUser, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
-import { createRole } from '../../../../dev/testing/organisation';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createRole,
+  createUser,
+  fillField,
+  mockApi,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const sides = ['sales', 'dealer', 'admin'];
@@ -37,7 +44,7 @@ async function switchOnCustomers() {
 it('fills the name and the permissions from a preset', async () => {
   await renderForm();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Salesperson' }));
+  await pressControl('radio', 'Salesperson');
 
   const expected = { name: 'Salesperson', permissions: ['customer.read'] };
   expect(await saveRole('post', '/roles')).toEqual(expected);
@@ -45,9 +52,9 @@ it('fills the name and the permissions from a preset', async () => {
 
 it('keeps a typed name when a preset is chosen', async () => {
   await renderForm();
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Field sales');
+  await fillField('Name', 'Field sales');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Salesperson' }));
+  await pressControl('radio', 'Salesperson');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Field sales');
 });
@@ -63,7 +70,7 @@ it('grants a whole module as its wildcard', async () => {
 it('keeps the rest of a module when one permission is cleared', async () => {
   await renderForm(createRole({ permissions: ['customer.*'] }));
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: /Reassign customers/ }));
+  await pressControl('checkbox', /Reassign customers/);
 
   expect((await saveRole('patch', '/roles/:id')).permissions).toEqual(['customer.read']);
 });

@@ -1,20 +1,22 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import {
+  createManagedUser,
   createPage,
   createUser,
+  createUserWithPassword,
   failWith,
   mockApi,
   pressButton,
+  pressControl,
   renderWithProviders,
 } from '../../../../dev/testing';
-import { createManagedUser, createUserWithPassword } from '../../../../dev/testing/organisation';
 import { Route } from '../../../routes';
 
-const NOTHING = { count: 0, names: [] };
+const EMPTY_HOLDING = { count: 0, names: [] };
 const HOLDINGS = {
   dealers: { count: 4, names: ['Huadong', 'Ningbo', 'Wuxi'] },
-  customers: NOTHING,
-  pendingReviews: NOTHING,
+  customers: EMPTY_HOLDING,
+  pendingReviews: EMPTY_HOLDING,
 };
 
 function renderUser(fields, permissions = ['user.manage', 'dealer.transfer']) {
@@ -30,7 +32,7 @@ async function confirmInSheet(title, label) {
   await userEvent.press(within(sheet).getByRole('button', { name: label }));
 }
 
-it('words the permissions that the roles add up to', async () => {
+it('describes the permissions that the roles add up to', async () => {
   await renderUser();
 
   expect(await screen.findByText('See customers · Add, edit and delete customers')).toBeVisible();
@@ -56,7 +58,7 @@ it('hands the dealers to the chosen colleague when disabling', async () => {
 
   await pressButton('Disable');
   await pressButton('Transfer dealers to');
-  await userEvent.press(await screen.findByRole('radio', { name: /Deng Kai/ }));
+  await pressControl('radio', /Deng Kai/);
   await confirmInSheet('Disable Lin Yue?', 'Disable');
 
   await screen.findByText('Lin Yue is disabled');

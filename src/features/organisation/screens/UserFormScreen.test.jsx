@@ -1,16 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  createManagedUser,
   createPage,
-  failWith,
+  createRole,
+  createUserWithPassword,
+  failField,
+  fillField,
   mockApi,
   pressButton,
   renderWithProviders,
 } from '../../../../dev/testing';
-import {
-  createManagedUser,
-  createRole,
-  createUserWithPassword,
-} from '../../../../dev/testing/organisation';
 import { Route } from '../../../routes';
 
 function renderForm({ user, roles = [createRole()] } = {}) {
@@ -25,16 +24,16 @@ function renderForm({ user, roles = [createRole()] } = {}) {
 async function submitNewUser() {
   await renderForm();
   await screen.findByRole('button', { name: 'Roles, Sales' });
-  await userEvent.paste(screen.getByLabelText('Name'), 'Lin Yue');
-  await userEvent.paste(screen.getByLabelText('Account'), 'lin.yue');
-  await userEvent.paste(screen.getByLabelText('Mobile'), '13800138003');
+  await fillField('Name', 'Lin Yue');
+  await fillField('Account', 'lin.yue');
+  await fillField('Mobile', '13800138003');
   await pressButton('Save');
 }
 
 async function renameUser(user) {
   const requests = mockApi('patch', '/users/:id', user);
   await renderForm({ user });
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Lin Yi');
+  await fillField('Name', 'Lin Yi');
   await pressButton('Save');
   await screen.findByText('User saved');
   return requests[0].body;
@@ -49,8 +48,7 @@ it('shows the temporary password of a new user', async () => {
 });
 
 it('shows a duplicate account beside its field and keeps it', async () => {
-  const fieldErrors = { account: { code: 'duplicate', params: {} } };
-  mockApi('post', '/users', failWith(409, 'duplicate', { fieldErrors }));
+  mockApi('post', '/users', failField(409, 'account', 'duplicate'));
 
   await submitNewUser();
 

@@ -1,6 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { createPage, createUser, mockApi, renderWithProviders } from '../../../../dev/testing';
-import { createApplication, createManagedUser } from '../../../../dev/testing/organisation';
+import { screen } from '@testing-library/react-native';
+import {
+  createApplication,
+  createManagedUser,
+  createPage,
+  createUser,
+  mockApi,
+  pressControl,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 function renderList(options) {
@@ -14,7 +21,7 @@ it('filters by status on the server', async () => {
   await renderList();
   await screen.findByText('Lin Yue');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Disabled' }));
+  await pressControl('radio', 'Disabled');
 
   expect(await screen.findByText('No matches')).toBeVisible();
 });
@@ -23,7 +30,7 @@ it('lists pending applications in their tab', async () => {
   mockApi('get', '/applications', createPage([createApplication()]));
   await renderList();
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Pending applications' }));
+  await pressControl('tab', 'Pending applications');
 
   expect(await screen.findByText('Han Xue')).toBeVisible();
 });

@@ -1,21 +1,25 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createComparison,
+  createDealerProduct,
   createDealerUser,
   createPage,
-  failWith,
+  createPrice,
+  failField,
+  fillField,
   mockApi,
   pressButton,
+  pressControl,
   renderWithProviders,
   setConnected,
 } from '../../../../dev/testing';
-import { createComparison, createDealerProduct, createPrice } from '../../../../dev/testing/prices';
 import { Route } from '../../../routes';
 
 const PRICE_LABEL = 'Unit price, tax included';
 const ABOVE_LIST = { discountPercent: '-10.00', difference: '10.00', isAboveList: true };
 
 /** `figures` are the preview's answer once a price is typed. */
-async function openForm({ params, figures } = {}) {
+async function renderForm({ params, figures } = {}) {
   const product = createDealerProduct();
   mockApi('get', '/dealers/:id/products', createPage([product]));
   const previews = mockApi('get', '/price-requests/preview', ({ query }) => ({
@@ -33,55 +37,55 @@ async function openForm({ params, figures } = {}) {
   return previews;
 }
 
-const typeInto = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
-
 it("shows the server's discount for the normalised price", async () => {
-  const previews = await openForm({ figures: { discountPercent: '87.50', difference: '-87.50' } });
+  const previews = await renderForm({
+    figures: { discountPercent: '87.50', difference: '-87.50' },
+  });
 
-  await typeInto(PRICE_LABEL, '１２。５');
+  await fillField(PRICE_LABEL, '１２。５');
 
   expect(await screen.findByText('87.50%')).toBeVisible();
   expect(previews.at(-1).query.price).toBe('12.50');
 });
 
 it('says that a standing price above list has no effect', async () => {
-  await openForm({ figures: ABOVE_LIST });
+  await renderForm({ figures: ABOVE_LIST });
 
-  await typeInto(PRICE_LABEL, '110');
+  await fillField(PRICE_LABEL, '110');
 
   expect(await screen.findByText(/would have no effect/)).toBeVisible();
 });
 
 it('says that a special price cannot be above list', async () => {
-  await openForm({ params: { kind: 'special' }, figures: ABOVE_LIST });
+  await renderForm({ params: { kind: 'special' }, figures: ABOVE_LIST });
 
-  await typeInto(PRICE_LABEL, '110');
+  await fillField(PRICE_LABEL, '110');
 
   expect(await screen.findByText(/can't be above the list price of ¥100.00/)).toBeVisible();
 });
 
 it('names the price that the request would replace', async () => {
-  await openForm({ figures: { difference: '-5.00', replacedPrice: '85.00' } });
+  await renderForm({ figures: { difference: '-5.00', replacedPrice: '85.00' } });
 
-  await typeInto(PRICE_LABEL, '80');
+  await fillField(PRICE_LABEL, '80');
 
   expect(await screen.findByText(/replaces the dealer price of ¥85.00/)).toBeVisible();
 });
 
 it('asks for a quota in place of the default minimum for a special price', async () => {
-  await openForm();
+  await renderForm();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Special price' }));
+  await pressControl('radio', 'Special price');
 
   expect(screen.getByLabelText('Total quota')).toHaveDisplayValue('');
 });
 
 it("sends the request for the user's own dealer", async () => {
   const requests = mockApi('post', '/price-requests', createPrice());
-  await openForm();
+  await renderForm();
 
-  await typeInto(PRICE_LABEL, '¥ 80');
-  await typeInto('Reason', 'Annual agreement');
+  await fillField(PRICE_LABEL, '¥ 80');
+  await fillField('Reason', 'Annual agreement');
   await pressButton('Submit');
 
   await waitFor(() => expect(requests).toHaveLength(1));
@@ -89,12 +93,15 @@ it("sends the request for the user's own dealer", async () => {
 });
 
 it("shows the server's refusal beside the price and keeps what was typed", async () => {
-  const fieldErrors = { price: { code: 'specialAboveList', params: { listPrice: '75.00' } } };
-  mockApi('post', '/price-requests', failWith(422, 'specialAboveList', { fieldErrors }));
-  await openForm();
+  mockApi(
+    'post',
+    '/price-requests',
+    failField(422, 'price', 'specialAboveList', { listPrice: '75.00' }),
+  );
+  await renderForm();
 
-  await typeInto(PRICE_LABEL, '80');
-  await typeInto('Reason', 'Annual agreement');
+  await fillField(PRICE_LABEL, '80');
+  await fillField('Reason', 'Annual agreement');
   await pressButton('Submit');
 
   expect(await screen.findByText(/list price of ¥75.00/)).toBeVisible();
@@ -104,14 +111,14 @@ it("shows the server's refusal beside the price and keeps what was typed", async
 it('reopens a rejected request prefilled', async () => {
   mockApi('get', '/processes/process-1', { record: createPrice({ status: 'rejected', qty: 5 }) });
 
-  await openForm({ params: { sourceProcessId: 'process-1' } });
+  await renderForm({ params: { sourceProcessId: 'process-1' } });
 
   expect(screen.getByLabelText(PRICE_LABEL)).toHaveDisplayValue('80.00');
   expect(screen.getByLabelText('Minimum per order')).toHaveDisplayValue('5');
 });
 
 it('disables Submit when offline', async () => {
-  await openForm();
+  await renderForm();
 
   await setConnected(false);
 

@@ -1,6 +1,13 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { failWith, mockApi, renderWithProviders } from '../../../../dev/testing';
-import { createCredit, createOrder, createOrderLine } from '../../../../dev/testing/orders';
+import {
+  createCreditProjection,
+  createOrder,
+  createOrderLine,
+  failWith,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const createChangeProcess = (fields) => ({
@@ -18,19 +25,23 @@ const createChangeProcess = (fields) => ({
     oldTotal: '2000.00',
     total: '5000.00',
     difference: '3000.00',
-    credit: createCredit({ increase: '3000.00', outstandingAfter: '11000.00', excess: '1000.00' }),
+    credit: createCreditProjection({
+      increase: '3000.00',
+      outstandingAfter: '11000.00',
+      excess: '1000.00',
+    }),
   }),
   ...fields,
 });
 
-async function openProcess(fields) {
+async function renderProcess(fields) {
   mockApi('get', '/processes/process-1', createChangeProcess(fields));
   await renderWithProviders(Route.ProcessDetail, { params: { id: 'process-1' } });
   await screen.findByText('Liu Fang submitted');
 }
 
 it('shows the old and new lines of a change', async () => {
-  await openProcess();
+  await renderProcess();
 
   expect(screen.getByText('10 → 50 pcs × ¥100.00')).toBeVisible();
   expect(screen.getByText('Removed')).toBeVisible();
@@ -42,10 +53,10 @@ it('asks before approving past the limit, and then accepts the excess', async ()
   const requests = mockApi('post', '/processes/:id/approve', ({ body }) =>
     body.acceptOverLimit ? approved : refuse(),
   );
-  await openProcess();
+  await renderProcess();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Approve' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve over the limit' }));
+  await pressButton('Approve');
+  await pressButton('Approve over the limit');
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests.map(({ body }) => body)).toEqual([{}, { acceptOverLimit: true }]);
@@ -53,8 +64,8 @@ it('asks before approving past the limit, and then accepts the excess', async ()
 
 it('does not send a rejection whose comment is two spaces', async () => {
   const requests = mockApi('post', '/processes/:id/reject', {});
-  await openProcess();
-  await userEvent.press(screen.getByRole('button', { name: 'Reject' }));
+  await renderProcess();
+  await pressButton('Reject');
   const sheet = within(await screen.findByLabelText('Reject this request?'));
 
   await userEvent.type(sheet.getByLabelText('Comment'), '  ');
@@ -65,14 +76,14 @@ it('does not send a rejection whose comment is two spaces', async () => {
 });
 
 it('offers no decision to a user who is not the reviewer', async () => {
-  await openProcess({ allowedActions: [], currentReviewerName: 'Zhang Min' });
+  await renderProcess({ allowedActions: [], currentReviewerName: 'Zhang Min' });
 
   expect(screen.getByText('Waiting for Zhang Min')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
 it('asks for an update when it does not know the type', async () => {
-  await openProcess({ type: 'futureType' });
+  await renderProcess({ type: 'futureType' });
 
   expect(screen.getByText(/^Update Dealerlane/)).toBeVisible();
 });

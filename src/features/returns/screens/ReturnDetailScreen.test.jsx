@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { failWith, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
-import { createReturn, createTrack } from '../../../../dev/testing/shipments';
+import {
+  createReturn,
+  createTrack,
+  failWith,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const PHOTO_PATH = '/returns/photos/photo-1';
@@ -11,28 +17,28 @@ const answerWithJpeg = () =>
     headers: { 'Content-Type': 'image/jpeg' },
   });
 
-async function openReturn(fields) {
+async function renderReturn(fields) {
   mockApi('get', '/returns/:id', createReturn(fields));
   await renderWithProviders(Route.ReturnDetail, { params: { id: 'return-1' } });
   await screen.findByText('After-sales track');
 }
 
 it('shows the steps that an approved return still has to take', async () => {
-  await openReturn({ state: 'approved', track: createTrack('submitted', 'approved') });
+  await renderReturn({ state: 'approved', track: createTrack('submitted', 'approved') });
 
   expect(screen.getByText('Waiting for the goods')).toBeVisible();
   expect(screen.getByText('Credit to the account')).toBeVisible();
 });
 
 it('promises no credit for a rejected return', async () => {
-  await openReturn({ state: 'rejected', track: createTrack('submitted', 'rejected') });
+  await renderReturn({ state: 'rejected', track: createTrack('submitted', 'rejected') });
 
   expect(screen.getByText('Not credited')).toBeVisible();
   expect(screen.queryByText('Credit to the account')).toBeNull();
 });
 
 it('says how many arrived when it was fewer than approved', async () => {
-  await openReturn({
+  await renderReturn({
     state: 'credited',
     receivedQty: 4,
     track: createTrack('received', 'credited'),
@@ -42,13 +48,13 @@ it('says how many arrived when it was fewer than approved', async () => {
 });
 
 it('has no link to a review that is withheld from the user', async () => {
-  await openReturn({ processId: null });
+  await renderReturn({ processId: null });
 
   expect(screen.queryByText('View review')).toBeNull();
 });
 
 it('refuses to receive more than was approved', async () => {
-  await openReturn({ state: 'approved', allowedActions: ['receive'] });
+  await renderReturn({ state: 'approved', allowedActions: ['receive'] });
 
   await pressButton('Receive goods');
   await fireEvent.changeText(screen.getByLabelText('Quantity received'), '7');
@@ -59,7 +65,7 @@ it('refuses to receive more than was approved', async () => {
 
 it('enlarges the photo from memory, not from an address that the phone would cache', async () => {
   mockApi('get', PHOTO_PATH, answerWithJpeg);
-  await openReturn({ photoPath: PHOTO_PATH });
+  await renderReturn({ photoPath: PHOTO_PATH });
 
   await pressButton('Enlarge photo');
 
@@ -70,7 +76,7 @@ it('enlarges the photo from memory, not from an address that the phone would cac
 
 it('loads the photo on Retry after a failure', async () => {
   mockApi('get', PHOTO_PATH, failWith(500, 'internalError'));
-  await openReturn({ photoPath: PHOTO_PATH });
+  await renderReturn({ photoPath: PHOTO_PATH });
   await screen.findByText("Couldn't load the photo.");
 
   mockApi('get', PHOTO_PATH, answerWithJpeg);

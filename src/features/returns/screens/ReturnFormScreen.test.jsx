@@ -1,13 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createDealerUser,
-  failWith,
+  createOrder,
+  createOrderLine,
+  createReturn,
+  failField,
   mockApi,
   pressButton,
   renderWithProviders,
 } from '../../../../dev/testing';
-import { createOrder, createOrderLine } from '../../../../dev/testing/orders';
-import { createReturn } from '../../../../dev/testing/shipments';
 import { Route } from '../../../routes';
 
 const createLines = (...returnableQuantities) =>
@@ -22,7 +23,7 @@ function mockForm(fields) {
   });
 }
 
-async function openForm({ camera, params = { orderId: 'order-1' }, ...formFields } = {}) {
+async function renderForm({ camera, params = { orderId: 'order-1' }, ...formFields } = {}) {
   mockApi('get', '/returns/:id', createReturn());
   mockForm(formFields);
   const services = camera && { camera };
@@ -32,16 +33,21 @@ async function openForm({ camera, params = { orderId: 'order-1' }, ...formFields
 
 const enterReason = () => fireEvent.changeText(screen.getByLabelText('Reason'), 'Arrived damaged');
 
-it('preselects the sole returnable product and shows its maximum', async () => {
-  await openForm({ lines: createLines(0, 6) });
+it('preselects the sole returnable product', async () => {
+  await renderForm({ lines: createLines(0, 6) });
 
   expect(await screen.findByRole('button', { name: 'Product, Drive 2' })).toBeVisible();
-  expect(screen.getByText('Up to 6 pcs')).toBeVisible();
+});
+
+it("shows the product's returnable maximum", async () => {
+  await renderForm({ lines: createLines(6) });
+
+  expect(await screen.findByText('Up to 6 pcs')).toBeVisible();
 });
 
 it('sends the return without a photo when camera access is denied', async () => {
   const requests = mockApi('post', '/returns', createReturn());
-  await openForm({ camera: { takePhoto: async () => ({ status: 'denied' }) } });
+  await renderForm({ camera: { takePhoto: async () => ({ status: 'denied' }) } });
   await enterReason();
 
   await pressButton('Camera');
@@ -59,9 +65,8 @@ it('sends the return without a photo when camera access is denied', async () => 
 });
 
 it('keeps the chosen product when another request took the last of it', async () => {
-  const fieldErrors = { qty: { code: 'exceedsReturnable', params: { max: 0 } } };
-  mockApi('post', '/returns', failWith(422, 'exceedsReturnable', { fieldErrors }));
-  await openForm({ lines: createLines(6, 0) });
+  mockApi('post', '/returns', failField(422, 'qty', 'exceedsReturnable', { max: 0 }));
+  await renderForm({ lines: createLines(6, 0) });
   await enterReason();
 
   mockForm({ lines: createLines(0, 3) });
@@ -72,14 +77,14 @@ it('keeps the chosen product when another request took the last of it', async ()
 });
 
 it('says when nothing on the order can be returned', async () => {
-  await openForm({ lines: createLines(0) });
+  await renderForm({ lines: createLines(0) });
 
   expect(screen.getByText(/Nothing on this order can be returned/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Request return' })).toBeDisabled();
 });
 
 it('reopens prefilled from a rejected request', async () => {
-  await openForm({ params: { sourceProcessId: 'process-1' }, source: createReturn({ qty: 5 }) });
+  await renderForm({ params: { sourceProcessId: 'process-1' }, source: createReturn({ qty: 5 }) });
 
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Arrived damaged');

@@ -1,17 +1,23 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { failWith, mockApi, pressButton, renderWithProviders } from '../../../../dev/testing';
-import { createLogisticsEvent, createShipment } from '../../../../dev/testing/shipments';
+import {
+  createLogisticsEvent,
+  failWith,
+  mockApi,
+  pressButton,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
+import { createShipment } from '../api';
 
-async function openShipment(fields) {
+async function renderShipment(fields) {
   mockApi('get', '/shipments/:id', createShipment(fields));
   await renderWithProviders(Route.ShipmentDetail, { params: { id: 'shipment-1' } });
   await screen.findByText('SF1400000001');
 }
 
 it('copies the tracking number', async () => {
-  await openShipment();
+  await renderShipment();
 
   await pressButton('Copy tracking number');
 
@@ -20,7 +26,7 @@ it('copies the tracking number', async () => {
 
 it('lists the newest event first', async () => {
   const events = ['Picked up', 'Out for delivery'].map((text) => createLogisticsEvent({ text }));
-  await openShipment({ events });
+  await renderShipment({ events });
 
   expect(screen.getAllByText(/Picked up|Out for delivery/)[0]).toHaveTextContent(
     'Out for delivery',
@@ -28,14 +34,14 @@ it('lists the newest event first', async () => {
 });
 
 it('offers no action that the server does not allow', async () => {
-  await openShipment({ allowedActions: [] });
+  await renderShipment({ allowedActions: [] });
 
   expect(screen.queryByRole('button', { name: /Confirm delivery|Add event|More/ })).toBeNull();
 });
 
 it('asks before confirming delivery', async () => {
   const requests = mockApi('post', '/shipments/:id/deliver', createShipment());
-  await openShipment({ allowedActions: ['deliver'] });
+  await renderShipment({ allowedActions: ['deliver'] });
 
   await pressButton('Confirm delivery');
 
@@ -45,7 +51,7 @@ it('asks before confirming delivery', async () => {
 
 it('says why a shipment could not be voided', async () => {
   mockApi('post', '/shipments/:id/void', failWith(409, 'shipmentInvoiced'));
-  await openShipment({ allowedActions: ['void'] });
+  await renderShipment({ allowedActions: ['void'] });
 
   await pressButton('More actions');
   await pressButton(/^Void shipment/);

@@ -1,10 +1,17 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { failWith, mockApi, renderWithProviders, setConnected } from '../../../../dev/testing';
-import { createOrderLine } from '../../../../dev/testing/orders';
-import { createShipment } from '../../../../dev/testing/shipments';
+import {
+  createOrderLine,
+  failField,
+  mockApi,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+  setConnected,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
+import { createShipment } from '../api';
 
-async function openForm(fields) {
+async function renderForm(fields) {
   mockApi('get', '/shipments/:id', createShipment());
   mockApi('get', '/shipments/form', {
     orderId: 'order-1',
@@ -33,7 +40,7 @@ async function submitAndGetBody() {
 }
 
 it('ships what remains, with the sole recent carrier', async () => {
-  await openForm();
+  await renderForm();
 
   expect(await submitAndGetBody()).toEqual({
     orderId: 'order-1',
@@ -47,7 +54,7 @@ it('ships what remains, with the sole recent carrier', async () => {
 });
 
 it('leaves out a line whose quantity is 0', async () => {
-  await openForm();
+  await renderForm();
 
   await enterQuantity('Drive 1', '0');
 
@@ -55,15 +62,15 @@ it('leaves out a line whose quantity is 0', async () => {
 });
 
 it('fills the carrier from a suggestion', async () => {
-  await openForm({ recentCarriers: ['Deppon', 'SF Express'] });
+  await renderForm({ recentCarriers: ['Deppon', 'SF Express'] });
 
-  await userEvent.press(screen.getByRole('radio', { name: 'SF Express' }));
+  await pressControl('radio', 'SF Express');
 
   expect(screen.getByLabelText('Carrier')).toHaveDisplayValue('SF Express');
 });
 
 it('refuses more than remains', async () => {
-  await openForm();
+  await renderForm();
 
   await enterQuantity('Drive 1', '5');
   await userEvent.press(getSubmitButton());
@@ -72,9 +79,8 @@ it('refuses more than remains', async () => {
 });
 
 it("shows the server's refusal on the line that it concerns", async () => {
-  const fieldErrors = { 'lines.0.qty': { code: 'exceedsRemaining', params: { max: 3 } } };
-  mockApi('post', '/shipments', failWith(422, 'exceedsRemaining', { fieldErrors }));
-  await openForm();
+  mockApi('post', '/shipments', failField(422, 'lines.0.qty', 'exceedsRemaining', { max: 3 }));
+  await renderForm();
   await enterQuantity('Drive 1', '0');
   await userEvent.press(getSubmitButton());
   const error = await screen.findByText('Only 3 left to ship.');
@@ -85,23 +91,23 @@ it("shows the server's refusal on the line that it concerns", async () => {
 });
 
 it('disables submitting when every quantity is 0', async () => {
-  await openForm();
+  await renderForm();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Set all to 0' }));
+  await pressButton('Set all to 0');
 
   expect(screen.getByText('Enter a quantity for at least one product.')).toBeVisible();
   expect(getSubmitButton()).toBeDisabled();
 });
 
 it('holds an order whose change is in review', async () => {
-  await openForm({ status: 'changePending' });
+  await renderForm({ status: 'changePending' });
 
   expect(screen.getByText(/A change to this order is in review/)).toBeVisible();
   expect(getSubmitButton()).toBeDisabled();
 });
 
 it('disables submitting when offline', async () => {
-  await openForm();
+  await renderForm();
 
   await setConnected(false);
 

@@ -1,0 +1,33 @@
+export const createLinkedOrder = (fields) => ({
+  id: 'order-1',
+  no: 'SO-202701-0001',
+  status: 'confirmed',
+  value: '1000.00',
+  submittedValue: '1000.00',
+  lineCount: 1,
+  firstProductName: 'Servo drive 750 W',
+  createdAt: '2027-01-05T02:00:00Z',
+  ...fields,
+});
+
+export const createContract = (fields) => ({
+  id: 'contract-1',
+  no: 'HT-2027-001',
+  dealerId: 'dealer-1',
+  dealerName: 'Huadong Electric Trading',
+  dealerTermDays: 45,
+  state: 'pending',
+  processId: 'process-1',
+  currentReviewerName: 'Zhang Min',
+  amount: '1000.00',
+  ordersTotal: '1000.00',
+  difference: '0.00',
+  paymentClause: '30% in advance',
+  note: '',
+  orderCount: 1,
+  orders: [createLinkedOrder()],
+  history: [{ userName: 'Chen Wei', comment: '', time: '2027-01-05T02:00:00Z' }],
+  allowedActions: [],
+  createdAt: '2027-01-05T02:00:00Z',
+  ...fields,
+});
