@@ -129,9 +129,9 @@ test('lets an administrator reassign a customer', async ({ page, admin, company 
   await page.getByPlaceholder('Name, tax ID or contact').fill(customer.name);
   await page.getByRole('button', { name: customer.name }).click();
 
-  await chooseMenuAction(page, /^Reassign customer/);
+  await chooseMenuAction(page, /^Transfer customer/);
   await chooseRecord(page, 'New owner', company.manager.name);
-  await getButton(page, 'Reassign').click();
+  await getButton(page, 'Transfer').click();
 
-  await expect(page.getByText(`Reassigned to ${company.manager.name}`)).toBeVisible();
+  await expect(page.getByText(`Transferred to ${company.manager.name}`)).toBeVisible();
 });

@@ -39,7 +39,7 @@ async function requestTerms(page) {
   await getTextbox(page, 'Credit limit').fill('9,000');
   await page.getByRole('radio', { name: '45 days' }).click();
   await getTextbox(page, 'Reason').fill('First stock order');
-  await getButton(page, 'Send for review').click();
+  await getButton(page, 'Submit for review').click();
   await expect(getVisibleText(page, 'Terms in review')).toBeVisible();
 }
 
@@ -49,7 +49,7 @@ async function requestPrice(page, product) {
   await getTextbox(page, /^Unit price/).fill('80');
   await getTextbox(page, /^Minimum/).fill('1');
   await getTextbox(page, 'Reason').fill('Launch price');
-  await getButton(page, 'Submit').click();
+  await getButton(page, 'Submit for review').click();
   await expect(getButton(page, 'Withdraw')).toBeVisible();
 }
 

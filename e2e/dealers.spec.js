@@ -82,7 +82,7 @@ test('a note joins the orders on the timeline', async ({ page, company }) => {
   await page.getByRole('tab', { name: 'Activity' }).click();
 
   await expect(getVisibleText(page, '<b>Pays</b> on Friday')).toBeVisible();
-  await expect(page.getByRole('button', { name: order.no })).toContainText('Order placed');
+  await expect(page.getByRole('button', { name: order.no })).toContainText('Order submitted');
 });
 
 test('an edited contact shows on the detail', async ({ page, company }) => {

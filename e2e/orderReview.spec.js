@@ -97,7 +97,7 @@ test('a withdrawn request reopens as the prefilled draft', async ({ page, compan
   const order = await createOrder(company, { qty: 120 });
   await signInUser(page, company.dealerUser);
   await openOrder(page, order);
-  await getButton(page, 'Open the review').click();
+  await getButton(page, 'View review').click();
 
   await getButton(page, 'Withdraw').click();
   await getButton(page.getByRole('dialog'), 'Withdraw').click();

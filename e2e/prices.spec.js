@@ -29,7 +29,7 @@ async function fillSpecialPrice(page, { dealerUser, product }, price) {
 test('blocks a special price above the list price', async ({ page, company }) => {
   await fillSpecialPrice(page, company, '100.01');
 
-  await getButton(page, 'Submit').click();
+  await getButton(page, 'Submit for review').click();
 
   await expect(
     page.getByRole('alert').getByText("A special price can't be above the list price of ¥100.00."),
@@ -44,7 +44,7 @@ test('takes an approved special price into the next order', async ({
 }) => {
   await fillSpecialPrice(page, company, '８７。５');
   await expect(page.getByText('12.50%', { exact: true })).toBeVisible();
-  await getButton(page, 'Submit').click();
+  await getButton(page, 'Submit for review').click();
   await expect(getButton(page, 'Withdraw')).toBeVisible();
 
   const reviewerPage = await openSignedInPage(company.salesperson);
@@ -89,7 +89,7 @@ test('requests the renewal of an expiring price', async ({ page, company }) => {
   await openTile(page, 'Expiring');
 
   await page.getByRole('button', { name: `Renew ${company.product.name}` }).click();
-  await getButton(page, 'Submit').click();
+  await getButton(page, 'Submit for review').click();
   await expect(getButton(page, 'Withdraw')).toBeVisible();
   await getButton(page, 'Back').click();
 

@@ -16,6 +16,10 @@
         background: #dcd8e8;
         overflow: hidden;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         max-width: 430px;

@@ -26,7 +26,8 @@ export function MonthlyBarChart({ bars, selectedIndex, onSelect, height = 96 }) 
       <Touchable
         key={month}
         label={joinParts(formatMonth(month), description)}
-        aria-selected={isSelected}
+        role="radio"
+        aria-checked={isSelected}
         onPress={() => onSelect(isSelected ? null : index)}
         style={styles.column}
       >
@@ -45,7 +46,7 @@ export function MonthlyBarChart({ bars, selectedIndex, onSelect, height = 96 }) 
   }
 
   return (
-    <Row gap="none" align="stretch">
+    <Row role="radiogroup" gap="none" align="stretch">
       {bars.map(renderBar)}
     </Row>
   );

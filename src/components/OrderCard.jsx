@@ -4,13 +4,15 @@ import { describeProducts } from './describeProducts';
 import { OrderStatusBadge } from './StatusBadges';
 
 export function OrderCard({ order, showsDealer, onPress }) {
+  const products = describeProducts(order);
+  const day = formatDay(order.createdAt);
   return (
     <RecordCard
       title={order.no}
       badge={<OrderStatusBadge order={order} />}
-      subtitle={joinParts(showsDealer && order.dealerName, describeProducts(order))}
-      detail={formatDay(order.createdAt)}
-      detailTone="secondary"
+      subtitle={showsDealer ? joinParts(order.dealerName, day) : products}
+      detail={showsDealer ? products : day}
+      detailTone={showsDealer ? 'text' : 'secondary'}
       amount={formatMoney(order.total)}
       onPress={onPress}
     />

@@ -57,6 +57,7 @@ export { QuantityField } from './form/QuantityField';
 export { RecordField } from './form/RecordField';
 export { SuggestionChips } from './form/SuggestionChips';
 export {
+  AddressField,
   CodeField,
   IntegerField,
   MobileField,

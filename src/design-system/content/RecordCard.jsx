@@ -31,7 +31,12 @@ export function RecordCard({
       <Row gap="md" align={hasFooter ? 'flex-start' : 'center'}>
         <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
         <Stack gap="xxs" grow>
-          <Row justify="space-between" rowGap="xs" wrap>
+          <Row
+            justify="space-between"
+            align={meta ? 'baseline' : 'center'}
+            rowGap="xs"
+            wrap={!meta}
+          >
             <Text variant="bodyStrong" style={styles.shrink}>
               {title}
             </Text>

@@ -39,8 +39,21 @@ export function BareInput({ variant = 'body', style, ...props }) {
   );
 }
 
-/** A boxed text input, with an `icon` or `prefix` before it and a `suffix` or `action` after. */
-export function Input({ icon, prefix, suffix, action, hasError, isDisabled, onBlur, ...props }) {
+/**
+ * A boxed text input, with an `icon` or `prefix` before it and a `suffix` or `action` after.
+ * `isWrapped` starts one line high, and grows to show a long value.
+ */
+export function Input({
+  icon,
+  prefix,
+  suffix,
+  action,
+  hasError,
+  isDisabled,
+  isWrapped,
+  onBlur,
+  ...props
+}) {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError, isDisabled });
   return (
@@ -54,7 +67,8 @@ export function Input({ icon, prefix, suffix, action, hasError, isDisabled, onBl
           setIsFocused(false);
           onBlur?.();
         }}
-        style={props.multiline && styles.multiline}
+        multiline={isWrapped}
+        style={[isWrapped && styles.wrapped, props.multiline && styles.multiline]}
         {...props}
       />
       {suffix ? <Text tone="secondary">{suffix}</Text> : null}
@@ -83,5 +97,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  wrapped: { alignSelf: 'center', paddingVertical: spacing.md },
   multiline: { minHeight: 92, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

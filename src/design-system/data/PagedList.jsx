@@ -102,7 +102,13 @@ export function PagedList({
 
   return (
     <View style={styles.fill}>
-      {hasPinnedControls && <Stack style={styles.pinnedControls}>{controls}</Stack>}
+      {hasPinnedControls && (
+        <Stack
+          style={[styles.pinnedControls, (search || filter || !isOnline) && styles.spacedControls]}
+        >
+          {controls}
+        </Stack>
+      )}
       <FlashList
         ref={listRef}
         data={rows}
@@ -147,9 +153,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   pinnedControls: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
   },
+  spacedControls: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
   rowGap: { height: spacing.md },

@@ -29,13 +29,17 @@ export function MultilineField(props) {
   return <TextField multiline {...props} />;
 }
 
+export function AddressField(props) {
+  return <TextField icon="map-marker-outline" autoComplete="street-address" isWrapped {...props} />;
+}
+
 /** For accounts, tax IDs and numbers of documents, which the keyboard must not correct. */
 export function CodeField(props) {
   return <TextField autoCapitalize="none" autoCorrect={false} {...props} />;
 }
 
 export function MobileField(props) {
-  return <TextField inputMode="tel" {...props} />;
+  return <TextField icon="phone-outline" inputMode="tel" {...props} />;
 }
 
 /** `isSigned` gives a keyboard with a minus sign, which the decimal pad lacks on iOS. */

@@ -1,13 +1,12 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, useTheme } from 'react-native-paper';
 import { usePreferenceStore } from '../../stores/preferences';
 import { darkColors, lightColors } from './tokens';
-import { createTypography } from './typography';
+import { typography } from './typography';
 
-function createTheme(isDark, language) {
+function createTheme(isDark) {
   const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const navigationTheme = isDark ? DarkTheme : DefaultTheme;
   const colors = isDark ? darkColors : lightColors;
@@ -20,7 +19,7 @@ function createTheme(isDark, language) {
       onSurfaceVariant: colors.secondary,
       outlineVariant: colors.outline,
     },
-    fonts: { ...paperTheme.fonts, ...createTypography(language) },
+    fonts: { ...paperTheme.fonts, ...typography },
     navigation: {
       ...navigationTheme,
       colors: {
@@ -37,11 +36,10 @@ function createTheme(isDark, language) {
 
 /** Provides one theme, which holds Paper's values, ours, and React Navigation's (`navigation`). */
 export function ThemeProvider({ children }) {
-  const { language } = useTranslation().i18n;
   const appearance = usePreferenceStore((state) => state.appearance);
   const phoneAppearance = useColorScheme();
   const isDark = (appearance === 'system' ? phoneAppearance : appearance) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, language), [isDark, language]);
+  const theme = useMemo(() => createTheme(isDark), [isDark]);
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
 

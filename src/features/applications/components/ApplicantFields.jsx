@@ -27,10 +27,17 @@ export function ApplicantFields({ isOwn }) {
       <TextField
         name="name"
         label={t('name')}
+        icon="account-outline"
         autoCapitalize="words"
         autoComplete={isOwn ? 'name' : 'off'}
       />
-      <TextField name="company" label={t('company')} autoCapitalize="words" />
+      <TextField
+        name="company"
+        label={t('company')}
+        icon="domain"
+        isWrapped
+        autoCapitalize="words"
+      />
       <MobileField
         name="mobile"
         label={t('mobile')}

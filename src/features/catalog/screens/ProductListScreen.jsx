@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Stack, Tabs } from '../../../design-system';
+import { Screen, Tabs } from '../../../design-system';
 import { ProductLineList } from '../components/ProductLineList';
 import { ProductList } from '../components/ProductList';
 
@@ -10,10 +10,8 @@ export function ProductListScreen() {
   const options = ['products', 'productLines'].map((value) => ({ value, label: t(value) }));
   return (
     <Screen title={t('products')}>
-      <Stack gap="sm" grow>
-        <Tabs options={options} value={tab} onChange={setTab} />
-        {tab === 'products' ? <ProductList /> : <ProductLineList />}
-      </Stack>
+      <Tabs options={options} value={tab} onChange={setTab} />
+      {tab === 'products' ? <ProductList /> : <ProductLineList />}
     </Screen>
   );
 }

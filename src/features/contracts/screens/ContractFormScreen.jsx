@@ -61,7 +61,7 @@ function ContractForm({ formData, onSaved }) {
       form={form}
       write={submit}
       toVariables={({ dealerId: _dealerId, ...body }) => body}
-      submitLabel={t('submitForReview')}
+      submitLabel={t('actions.submitForReview')}
       isSubmitDisabled={isSumMissing}
     >
       {unavailableOrderNumbers.length > 0 && (

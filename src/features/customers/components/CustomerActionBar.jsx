@@ -36,7 +36,7 @@ export function CustomerActionBar({ customer }) {
         title={t(`requests.${processType}.label`)}
         message={t(`requests.${processType}.description`)}
         label={t('noteForReviewer')}
-        submitLabel={t('submitForReview')}
+        submitLabel={t('actions.submitForReview')}
         write={save}
         toVariables={({ comment }) => ({ id: customer.id, processType, comment })}
         isOptional

@@ -76,7 +76,7 @@ export function RegistrationForm({
       form={form}
       write={save}
       toVariables={toVariables}
-      submitLabel={t('submitForReview')}
+      submitLabel={t('actions.submitForReview')}
       secondaryAction={
         <Button
           label={t('saveDraft')}

@@ -61,17 +61,31 @@ function CustomerForm({ title, customer, preferredProcessType, onSaved }) {
       submitLabel={t(processType ? `requests.${processType}.label` : 'actions.save')}
     >
       <Card gap="lg">
-        <TextField name="name" label={t('name')} isDisabled={isIdentityLocked} />
+        <TextField
+          name="name"
+          label={t('name')}
+          icon="domain"
+          autoCapitalize="words"
+          isWrapped
+          isDisabled={isIdentityLocked}
+        />
         <CodeField
           name="taxId"
           label={t('taxId')}
+          icon="card-account-details-outline"
           hint={isIdentityLocked ? t('errors.customerIdentityLocked') : undefined}
           autoCapitalize="characters"
           isDisabled={isIdentityLocked}
         />
-        <TextField name="region" label={t('region')} />
-        <TextField name="industry" label={t('industry')} isOptional />
-        <TextField name="contact" label={t('contact')} placeholder={t('contactHint')} isOptional />
+        <TextField name="region" label={t('region')} icon="map-outline" autoCapitalize="words" />
+        <TextField name="industry" label={t('industry')} icon="factory" isOptional />
+        <TextField
+          name="contact"
+          label={t('contact')}
+          icon="account-outline"
+          placeholder={t('contactHint')}
+          isOptional
+        />
       </Card>
       {processTypes.length > 0 && <RequestFields processTypes={processTypes} />}
     </FormScreen>

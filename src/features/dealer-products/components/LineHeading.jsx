@@ -16,7 +16,7 @@ export function LineHeading({ authorisation, onRenew, onOpenMenu }) {
     <Row gap="none" style={styles.actions}>
       {status !== 'valid' && <RenewButton name={productLineName} onPress={onRenew} />}
       <IconButton
-        icon="dots-vertical"
+        icon="dots-horizontal"
         label={t('lineActions', authorisation)}
         onPress={onOpenMenu}
         isPlain

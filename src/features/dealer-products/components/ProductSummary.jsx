@@ -57,11 +57,14 @@ function PriceTodayCard({ product }) {
       <KeyValue label={t('detail.title')} value={product.name} />
       <KeyValue label={t('detail.code')} value={product.code} />
       {authorisation ? (
-        <KeyValue
-          label={authorisation.productLineName}
-          value={describeExpiry(authorisation)}
-          tone={TONES_BY_AUTHORISATION_STATUS[authorisation.status]}
-        />
+        <>
+          <KeyValue label={t('detail.productLine')} value={authorisation.productLineName} />
+          <KeyValue
+            label={t('detail.authorisation')}
+            value={describeExpiry(authorisation)}
+            tone={TONES_BY_AUTHORISATION_STATUS[authorisation.status]}
+          />
+        </>
       ) : null}
     </Card>
   );

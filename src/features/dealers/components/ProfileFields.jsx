@@ -1,6 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  AddressField,
   Card,
   CodeField,
   IconButton,
@@ -24,7 +25,7 @@ function AddressFields() {
         {fields.map((field, index) => {
           const label = t('addresses.label', { number: index + 1 });
           return (
-            <TextField
+            <AddressField
               key={field.id}
               name={`addresses.${index}.text`}
               label={label}
@@ -59,14 +60,26 @@ export function ProfileFields({ children }) {
   return (
     <>
       <Card gap="lg">
-        <TextField name="name" label={t('fields.name')} autoCapitalize="words" />
+        <TextField
+          name="name"
+          label={t('fields.name')}
+          icon="domain"
+          autoCapitalize="words"
+          isWrapped
+        />
         <CodeField
           name="taxId"
           label={t('fields.taxId')}
+          icon="card-account-details-outline"
           hint={t('fields.taxIdHint')}
           autoCapitalize="characters"
         />
-        <TextField name="region" label={t('fields.region')} autoCapitalize="words" />
+        <TextField
+          name="region"
+          label={t('fields.region')}
+          icon="map-outline"
+          autoCapitalize="words"
+        />
         {children}
       </Card>
       <Section title={t('fields.contact')}>
@@ -74,6 +87,7 @@ export function ProfileFields({ children }) {
           <TextField
             name="contactName"
             label={t('fields.contactName')}
+            icon="account-outline"
             autoCapitalize="words"
             isOptional
           />

@@ -9,6 +9,7 @@ import {
   mockApi,
   mockDealer,
   pressButton,
+  pressControl,
   renderWithProviders,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
@@ -41,7 +42,7 @@ it('shows the figures of the month whose bar is pressed', async () => {
   mockDealer({}, { sales: { total: '1000.00', orderCount: 3, months, topProducts: [] } });
   await renderDetail();
 
-  await pressButton(/December 2026/);
+  await pressControl('radio', /December 2026/);
 
   expect(screen.getByText('Orders in December 2026')).toBeVisible();
   expect(screen.getByText('¥900')).toBeVisible();

@@ -72,7 +72,7 @@ function PaymentTermsForm({ dealer, source, navigation }) {
     <FormScreen
       title={t('terms.title')}
       subtitle={dealer.name}
-      submitLabel={t('terms.submit')}
+      submitLabel={t('actions.submitForReview')}
       form={form}
       write={request}
       toVariables={(values) => ({ dealerId: dealer.id, ...values })}

@@ -28,7 +28,7 @@ it('sends the new terms for review', async () => {
 
   await pressControl('radio', '60 days');
   await fillField('Reason', 'Pays on time');
-  await pressButton('Send for review');
+  await pressButton('Submit for review');
   await screen.findByText('Sent to Zhang Min for review');
 
   expect(requests[0].body).toEqual({
@@ -51,7 +51,7 @@ it('refuses more than 180 days', async () => {
   await renderForm();
 
   await fillField('Days to pay', '181');
-  await pressButton('Send for review');
+  await pressButton('Submit for review');
 
   expect(await screen.findByText('Enter 180 or less.')).toBeVisible();
 });
@@ -59,7 +59,7 @@ it('refuses more than 180 days', async () => {
 it('disables sending while another change is in review', async () => {
   await renderForm({ dealer: { hasTermsInReview: true } });
 
-  expect(await screen.findByRole('button', { name: 'Send for review' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Submit for review' })).toBeDisabled();
 });
 
 it('reopens a rejected request with its values', async () => {

@@ -24,7 +24,7 @@ export function EditProfileScreen({ navigation }) {
       submitLabel={t('actions.save')}
     >
       <Card gap="lg">
-        <TextField name="name" label={t('name')} autoComplete="name" />
+        <TextField name="name" label={t('name')} icon="account-outline" autoComplete="name" />
         <MobileField
           name="mobile"
           label={t('mobile')}

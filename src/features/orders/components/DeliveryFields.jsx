@@ -1,11 +1,11 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  AddressField,
   Card,
   DateField,
   IconButton,
   OptionSheet,
-  TextField,
   useSheet,
 } from '../../../design-system';
 import { changeFieldValue, getToday } from '../../../utils';
@@ -17,12 +17,10 @@ export function DeliveryFields({ addresses, children }) {
   const sheet = useSheet();
 
   return (
-    <Card>
-      <TextField
+    <Card gap="lg">
+      <AddressField
         name="deliveryAddress"
         label={t('deliveryAddress')}
-        icon="map-marker-outline"
-        autoComplete="street-address"
         action={
           addresses.length > 0 && (
             <IconButton

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PriceSourceBadge } from '../../../components/PriceSourceBadge';
-import { ListRow, Meter, Stack, Text } from '../../../design-system';
+import { Meter, Row, spacing, Stack, Text } from '../../../design-system';
 import { formatMoney, groupDigits, joinParts } from '../../../utils';
 
 function ShippingProgress({ line }) {
@@ -11,11 +12,11 @@ function ShippingProgress({ line }) {
   );
   const tone = line.shippedQty === line.qty ? 'success' : 'primary';
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.progress}>
+      <Meter segments={[{ value: line.shippedQty, tone }]} total={line.qty} />
       <Text variant="caption" tone="secondary">
         {text}
       </Text>
-      <Meter segments={[{ value: line.shippedQty, tone }]} total={line.qty} />
     </Stack>
   );
 }
@@ -23,13 +24,26 @@ function ShippingProgress({ line }) {
 export function OrderLineRow({ line, showsShipping }) {
   const quantity = `${groupDigits(line.qty)} ${line.unit} × ${formatMoney(line.unitPrice)}`;
   return (
-    <ListRow
-      title={line.productName}
-      subtitle={joinParts(line.productCode, quantity)}
-      amount={formatMoney(line.amount)}
-    >
-      <PriceSourceBadge source={line.priceSource} />
+    <Stack gap="xxs" style={styles.row}>
+      <Row align="flex-start">
+        <Text variant="bodyStrong" grow>
+          {line.productName}
+        </Text>
+        <Text variant="amount">{formatMoney(line.amount)}</Text>
+      </Row>
+      <Row justify="space-between" rowGap="xs" wrap>
+        <Text variant="caption" tone="secondary" style={styles.shrink}>
+          {joinParts(line.productCode, quantity)}
+        </Text>
+        <PriceSourceBadge source={line.priceSource} />
+      </Row>
       {showsShipping && <ShippingProgress line={line} />}
-    </ListRow>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  shrink: { flexShrink: 1 },
+  progress: { marginTop: spacing.xs },
+});

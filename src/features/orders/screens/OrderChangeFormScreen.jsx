@@ -12,7 +12,7 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { formatMoney, joinParts, reasonRule } from '../../../utils';
+import { compareMoney, formatMoney, joinParts, reasonRule } from '../../../utils';
 import { LinesEditor } from '../components/LinesEditor';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { useOrderQuery, useRequestChange } from '../hooks';
@@ -36,7 +36,9 @@ function OrderChangeForm({ order, previousChange }) {
   const credit = quote.data?.credit;
   const caption = joinParts(
     t('was', { amount: order.total }),
-    credit && formatMoney(credit.increase, { isSigned: true }),
+    credit &&
+      compareMoney(credit.increase, '0') !== 0 &&
+      formatMoney(credit.increase, { isSigned: true }),
   );
 
   return (

@@ -66,9 +66,19 @@ export function UserFields({ user }) {
   return (
     <>
       <Card gap="lg">
-        <TextField name="name" label={t('users.name')} autoCapitalize="words" />
+        <TextField
+          name="name"
+          label={t('users.name')}
+          icon="account-outline"
+          autoCapitalize="words"
+        />
         {!user && (
-          <CodeField name="account" label={t('users.account')} hint={t('users.accountHint')} />
+          <CodeField
+            name="account"
+            label={t('users.account')}
+            icon="at"
+            hint={t('users.accountHint')}
+          />
         )}
         <MobileField name="mobile" label={t('users.mobile')} isOptional={user?.mobile === ''} />
       </Card>

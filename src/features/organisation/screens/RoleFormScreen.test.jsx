@@ -70,7 +70,7 @@ it('grants a whole module as its wildcard', async () => {
 it('keeps the rest of a module when one permission is cleared', async () => {
   await renderForm(createRole({ permissions: ['customer.*'] }));
 
-  await pressControl('checkbox', /Reassign customers/);
+  await pressControl('checkbox', /Transfer customers/);
 
   expect((await saveRole('patch', '/roles/:id')).permissions).toEqual(['customer.read']);
 });

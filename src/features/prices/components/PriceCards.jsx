@@ -25,13 +25,11 @@ export function PriceHeadlineCard({ price, label, badge }) {
       </Stack>
       <Link
         label={`${price.productName} · ${price.productCode}`}
-        icon="cube-outline"
         onPress={linkInScope(Route.DealerProductDetail, { dealerId, productId })}
       />
       {!isDealerUser && (
         <Link
           label={price.dealerName}
-          icon="storefront-outline"
           onPress={linkInScope(Route.DealerDetail, { id: dealerId })}
         />
       )}

@@ -42,7 +42,13 @@ function PriceForm({ initialValues, dealerName, initialProduct }) {
   });
 
   return (
-    <FormScreen title={t(`processTypes.${kind}`)} subtitle={dealerName} form={form} write={request}>
+    <FormScreen
+      title={t(`processTypes.${kind}`)}
+      subtitle={dealerName}
+      form={form}
+      write={request}
+      submitLabel={t('actions.submitForReview')}
+    >
       <Card gap="lg">
         <PriceKindField />
         {!initialValues.dealerId && (

@@ -86,7 +86,7 @@ it("sends the request for the user's own dealer", async () => {
 
   await fillField(PRICE_LABEL, '¥ 80');
   await fillField('Reason', 'Annual agreement');
-  await pressButton('Submit');
+  await pressButton('Submit for review');
 
   await waitFor(() => expect(requests).toHaveLength(1));
   expect(requests[0].body).toMatchObject({ dealerId: 'dealer-1', price: '80.00', qty: 1 });
@@ -102,7 +102,7 @@ it("shows the server's refusal beside the price and keeps what was typed", async
 
   await fillField(PRICE_LABEL, '80');
   await fillField('Reason', 'Annual agreement');
-  await pressButton('Submit');
+  await pressButton('Submit for review');
 
   expect(await screen.findByText(/list price of ¥75.00/)).toBeVisible();
   expect(screen.getByLabelText(PRICE_LABEL)).toHaveDisplayValue('80');
@@ -122,5 +122,5 @@ it('disables Submit when offline', async () => {
 
   await setConnected(false);
 
-  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Stack, Tabs } from '../../../design-system';
+import { Screen, Tabs } from '../../../design-system';
 import { useIsDealerUser } from '../../../hooks';
 import { ProcessList } from '../components/ProcessList';
 
@@ -29,20 +29,18 @@ export function ProcessCentreScreen({ route, navigation }) {
       actions={[searchAction]}
       isLarge
     >
-      <Stack gap="sm" grow>
-        {tabs.length > 1 && (
-          <Tabs
-            options={tabs.map((value) => ({ value, label: t(`processTabs.${value}`) }))}
-            value={tab}
-            onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
-          />
-        )}
-        <ProcessList
-          key={tab}
-          tab={tab}
-          search={isSearching ? { ...searchProps, autoFocus: !search } : undefined}
+      {tabs.length > 1 && (
+        <Tabs
+          options={tabs.map((value) => ({ value, label: t(`processTabs.${value}`) }))}
+          value={tab}
+          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
         />
-      </Stack>
+      )}
+      <ProcessList
+        key={tab}
+        tab={tab}
+        search={isSearching ? { ...searchProps, autoFocus: !search } : undefined}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ const REMAINING_STEPS_BY_STATE = {
   pending: ['review', 'goods', 'credit'],
   approved: ['goods', 'credit'],
 };
-const ICONS_BY_CURRENT_STEP = { review: 'clock-outline', goods: 'truck-outline' };
+const STYLES_BY_CURRENT_STEP = { review: { tone: 'warning' }, goods: { icon: 'truck-outline' } };
 
 function describePastStep({ step, time, userName, text }, record, t) {
   const isShort = step === 'received' && record.receivedQty < record.qty;
@@ -32,7 +32,7 @@ function describeRemainingStep(step, isCurrent, record, t) {
   return isCurrent
     ? {
         state: 'current',
-        icon: ICONS_BY_CURRENT_STEP[step],
+        ...STYLES_BY_CURRENT_STEP[step],
         title: t(`currentSteps.${step}`),
         subtitle: hint,
       }

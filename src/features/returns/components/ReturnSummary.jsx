@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -16,7 +17,12 @@ function getAmountLabelKey(record) {
 }
 
 /** What is returned, for how much and why. `children` are further KeyValue rows. */
-export function ReturnSummary({ record, isInScope = true, children }) {
+export function ReturnSummary({
+  record,
+  badge = <ReturnStateBadge state={record.state} />,
+  isInScope = true,
+  children,
+}) {
   const { t } = useTranslation('returns');
   const linkTo = useRouteLink();
   const isStaff = !useIsDealerUser();
@@ -31,7 +37,7 @@ export function ReturnSummary({ record, isInScope = true, children }) {
             <Text variant="bodyStrong" style={styles.title}>
               {describeGoods(record, t)}
             </Text>
-            <ReturnStateBadge state={record.state} />
+            {badge}
           </Row>
           <Text variant="caption" tone="secondary">
             {t('shippedOnOrder', {
@@ -74,7 +80,11 @@ export function ReturnRecordView({ process, record }) {
   const linkTo = useRouteLink();
   const openTrack = process.isRecordInScope && linkTo(Route.ReturnDetail, { id: record.id });
   return (
-    <ReturnSummary record={record} isInScope={process.isRecordInScope}>
+    <ReturnSummary
+      record={record}
+      badge={<ProcessStateBadge state={process.state} />}
+      isInScope={process.isRecordInScope}
+    >
       {openTrack && process.state === 'approved' ? (
         <KeyValue label={t('track')} value={record.no} onPress={openTrack} />
       ) : null}

@@ -2,11 +2,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeProducts } from '../../../components/describeProducts';
 import { OrderStatusBadge } from '../../../components/StatusBadges';
-import { Divider, Icon, PagedList, RecordCard, Row, Screen, Text } from '../../../design-system';
+import {
+  Divider,
+  Icon,
+  PagedList,
+  RecordCard,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatMoney, joinParts } from '../../../utils';
+import { formatMoney } from '../../../utils';
 import { useWaitingOrderList } from '../hooks';
+
+function IconCaption({ icon, text }) {
+  return (
+    <Row>
+      <Icon name={icon} size={16} />
+      <Text variant="caption" tone="secondary" numberOfLines={2} grow>
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 function WaitingOrderCard({ order }) {
   const { t } = useTranslation('shipments');
@@ -16,7 +36,7 @@ function WaitingOrderCard({ order }) {
     <RecordCard
       title={order.no}
       badge={<OrderStatusBadge order={order} />}
-      subtitle={joinParts(order.dealerName, describeProducts(order))}
+      subtitle={order.dealerName}
       detail={t(order.isLate ? 'lateSince' : 'dueOn', { date: order.requestedDate })}
       detailTone={order.isLate ? 'error' : 'text'}
       amount={formatMoney(order.total)}
@@ -27,12 +47,10 @@ function WaitingOrderCard({ order }) {
       }
     >
       <Divider bold />
-      <Row gap="xs">
-        <Icon name="map-marker-outline" size={16} />
-        <Text variant="caption" tone="secondary" numberOfLines={2} grow>
-          {order.deliveryAddress}
-        </Text>
-      </Row>
+      <Stack gap="xs">
+        <IconCaption icon="cube-outline" text={describeProducts(order)} />
+        <IconCaption icon="map-marker-outline" text={order.deliveryAddress} />
+      </Stack>
     </RecordCard>
   );
 }
