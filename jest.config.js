@@ -15,9 +15,13 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '@testing-library/react-native/dont-cleanup-after-each',
+  ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-  testTimeout: 30_000,
+  testTimeout: 90_000,
 };

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { server } from './api';
 import { resetConnection } from './connection';
 
@@ -23,7 +23,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 8000 });
+// With a cold cache, Jest compiles React Native's lazily loaded modules inside the first wait.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 
@@ -32,5 +33,9 @@ beforeEach(async () => {
   resetConnection();
   await AsyncStorage.clear();
 });
+
+// Testing Library's own cleanup, which jest.config.js turns off, yields to the event loop before it
+// unmounts. The timers of navigators and lists would then update state outside act().
+afterEach(cleanup);
 
 afterAll(() => server.close());

@@ -46,25 +46,26 @@ function serializeClient(persistedClient) {
   return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 }
 
-function createUserStorage(userId) {
+function createUserStorage(userId, isMounted) {
   return {
     getItem: (key) => AsyncStorage.getItem(key),
     removeItem: (key) => AsyncStorage.removeItem(key),
     async setItem(key, value) {
-      // Saves are throttled, so one can come due after the session has ended.
+      // Saves are throttled, so one can come due after the session has ended, or after a crash
+      // has unmounted the provider and erased the cache.
       const { token, user } = useSessionStore.getState();
-      if (token && user.id === userId) {
+      if (isMounted() && token && user.id === userId) {
         await AsyncStorage.setItem(key, value);
       }
     },
   };
 }
 
-/** The `persistOptions` of a PersistQueryClientProvider that serves `userId` only. */
-export function createPersistOptions(userId) {
+/** The `persistOptions` of a PersistQueryClientProvider that serves `userId` while `isMounted()`. */
+export function createPersistOptions(userId, isMounted) {
   return {
     persister: createAsyncStoragePersister({
-      storage: createUserStorage(userId),
+      storage: createUserStorage(userId, isMounted),
       key: CACHE_STORAGE_KEY,
       serialize: serializeClient,
       retry: removeOldestQuery,

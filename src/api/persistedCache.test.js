@@ -3,8 +3,8 @@ import { createPersistOptions } from './persistedCache';
 
 const createQuery = (index, data) => ({ queryKey: [index], state: { data, dataUpdatedAt: index } });
 
-async function saveAndRestore(queries) {
-  const { persister } = createPersistOptions('user-1');
+async function saveAndRestore(queries, { isMounted = true } = {}) {
+  const { persister } = createPersistOptions('user-1', () => isMounted);
   await persister.persistClient({ clientState: { queries, mutations: [] } });
   return (await persister.restoreClient())?.clientState.queries;
 }
@@ -40,4 +40,8 @@ it('stores nothing after the session has ended', async () => {
   endSession();
 
   expect(await saveAndRestore([createQuery(1, {})])).toBeUndefined();
+});
+
+it('stores nothing after its provider has unmounted', async () => {
+  expect(await saveAndRestore([createQuery(1, {})], { isMounted: false })).toBeUndefined();
 });

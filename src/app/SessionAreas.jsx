@@ -4,14 +4,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createPersistOptions } from '../api/persistedCache';
 import { createQueryClient } from '../api/queryClient';
-import { CurrentUserContext } from '../hooks';
+import { CurrentUserContext, useIsMounted } from '../hooks';
 import { SignedInNavigator } from '../navigation/SignedInNavigator';
 import { SignedOutNavigator } from '../navigation/SignedOutNavigator';
 import { useSessionStore } from '../stores/session';
 
 function SignedInArea({ user, isExpired, initialRoute }) {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(user.id));
+  const isMounted = useIsMounted();
+  const [persistOptions] = useState(() => createPersistOptions(user.id, isMounted));
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <CurrentUserContext value={user}>

@@ -2,5 +2,6 @@ export * from './useCurrentUser';
 export * from './useDebouncedValue';
 export * from './useFeatureRegistry';
 export * from './useHardwareBack';
+export * from './useIsMounted';
 export * from './useLatestRef';
 export * from './useRoutes';
