@@ -45,7 +45,6 @@ test.describe('with one dealer and one dealer role', () => {
     const password = await salesPage.getByText(/^[a-z2-9]{12}$/).textContent();
 
     await submitSignIn(page, { account: '138 0013 8000', password });
-    await getTextbox(page, 'Temporary password').fill(password);
     await getTextbox(page, 'New password').fill('my own password');
     await getTextbox(page, 'Repeat new password').fill('my own password');
     await getButton(page, 'Save password').click();

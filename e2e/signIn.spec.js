@@ -22,7 +22,6 @@ test('makes a new user replace their temporary password', async ({ page, admin }
   const { account, name, temporaryPassword } = await createNewUser(admin, 'salesperson');
   await submitSignIn(page, { account, password: temporaryPassword });
 
-  await page.getByLabel('Temporary password').fill(temporaryPassword);
   await page.getByLabel('New password', { exact: true }).fill('my own password');
   await page.getByLabel('Repeat new password').fill('my own password');
   await getButton(page, 'Save password').click();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { Callout, Card, FormScreen, PasswordField, useValidatedForm } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
+import { useSessionStore } from '../../../stores/session';
 import { createRuleMessage, passwordRule } from '../../../utils';
 import { useChangePassword, useSignOut } from '../hooks';
 
@@ -13,14 +14,17 @@ const schema = yup.object({
     .oneOf([yup.ref('newPassword')], createRuleMessage('passwordMismatch')),
 });
 
-const DEFAULT_VALUES = { currentPassword: '', newPassword: '', repeatedPassword: '' };
-
 /** Opened from Me, or forced as the only screen while the password is temporary. */
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const isForced = useCurrentUser().mustChangePassword;
   const signOut = useSignOut();
-  const form = useValidatedForm(schema, DEFAULT_VALUES);
+  const knownPassword = useSessionStore((state) => (isForced ? state.temporaryPassword : null));
+  const form = useValidatedForm(schema, {
+    currentPassword: knownPassword ?? '',
+    newPassword: '',
+    repeatedPassword: '',
+  });
   const changePassword = useChangePassword({
     successMessage: t('passwordChanged'),
     onSuccess: isForced ? undefined : () => navigation.goBack(),
@@ -41,10 +45,12 @@ export function ChangePasswordScreen({ navigation }) {
         message={t(isForced ? 'temporaryPasswordNotice' : 'otherSessionsNotice')}
       />
       <Card gap="lg">
-        <PasswordField
-          name="currentPassword"
-          label={t(isForced ? 'temporaryPassword' : 'currentPassword')}
-        />
+        {!knownPassword && (
+          <PasswordField
+            name="currentPassword"
+            label={t(isForced ? 'temporaryPassword' : 'currentPassword')}
+          />
+        )}
         <PasswordField name="newPassword" label={t('newPassword')} hint={t('passwordHint')} isNew />
         <PasswordField name="repeatedPassword" label={t('repeatPassword')} isNew />
       </Card>
