@@ -19,7 +19,7 @@ export const Route = {
 
   DealerList: 'DealerList', // filter?
   DealerDetail: 'DealerDetail', // id, tab?
-  DealerForm: 'DealerForm', // id?
+  DealerForm: 'DealerForm', // id?, application? ({id, company, name, mobile}; to return to)
   PaymentTermsForm: 'PaymentTermsForm', // dealerId, sourceProcessId?
   MyInfo: 'MyInfo', // tab?
 
@@ -60,9 +60,9 @@ export const Route = {
 
   UserList: 'UserList', // tab?, role? ({id, name})
   UserDetail: 'UserDetail', // id
-  UserForm: 'UserForm', // id?
+  UserForm: 'UserForm', // id?, dealer? ({id, name, contactName}; for a new user)
   ApplicationList: 'ApplicationList',
-  ApplicationDetail: 'ApplicationDetail', // id
+  ApplicationDetail: 'ApplicationDetail', // id, dealer? ({id, name}; just created for it)
   ApplicationForm: 'ApplicationForm', // id
   RoleList: 'RoleList',
   RoleForm: 'RoleForm', // id?

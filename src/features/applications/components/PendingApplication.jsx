@@ -1,7 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
-import { DealerField } from '../../../components/DealerPicker';
 import { RolesField, rolesRule } from '../../../components/RolePicker';
 import {
   ActionBar,
@@ -19,6 +18,7 @@ import {
 import { choiceRule } from '../../../utils';
 import { useApproveApplication, useRejectApplication } from '../hooks';
 import { ApplicantCard } from './ApplicantCard';
+import { ApplicantDealerField } from './ApplicantDealerField';
 
 const createApprovalSchema = (side) =>
   yup.object({ roleIds: rolesRule(), dealerId: choiceRule({ isOptional: side !== 'dealer' }) });
@@ -58,7 +58,7 @@ export function PendingApplication({ query, onApprove }) {
             ) : (
               <Section title={t('access')}>
                 <Card gap="lg">
-                  {side === 'dealer' && <DealerField hint={t('dealerHint')} />}
+                  {side === 'dealer' && <ApplicantDealerField application={application} />}
                   <RolesField side={side} />
                 </Card>
                 <Callout icon="phone-check-outline" message={t('verifyHint')} />

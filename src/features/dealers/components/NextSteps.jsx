@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
+import { useRouteLink } from '../../../hooks';
+import { Route } from '../../../routes';
 import { isPositiveMoney } from '../../../utils';
 import { describeExpiries } from '../dealerContent';
 
@@ -14,6 +16,19 @@ function StepCard({ steps }) {
   );
 }
 
+/** Whoever manages users adds one. Anyone else waits for the dealer to apply. */
+function useFirstUserStep({ id, name, contactName }) {
+  const { t } = useTranslation('dealers');
+  const linkTo = useRouteLink();
+  const openUserForm = linkTo(Route.UserForm, { dealer: { id, name, contactName } });
+  return {
+    icon: 'account-plus-outline',
+    title: t('obstacles.noUser'),
+    subtitle: t(openUserForm ? 'obstacles.addUserHint' : 'obstacles.noUserHint'),
+    onPress: openUserForm ?? linkTo(Route.ApplicationList),
+  };
+}
+
 /** What stands between the dealer and its next order. `userCount` is undefined while it loads. */
 export function OrderPrerequisites({ dealer, userCount, actions }) {
   const { t } = useTranslation('dealers');
@@ -23,13 +38,14 @@ export function OrderPrerequisites({ dealer, userCount, actions }) {
     title: t(`obstacles.${name}`),
     subtitle: t(`obstacles.${name}Hint`),
   });
+  const firstUserStep = useFirstUserStep(dealer);
   const needsTerms = !isPositiveMoney(dealer.creditLimit) && !dealer.hasTermsInReview;
   return (
     <StepCard
       steps={[
         !dealer.hasAuthorisation && describeStep('noLine', actions.authorise),
         needsTerms && describeStep('noCredit', actions.requestTerms),
-        userCount === 0 && describeStep('noUser', { icon: 'account-plus-outline' }),
+        userCount === 0 && firstUserStep,
       ]}
     />
   );

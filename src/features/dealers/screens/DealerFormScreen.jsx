@@ -11,13 +11,18 @@ import { ProfileFields } from '../components/ProfileFields';
 import { newDealerSchema, profileSchema, toDealerBody, toProfileValues } from '../dealerForm';
 import { useCreateDealer, useUpdateDealer } from '../hooks';
 
-function NewDealerForm({ navigation }) {
+/** With an `application`, the form starts with the applicant's details and returns to it. */
+function NewDealerForm({ application, navigation }) {
   const { t } = useTranslation('dealers');
   const user = useCurrentUser();
   const isHeadOffice = user.side === 'admin';
   const canChooseOwner = usePermission('dealer.transfer') || isHeadOffice;
   const form = useValidatedForm(newDealerSchema, {
-    ...toProfileValues(),
+    ...toProfileValues({
+      name: application?.company,
+      contactName: application?.name,
+      contactPhone: application?.mobile,
+    }),
     ownerId: isHeadOffice ? null : user.id,
     creditLimit: '',
     termDays: '',
@@ -26,7 +31,10 @@ function NewDealerForm({ navigation }) {
   });
   const create = useCreateDealer({
     successMessage: t('created'),
-    onSuccess: ({ id }) => navigation.replace(Route.DealerDetail, { id }),
+    onSuccess: ({ id, name }) =>
+      application
+        ? navigation.popTo(Route.ApplicationDetail, { id: application.id, dealer: { id, name } })
+        : navigation.replace(Route.DealerDetail, { id }),
   });
 
   return (
@@ -77,6 +85,6 @@ export function DealerFormScreen({ route, navigation }) {
       {(dealer) => <EditDealerForm dealer={dealer} navigation={navigation} />}
     </FormLoader>
   ) : (
-    <NewDealerForm navigation={navigation} />
+    <NewDealerForm application={route.params.application} navigation={navigation} />
   );
 }

@@ -56,8 +56,8 @@ function PositionFields({ user }) {
   );
 }
 
-/** `user` is the one being edited, if any. Their account and side are fixed. */
-export function UserFields({ user }) {
+/** `user` is the one being edited, whose account and side are fixed. `dealer` is a prefilled one. */
+export function UserFields({ user, dealer }) {
   const { t } = useTranslation('organisation');
   const side = useWatch({ name: 'side' });
   const canReadCustomers = usePermission('customer.read');
@@ -89,7 +89,7 @@ export function UserFields({ user }) {
           {hasField(side, 'dealerId') && (
             <DealerField
               label={t('users.linkedDealer')}
-              initialRecords={toInitialRecords(user?.dealerId, user?.dealerName)}
+              initialRecords={[dealer, ...toInitialRecords(user?.dealerId, user?.dealerName)]}
             />
           )}
           {hasField(side, 'customerIds') && canReadCustomers && (

@@ -6,10 +6,12 @@ import { UserFields } from '../components/UserFields';
 import { useSaveUser, useUserQuery } from '../hooks';
 import { createUserSchema, toNewUserBody, toUserPatch, toUserValues } from '../userForm';
 
-function NewUserForm({ onDone }) {
+/** With a `dealer`, the form starts as that dealer's contact person. */
+function NewUserForm({ dealer, onDone }) {
   const { t } = useTranslation('organisation');
   const [userWithPassword, setUserWithPassword] = useState(null);
-  const form = useValidatedForm(createUserSchema(), toUserValues());
+  const dealerUser = dealer && { name: dealer.contactName, side: 'dealer', dealerId: dealer.id };
+  const form = useValidatedForm(createUserSchema(), toUserValues(dealerUser));
   const save = useSaveUser({ onSuccess: setUserWithPassword });
   const { setValue } = form;
   const side = form.watch('side');
@@ -28,7 +30,7 @@ function NewUserForm({ onDone }) {
       toVariables={toNewUserBody}
       submitLabel={t('actions.save')}
     >
-      <UserFields />
+      <UserFields dealer={dealer} />
     </FormScreen>
   );
 }
@@ -59,7 +61,11 @@ export function UserFormScreen({ route, navigation }) {
   return (
     <FormLoader title={t('users.edit')} queries={[query]}>
       {(user) =>
-        user ? <EditUserForm user={user} onDone={goBack} /> : <NewUserForm onDone={goBack} />
+        user ? (
+          <EditUserForm user={user} onDone={goBack} />
+        ) : (
+          <NewUserForm dealer={route.params.dealer} onDone={goBack} />
+        )
       }
     </FormLoader>
   );
