@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from dealerlane.access_control.permissions import Permission
-from dealerlane.access_control.principals import Context, Principal
+from dealerlane.access_control.principals import Context, Principal, load_principals
 from dealerlane.access_control.records import lock_record, lock_unscoped_record
 from dealerlane.applications.models import ApplicationState, UserApplication
 from dealerlane.applications.queries import build_account_taken_filter, can_reissue_password
@@ -44,13 +44,16 @@ async def check_account_available(session: Session, mobile: str) -> None:
         raise ConflictError("accountTaken", "A user has the application's mobile as their account")
 
 
-async def notify_superior(context: Context, process: Process) -> None:
-    if superior_id := context.user.superior_id:
-        params = MessageParams(actor_name=context.user.name, subject=process.subject)
-        kind = MessageKind.USER_APPROVED
-        await send_message(
-            context.session, [superior_id], kind, RecordType.PROCESS, process.id, params
-        )
+async def notify_superior(context: Context, process: Process, user: User) -> None:
+    """The message names the new user where the superior may not open the application's review."""
+    session = context.session
+    params = MessageParams(actor_name=context.user.name, subject=process.subject)
+    for superior in await load_principals(session, col(User.id) == context.user.superior_id):
+        if superior.has_permission(Permission.APPLICATION_REVIEW):
+            record = (RecordType.PROCESS, process.id)
+        else:
+            record = (RecordType.USER, user.id)
+        await send_message(session, [superior.id], MessageKind.USER_APPROVED, *record, params)
 
 
 async def approve_application(
@@ -70,7 +73,7 @@ async def approve_application(
     application.issued_password_expires_at = user.password_expires_at
     process.state = ProcessState.APPROVED
     await record_outcome(context, process, comment="")
-    await notify_superior(context, process)
+    await notify_superior(context, process, user)
     return user, temporary_password
 
 

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import lock_record
 from dealerlane.core.database import save_records
@@ -11,6 +12,9 @@ from dealerlane.finance.schemas import FinanceQuery, ReceiptInput, ReceiptOutput
 from dealerlane.ledger.models import EntryKind
 from dealerlane.ledger.service import post_ledger_entry
 from dealerlane.master_data.dealer import Dealer
+from dealerlane.notifications.models import MessageKind, RecordType
+from dealerlane.notifications.schemas import MessageParams
+from dealerlane.notifications.service import find_dealer_recipients, send_message
 
 RECEIPT_ROWS = select_documents(Receipt)
 
@@ -34,6 +38,16 @@ async def record_receipt(context: Context, body: ReceiptInput) -> Receipt:
         created_by_id=context.user.id,
     )
     await save_records(context.session, receipt)
+    await send_message(
+        context.session,
+        await find_dealer_recipients(context.session, dealer.id, Permission.FINANCE_READ),
+        MessageKind.RECEIPT_RECORDED,
+        RecordType.RECEIPT,
+        receipt.id,
+        MessageParams(
+            actor_name=context.user.name, subject=body.document_number, amount=body.amount
+        ),
+    )
     return receipt
 
 

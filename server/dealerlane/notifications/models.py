@@ -23,7 +23,10 @@ class MessageKind(StrEnum):
     STATEMENT_REPLIED = "statementReplied"
     USER_APPROVED = "userApproved"
     DEALER_TRANSFERRED = "dealerTransferred"
+    TERMS_CHANGED = "termsChanged"
+    PRICE_GRANTED = "priceGranted"
     PRICE_REVOKED = "priceRevoked"
+    RECEIPT_RECORDED = "receiptRecorded"
 
 
 class RecordType(StrEnum):
@@ -35,6 +38,7 @@ class RecordType(StrEnum):
     USER = "user"
     DEALER = "dealer"
     PRICE = "price"
+    RECEIPT = "receipt"
 
 
 class Message(Record, table=True):

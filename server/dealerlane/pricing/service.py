@@ -91,6 +91,16 @@ async def approve_price(context: Context, process: Process, _: ApprovalInput) ->
     price.state = PriceState.APPROVED
     price.approved_at = get_current_time()
     price.approved_by_id = context.user.id
+    # A dealer hears of its own request from the review, but never sees one that staff started.
+    if not process.is_dealer_initiated:
+        await send_message(
+            context.session,
+            await find_dealer_recipients(context.session, price.dealer_id, Permission.PRICE_READ),
+            MessageKind.PRICE_GRANTED,
+            RecordType.PRICE,
+            price.id,
+            MessageParams(subject=process.subject, amount=price.price),
+        )
 
 
 async def decline_price(context: Context, process: Process) -> None:

@@ -8,6 +8,7 @@ from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import AnySelect
 from dealerlane.core.schemas import ApiModel
+from dealerlane.finance.invoice_queries import IS_UNINVOICED
 from dealerlane.finance.models import Statement, StatementState
 from dealerlane.notifications.models import Message
 from dealerlane.orders.models import IS_WAITING_TO_SHIP, Order, OrderStatus
@@ -32,6 +33,7 @@ class BadgesOutput(ApiModel):
     shipments: int = 0
     shipment_queue: int = 0
     returns: int = 0
+    invoices: int = 0
     statements: int = 0
 
 
@@ -58,6 +60,8 @@ def select_waiting_rows(user: Principal) -> dict[str, AnySelect]:
         rows["shipment_queue"] = select_rows(Order, IS_WAITING_TO_SHIP)
     if user.has_permission(Permission.RETURN_RECEIVE):
         rows["returns"] = select_rows(Return, col(Return.state) == ReturnState.APPROVED)
+    if user.has_permission(Permission.FINANCE_RECORD):
+        rows["invoices"] = select_rows(Shipment, IS_UNINVOICED)
     if user.has_permission(Permission.STATEMENT_CONFIRM):
         rows["statements"] = select_rows(Statement, col(Statement.state) == StatementState.ISSUED)
     elif user.has_permission(Permission.FINANCE_READ):

@@ -61,6 +61,15 @@ def test_approvers_superior_gets_a_message(company):
     assert company.manager.list_items("/messages")[0]["kind"] == "userApproved"
 
 
+def test_superior_who_cannot_open_applications_gets_no_link_to_the_review(company):
+    superior = company.create_user("salesManager", ["process.review"])
+    approver = company.create_user("salesperson", superiorId=superior.id)
+
+    approve_sales_applicant(company, approver, submit_application(company, side="sales"))
+
+    assert superior.list_items("/messages")[0]["processId"] is None
+
+
 def test_salesperson_grants_the_dealer_preset(company, dealer):
     response = request_dealer_approval(company, company.salesperson, dealerId=dealer.dealer_id)
 

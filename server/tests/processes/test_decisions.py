@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import describe_error, get_field_error_code, run_concurrently
+from tests.support.dealers import request_terms
 from tests.support.orders import submit_order
 from tests.support.processes import (
     approve_process,
@@ -44,6 +45,12 @@ def test_only_the_initiator_withdraws(company, order):
 
 def test_initiator_cannot_approve(dealer, order):
     assert request_decision(dealer, order, "approve").status_code == 403
+
+
+def test_initiator_who_holds_process_review_cannot_approve(company, dealer):
+    terms = request_terms(company.salesperson, dealer)
+
+    assert request_decision(company.salesperson, terms, "approve").status_code == 403
 
 
 def test_administrator_cannot_decide_for_the_reviewer(company, order):

@@ -62,6 +62,12 @@ def test_warehouse_sees_returns_to_receive(company, dealer, product):
     assert get_badge(company.create_user("warehouse"), "returns") == 1
 
 
+def test_finance_sees_shipments_to_invoice(company, dealer, product):
+    create_shipment(company, dealer, product, 10)
+
+    assert get_badge(company.create_user("finance"), "invoices") == 1
+
+
 def test_disputed_statement_moves_from_the_dealer_to_staff(company):
     set_date("2027-03-10")
     dealer = company.create_dealer(openingBalance="100")

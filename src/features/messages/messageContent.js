@@ -15,6 +15,9 @@ const STYLES_BY_KIND = {
   statementReplied: { icon: 'message-reply-text-outline', tone: 'info' },
   userApproved: { icon: 'account-check-outline', tone: 'success' },
   dealerTransferred: { icon: 'account-switch-outline', tone: 'primary' },
+  termsChanged: { icon: 'calendar-clock-outline', tone: 'primary' },
+  priceGranted: { icon: 'tag-outline', tone: 'success' },
+  receiptRecorded: { icon: 'cash-check', tone: 'success' },
   priceRevoked: { icon: 'tag-off-outline', tone: 'warning' },
 };
 const DEFAULT_STYLE = { icon: 'bell-outline', tone: 'primary' };
@@ -27,6 +30,7 @@ const ROUTES_BY_RECORD_TYPE = {
   user: Route.UserDetail,
   dealer: Route.DealerDetail,
   price: Route.PriceDetail,
+  receipt: Route.ReceiptDetail,
 };
 
 export function getMessageTarget({ processId, recordType, recordId }) {

@@ -33,7 +33,12 @@ const TILES = {
   shipments: { icon: 'truck-outline', route: Route.ShipmentList, badge: 'shipments' },
   returns: { icon: 'package-variant', route: Route.ReturnList, badge: 'returns' },
 
-  invoices: { icon: 'receipt-text-outline', route: Route.Finance, params: { segment: 'invoices' } },
+  invoices: {
+    icon: 'receipt-text-outline',
+    route: Route.Finance,
+    params: { segment: 'invoices' },
+    badge: 'invoices',
+  },
   receipts: { icon: 'cash-check', route: Route.Finance, params: { segment: 'receipts' } },
   statements: {
     icon: 'file-table-outline',

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import lock_record
 from dealerlane.core.database import save_records
@@ -9,6 +10,9 @@ from dealerlane.core.errors import InvalidInputError
 from dealerlane.dealers.terms.models import TermChange
 from dealerlane.dealers.terms.schemas import TermChangeInput
 from dealerlane.master_data.dealer import Dealer
+from dealerlane.notifications.models import MessageKind, RecordType
+from dealerlane.notifications.schemas import MessageParams
+from dealerlane.notifications.service import find_dealer_recipients, send_message
 from dealerlane.processes.models import Process, ProcessType
 from dealerlane.processes.schemas import ApprovalInput
 from dealerlane.processes.service import start_process
@@ -53,6 +57,14 @@ async def approve_term_change(context: Context, process: Process, _: ApprovalInp
     dealer = await context.session.get_one(Dealer, change.dealer_id)
     dealer.term_days = change.term_days
     dealer.credit_limit = change.credit_limit
+    await send_message(
+        context.session,
+        await find_dealer_recipients(context.session, dealer.id, Permission.DEALER_READ),
+        MessageKind.TERMS_CHANGED,
+        RecordType.DEALER,
+        dealer.id,
+        MessageParams(subject=dealer.name, amount=dealer.credit_limit),
+    )
 
 
 async def decline_term_change(_context: Context, _process: Process) -> None:
