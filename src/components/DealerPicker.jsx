@@ -16,7 +16,7 @@ export const DEALER_SOURCE = {
 function usePickerProps() {
   const { t } = useTranslation();
   return {
-    label: t('dealerPicker.label'),
+    label: t('dealer'),
     source: DEALER_SOURCE,
     searchPlaceholder: t('dealerPicker.searchHint'),
     empty: { icon: 'storefront-outline' },

@@ -25,19 +25,20 @@ export function useCanOpenRoute() {
 /**
  * Returns `linkTo(route, params)`, which gives an `onPress` handler, or undefined when the user
  * cannot open `route`. Rows, cards and links without a handler render as plain content.
+ * Without `isInScope`, as for the records behind a transferred review, it gives no handler at all.
  */
-export function useRouteLink() {
+export function useRouteLink({ isInScope = true } = {}) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
   return useCallback(
     (route, params) => {
-      if (!canOpenRoute(route)) {
+      if (!isInScope || !canOpenRoute(route)) {
         return undefined;
       }
       return TAB_ROUTES.includes(route)
         ? () => navigation.navigate(Route.Tabs, { screen: route, params }, { pop: true })
         : () => navigation.navigate(route, params);
     },
-    [canOpenRoute, navigation],
+    [canOpenRoute, isInScope, navigation],
   );
 }

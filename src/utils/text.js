@@ -1,7 +1,12 @@
+import { i18n } from '../i18n';
+
 const CHINESE_CHARACTER = /[\u3400-\u9fff]/;
 
 /** Joins the parts that are present: 'Shanghai · Liu Fang'. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Joins names as the current language lists them: 'Sales, Finance' or '销售、财务'. */
+export const joinNames = (names) => names.join(i18n.t('listSeparator'));
 
 /** 'Chen Wei' gives 'CW'. A Chinese name gives its first two characters. */
 export function getInitials(name) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api';
-import { toggleItem } from '../../utils';
+import { joinNames, toggleItem } from '../../utils';
 import { describeByName, RecordPickerSheet } from '../sheets/RecordPickerSheet';
 import { useSheet } from '../sheets/useSheet';
 import { usePreselection } from './ChoiceFields';
@@ -53,7 +53,7 @@ export function RecordField({
     const knownRecords = [...query.items, ...pickedRecords, ...initialRecords];
     const records = selectedIds.map((id) => knownRecords.find((record) => record?.id === id));
     return records.every(Boolean)
-      ? records.map((record) => describeRecord(record).title).join(', ')
+      ? joinNames(records.map((record) => describeRecord(record).title))
       : t('form.selectedCount', { count: selectedIds.length });
   }
 

@@ -1,6 +1,6 @@
 import { STYLES_BY_PROCESS_TYPE } from '../../components/processTypes';
 import { Route } from '../../routes';
-import { formatDay, formatMoney } from '../../utils';
+import { formatDay, formatMoney, joinNames } from '../../utils';
 
 const STYLES_BY_KIND = {
   created: { icon: 'storefront-outline', tone: 'primary' },
@@ -37,7 +37,7 @@ const ROUTES_BY_SOURCE = { order: Route.OrderDetail, process: Route.ProcessDetai
 
 function describeDetail({ source, kind, subject, params }, t) {
   if (kind === 'edited') {
-    return params.fields.map((field) => t(`fields.${field}`)).join(t('listSeparator'));
+    return joinNames(params.fields.map((field) => t(`fields.${field}`)));
   }
   if (kind === 'transferred') {
     return t('activity.previousOwner', { name: params.previousOwnerName });

@@ -2,10 +2,7 @@ import { countDaysUntil, formatShortDate } from '../../utils';
 
 const RECENT_DAY_COUNT = 60;
 
-export const describeTermDays = (termDays, t) =>
-  termDays > 0 ? t('credit.termDays', { count: termDays }) : t('credit.dueOnInvoice');
-
-/** 'ordered today', 'ordered 9 days ago', and the date once the dealer has gone quiet. */
+/** 'ordered today', 'ordered 9 days ago', or the date after RECENT_DAY_COUNT days. */
 export function describeLastOrder({ lastOrderAt }, t) {
   if (!lastOrderAt) {
     return t('lastOrder.never');

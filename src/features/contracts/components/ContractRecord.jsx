@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DealerLink } from '../../../components/DealerLinks';
 import { describeProducts } from '../../../components/describeProducts';
 import { OrderStatusBadge, ProcessStateBadge } from '../../../components/StatusBadges';
 import {
@@ -6,7 +7,6 @@ import {
   Card,
   Headline,
   KeyValue,
-  Link,
   ListRow,
   Note,
   Row,
@@ -42,10 +42,9 @@ function LinkedOrderRow({ order, onPress }) {
   );
 }
 
-export function ContractRecord({ contract, hasLinks = true }) {
+export function ContractRecord({ contract, isInScope }) {
   const { t } = useTranslation('contracts');
-  const linkTo = useRouteLink();
-  const linkToRecord = (route, id) => (hasLinks ? linkTo(route, { id }) : undefined);
+  const linkTo = useRouteLink({ isInScope });
   const difference = describeDifference(contract.difference, t);
 
   return (
@@ -57,10 +56,7 @@ export function ContractRecord({ contract, hasLinks = true }) {
             value={formatMoney(contract.amount)}
             badge={<ProcessStateBadge state={contract.state} />}
           />
-          <Link
-            label={contract.dealerName}
-            onPress={linkToRecord(Route.DealerDetail, contract.dealerId)}
-          />
+          <DealerLink record={contract} isInScope={isInScope} />
         </Stack>
         <Stack gap="sm">
           <KeyValue label={t('ordersTotal')} amount={formatMoney(contract.ordersTotal)} />
@@ -85,7 +81,7 @@ export function ContractRecord({ contract, hasLinks = true }) {
             <LinkedOrderRow
               key={order.id}
               order={order}
-              onPress={linkToRecord(Route.OrderDetail, order.id)}
+              onPress={linkTo(Route.OrderDetail, { id: order.id })}
             />
           ))}
         </Card>
@@ -95,5 +91,5 @@ export function ContractRecord({ contract, hasLinks = true }) {
 }
 
 export function ContractRecordView({ process, record }) {
-  return <ContractRecord contract={record} hasLinks={process.isRecordInScope} />;
+  return <ContractRecord contract={record} isInScope={process.isRecordInScope} />;
 }

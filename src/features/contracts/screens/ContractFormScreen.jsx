@@ -15,7 +15,7 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { choiceRule, listRule, moneyRule, reasonRule, textRule } from '../../../utils';
+import { choiceRule, joinNames, listRule, moneyRule, reasonRule, textRule } from '../../../utils';
 import { AmountField } from '../components/AmountField';
 import { LinkedOrdersField } from '../components/LinkedOrdersField';
 import { useContractFormQuery, useContractQuoteQuery, useSubmitContract } from '../hooks';
@@ -67,7 +67,7 @@ function ContractForm({ formData, onSaved }) {
       {unavailableOrderNumbers.length > 0 && (
         <Callout
           tone="warning"
-          message={t('ordersUnavailable', { numbers: unavailableOrderNumbers.join(', ') })}
+          message={t('ordersUnavailable', { numbers: joinNames(unavailableOrderNumbers) })}
         />
       )}
       <Card gap="lg">

@@ -54,7 +54,7 @@ export function ReassignCustomerSheet({ sheet, customer }) {
         label={t('reassignTo')}
         options={[
           { value: 'ownerId', label: t('salesperson') },
-          { value: 'dealerId', label: t('dealerPicker.label') },
+          { value: 'dealerId', label: t('dealer') },
         ]}
       />
       <HolderField />

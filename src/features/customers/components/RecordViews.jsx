@@ -76,7 +76,7 @@ export function RegistrationRecordView({ process, record }) {
         <Divider bold />
         <CustomerFacts customer={customer}>
           {process.dealerId && !isDealerUser ? (
-            <KeyValue label={t('dealerPicker.label')} value={process.dealerName} />
+            <KeyValue label={t('dealer')} value={process.dealerName} />
           ) : null}
         </CustomerFacts>
       </Card>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DealerKeyValue } from '../../../components/DealerLinks';
 import { Card, DetailScreen, Divider, KeyValue, MenuSheet, useSheet } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -27,13 +28,7 @@ function CustomerBody({ customer }) {
         <Divider bold />
         <CustomerFacts customer={customer}>
           {isStaff && <KeyValue label={t('salesperson')} value={customer.ownerName} />}
-          {isStaff && customer.dealerId ? (
-            <KeyValue
-              label={t('dealerPicker.label')}
-              value={customer.dealerName}
-              onPress={linkTo(Route.DealerDetail, { id: customer.dealerId })}
-            />
-          ) : null}
+          {customer.dealerId ? <DealerKeyValue record={customer} /> : null}
         </CustomerFacts>
       </Card>
       <CustomerGuidance customer={customer} />

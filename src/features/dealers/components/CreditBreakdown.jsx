@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { describeTermDays } from '../../../components/describeTermDays';
 import { Badge, Card, Headline, KeyValue, Meter, Stack } from '../../../design-system';
 import { compareMoney, formatMoney, isPositiveMoney } from '../../../utils';
-import { describeTermDays } from '../dealerContent';
 
 const TONES_BY_DEBT = { overdue: 'error', notYetDue: 'primary', notInvoiced: 'primaryMuted' };
 
@@ -21,7 +21,7 @@ export function CreditBreakdown({ credit }) {
         label={t('credit.available')}
         value={formatMoney(credit.available)}
         tone={chooseBalanceTone(credit.available)}
-        badge={<Badge label={describeTermDays(credit.termDays, t)} />}
+        badge={<Badge label={describeTermDays(credit.termDays)} />}
       />
       <Meter segments={debts} total={credit.creditLimit} />
       <Stack gap="sm">

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { DealerLink } from '../../../components/DealerLinks';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
-import { Card, Headline, Link, Note, Text } from '../../../design-system';
-import { useRouteLink } from '../../../hooks';
-import { Route } from '../../../routes';
+import { Card, Headline, Note, Text } from '../../../design-system';
 import { formatMoney } from '../../../utils';
 import { LimitOutcome } from './LimitOutcome';
 import { TermComparison } from './TermComparison';
 
 export function TermChangeRecordView({ process, record }) {
   const { t } = useTranslation('dealers');
-  const linkTo = useRouteLink();
-  const openDealer = linkTo(Route.DealerDetail, { id: process.dealerId });
+
   return (
     <>
       <Card>
@@ -19,10 +17,7 @@ export function TermChangeRecordView({ process, record }) {
           value={formatMoney(record.creditLimit)}
           badge={<ProcessStateBadge state={process.state} />}
         />
-        <Link
-          label={process.dealerName}
-          onPress={process.isRecordInScope ? openDealer : undefined}
-        />
+        <DealerLink record={process} isInScope={process.isRecordInScope} />
         <TermComparison change={record} />
         <Note text={record.reason} />
       </Card>

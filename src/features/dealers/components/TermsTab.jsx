@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeTermDays } from '../../../components/describeTermDays';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import {
   ActionBar,
@@ -19,7 +20,6 @@ import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
 import { TermComparison } from './TermComparison';
 import { useTermChangeList } from '../hooks';
-import { describeTermDays } from '../dealerContent';
 
 function TermChangeCard({ change, onPress }) {
   const { t } = useTranslation('dealers');
@@ -51,7 +51,7 @@ function CurrentTerms({ credit }) {
     <HeadlineCard
       label={t('credit.limit')}
       value={formatMoney(credit.creditLimit)}
-      badge={<Badge label={describeTermDays(credit.termDays, t)} tone="onGradient" />}
+      badge={<Badge label={describeTermDays(credit.termDays)} tone="onGradient" />}
       figures={[
         { label: t('credit.outstanding'), value: formatMoney(credit.outstanding) },
         { label: t('credit.available'), value: formatMoney(credit.available) },

@@ -50,7 +50,7 @@ function StaffDealerScreen({ route }) {
 
   return (
     <Screen
-      title={dealer && (!isOverview || isNameHidden) ? dealer.name : t('dealerPicker.label')}
+      title={dealer && (!isOverview || isNameHidden) ? dealer.name : t('dealer')}
       actions={[
         hasMenu && { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open },
       ]}

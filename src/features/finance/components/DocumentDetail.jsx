@@ -8,22 +8,7 @@ import {
   ReasonSheet,
   useSheet,
 } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
-import { Route } from '../../../routes';
 import { formatDateTime, joinParts } from '../../../utils';
-
-/** A link to the dealer of `record`, for staff. */
-export function DealerLink({ record }) {
-  const { t } = useTranslation('finance');
-  const linkTo = useRouteLink();
-  return useIsDealerUser() ? null : (
-    <KeyValue
-      label={t('dealer')}
-      value={record.dealerName}
-      onPress={linkTo(Route.DealerDetail, { id: record.dealerId })}
-    />
-  );
-}
 
 export function RecordedBy({ document }) {
   const { t } = useTranslation('finance');

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { DealerKeyValue } from '../../../components/DealerLinks';
 import { Card, Divider, Headline, KeyValue, ListRow, Section } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDate, formatMoney, isPositiveMoney } from '../../../utils';
-import { DealerLink, DocumentDetail, RecordedBy } from '../components/DocumentDetail';
+import { DocumentDetail, RecordedBy } from '../components/DocumentDetail';
 import { PaymentBadge } from '../components/StateBadges';
 import { useInvoiceQuery, useVoidInvoice } from '../hooks';
 import { describeShipment } from '../shipmentContent';
@@ -48,7 +49,7 @@ export function InvoiceDetailScreen({ route }) {
         <>
           <AmountCard invoice={invoice} />
           <Card>
-            <DealerLink record={invoice} />
+            <DealerKeyValue record={invoice} />
             <KeyValue label={t('invoice.date')} value={formatDate(invoice.date)} />
             <KeyValue label={t('invoice.dueDate')} value={formatDate(invoice.dueDate)} />
             <RecordedBy document={invoice} />

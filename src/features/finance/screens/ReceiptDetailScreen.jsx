@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { DealerKeyValue } from '../../../components/DealerLinks';
 import { Badge, Callout, Card, Headline, KeyValue } from '../../../design-system';
 import { formatDate, formatMoney } from '../../../utils';
-import { DealerLink, DocumentDetail, RecordedBy } from '../components/DocumentDetail';
+import { DocumentDetail, RecordedBy } from '../components/DocumentDetail';
 import { useReceiptQuery, useVoidReceipt } from '../hooks';
 
 export function ReceiptDetailScreen({ route }) {
@@ -24,7 +25,7 @@ export function ReceiptDetailScreen({ route }) {
                 />
               }
             />
-            <DealerLink record={receipt} />
+            <DealerKeyValue record={receipt} />
             <KeyValue label={t('receipt.date')} value={formatDate(receipt.date)} />
             <KeyValue label={t('receipt.method')} value={t(`methods.${receipt.method}`)} />
             <RecordedBy document={receipt} />

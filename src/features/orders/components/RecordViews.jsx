@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DealerLink } from '../../../components/DealerLinks';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import {
   Card,
@@ -9,9 +10,9 @@ import {
   Note,
   Stack,
 } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatMoney } from '../../../utils';
+import { formatMoney, joinNames } from '../../../utils';
 import { ChangedLineRows } from './ChangedLineRows';
 import { CreditProjectionCard } from './CreditProjectionCard';
 import { DeliveryCard } from './DeliveryCard';
@@ -20,20 +21,14 @@ import { OrderLineRow } from './OrderLineRow';
 const NAMED_PRODUCT_COUNT = 3;
 
 function RevisionHeadline({ process, record, label, value, children }) {
-  const linkTo = useRouteLink();
-  const isDealerUser = useIsDealerUser();
-  const linkInScope = (route, id) => (process.isRecordInScope ? linkTo(route, { id }) : undefined);
+  const isInScope = process.isRecordInScope;
+  const linkTo = useRouteLink({ isInScope });
   return (
     <Card>
       <Stack gap="xs">
         <Headline label={label} value={value} badge={<ProcessStateBadge state={process.state} />} />
-        {!isDealerUser && (
-          <Link
-            label={process.dealerName}
-            onPress={linkInScope(Route.DealerDetail, record.dealerId)}
-          />
-        )}
-        <Link label={record.no} onPress={linkInScope(Route.OrderDetail, record.orderId)} />
+        <DealerLink record={process} isInScope={isInScope} />
+        <Link label={record.no} onPress={linkTo(Route.OrderDetail, { id: record.orderId })} />
       </Stack>
       {children}
       <Note text={record.reason} />
@@ -63,7 +58,7 @@ export function OverLimitRecordView(props) {
       <RevisionCredit {...props} afterLabel={t('withThisOrder')} />
       <ExpandableCard
         title={t('productCount', { count: record.newLines.length })}
-        subtitle={names.join(t('listSeparator'))}
+        subtitle={joinNames(names)}
       >
         {record.newLines.map((line) => (
           <OrderLineRow key={line.productId} line={line} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DealerLink } from '../../../components/DealerLinks';
 import { OrderStatusBadge } from '../../../components/StatusBadges';
 import {
   Callout,
@@ -10,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDateTime, formatMoney } from '../../../utils';
 import { DeliveryCard } from '../components/DeliveryCard';
@@ -35,7 +36,7 @@ function LatestReviewCallout({ event }) {
   return tone ? (
     <Callout tone={tone} message={t(`reviewNotices.${event.kind}`, { name: event.userName })}>
       <Link
-        label={t('openReview')}
+        label={t('reviewCallout.open')}
         tone={tone}
         onPress={linkTo(Route.ProcessDetail, { id: event.processId })}
       />
@@ -46,7 +47,7 @@ function LatestReviewCallout({ event }) {
 function OrderBody({ order }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
-  const isStaff = !useIsDealerUser();
+
   return (
     <>
       <Card>
@@ -56,12 +57,7 @@ function OrderBody({ order }) {
             value={formatMoney(order.total)}
             badge={<OrderStatusBadge order={order} />}
           />
-          {isStaff && (
-            <Link
-              label={order.dealerName}
-              onPress={linkTo(Route.DealerDetail, { id: order.dealerId })}
-            />
-          )}
+          <DealerLink record={order} />
           <Text variant="caption" tone="secondary">
             {t('createdAt', { time: formatDateTime(order.createdAt) })}
           </Text>

@@ -13,7 +13,7 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { choiceRule, getToday, shiftDate, textRule } from '../../../utils';
+import { choiceRule, getToday, joinNames, shiftDate, textRule } from '../../../utils';
 import { DeliveryFields } from '../components/DeliveryFields';
 import { LinesEditor } from '../components/LinesEditor';
 import { OverLimitCallout, QuoteSummary } from '../components/QuoteSummary';
@@ -51,7 +51,7 @@ function FormNotices({ credit, unavailableProductNames }) {
         <Callout
           tone="warning"
           title={t('noLongerOnOffer')}
-          message={unavailableProductNames.join(t('listSeparator'))}
+          message={joinNames(unavailableProductNames)}
         />
       )}
     </>

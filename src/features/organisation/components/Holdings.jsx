@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
+import { joinNames } from '../../../utils';
 
 const STYLES_BY_HOLDING = {
   dealers: { icon: 'storefront-outline', tone: 'primary' },
@@ -15,7 +16,7 @@ export function Holdings({ holdings }) {
   const { t } = useTranslation('organisation');
 
   function describeNames({ count, names }) {
-    const name = names.join(', ');
+    const name = joinNames(names);
     return count > names.length
       ? t('holdings.andMore', { name, count: count - names.length })
       : name;

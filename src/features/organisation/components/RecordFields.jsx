@@ -1,7 +1,7 @@
 /** The pickers of this feature's records. Each takes RecordField's props. */
 import { useTranslation } from 'react-i18next';
 import { RecordField } from '../../../design-system';
-import { joinParts } from '../../../utils';
+import { joinNames, joinParts } from '../../../utils';
 import { CRM_DEPARTMENT_SOURCE, DEPARTMENT_SOURCE, USER_SOURCE } from '../hooks';
 
 /** RecordField's `initialRecords` for a prefilled link. */
@@ -18,7 +18,7 @@ export function StaffField(props) {
       describeRecord={(user) => ({
         avatarName: user.name,
         title: user.name,
-        subtitle: joinParts(user.roleNames?.join(', '), user.deptName),
+        subtitle: joinParts(joinNames(user.roleNames ?? []), user.deptName),
       })}
       isOptional
       {...props}

@@ -5,7 +5,7 @@ import { ROLE_SOURCE } from '../../../components/RolePicker';
 import { PagedList, RecordCard } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { joinParts } from '../../../utils';
+import { joinNames, joinParts } from '../../../utils';
 import { useUserList } from '../hooks';
 import { SIDES } from '../userForm';
 import { getAvatarTone, SideBadge, StatusBadge } from './UserBadges';
@@ -42,7 +42,7 @@ export function UserList({ initialRole = null }) {
       title={user.name}
       badge={user.status === 'active' ? <SideBadge user={user} /> : <StatusBadge user={user} />}
       subtitle={joinParts(
-        user.roleNames.join(', ') || t('users.noRole'),
+        joinNames(user.roleNames) || t('users.noRole'),
         user.dealerName ?? user.deptName,
       )}
       onPress={linkTo(Route.UserDetail, { id: user.id })}

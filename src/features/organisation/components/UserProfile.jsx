@@ -3,7 +3,7 @@ import { PersonCard } from '../../../components/PersonCard';
 import { Callout, Card, KeyValue, ListRow, Section } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { createCallHandler, formatDate } from '../../../utils';
+import { createCallHandler, formatDate, joinNames } from '../../../utils';
 import { getAvatarTone, SideBadge, StatusBadge } from './UserBadges';
 
 export function PasswordNotice({ user }) {
@@ -39,7 +39,7 @@ export function UserProfile({ user }) {
         onPress={createCallHandler(user.mobile)}
         actionIcon="phone-outline"
       />
-      <KeyValue label={t('rolePicker.label')} value={user.roleNames.join(', ')} />
+      <KeyValue label={t('rolePicker.label')} value={joinNames(user.roleNames)} />
       {user.side === 'dealer' ? (
         <KeyValue
           label={t('users.linkedDealer')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { DealerLink } from '../../../components/DealerLinks';
 import { Card, Headline, KeyValue, Link, Note, Stack, Text } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { formatDate, formatMoney } from '../../../utils';
+import { formatDate, formatMoney, joinParts } from '../../../utils';
 import { describeDiscount } from '../priceContent';
 import { QuotaMeter } from './QuotaMeter';
 
@@ -10,11 +11,8 @@ const QUOTA_METER_STATUSES = ['inForce', 'usedUp', 'expired', 'revoked'];
 
 /** The price, its discount, links to its product and dealer, and the reason for it. */
 export function PriceHeadlineCard({ price, label, badge }) {
-  const linkTo = useRouteLink();
-  const isDealerUser = useIsDealerUser();
-  const { dealerId, productId } = price;
-  const linkInScope = (route, params) =>
-    price.isDealerInScope ? linkTo(route, params) : undefined;
+  const { dealerId, productId, isDealerInScope: isInScope } = price;
+  const linkTo = useRouteLink({ isInScope });
   return (
     <Card>
       <Stack gap="none">
@@ -24,15 +22,10 @@ export function PriceHeadlineCard({ price, label, badge }) {
         </Text>
       </Stack>
       <Link
-        label={`${price.productName} · ${price.productCode}`}
-        onPress={linkInScope(Route.DealerProductDetail, { dealerId, productId })}
+        label={joinParts(price.productName, price.productCode)}
+        onPress={linkTo(Route.DealerProductDetail, { dealerId, productId })}
       />
-      {!isDealerUser && (
-        <Link
-          label={price.dealerName}
-          onPress={linkInScope(Route.DealerDetail, { id: dealerId })}
-        />
-      )}
+      <DealerLink record={price} isInScope={isInScope} icon="storefront-outline" />
       <Note text={price.reason} />
     </Card>
   );

@@ -16,7 +16,7 @@ function ProcessBody({ process }) {
       {process.state === 'rejected' && (
         <Callout
           tone="error"
-          title={t('rejectedBy', { name: lastStep.userName })}
+          title={t('reviewCallout.rejected', { name: lastStep.userName })}
           message={lastStep.comment}
         />
       )}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DealerKeyValue } from '../../../components/DealerLinks';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney } from '../../../utils';
 import { describeGoods, isDeclined } from '../returnContent';
@@ -20,13 +21,11 @@ function getAmountLabelKey(record) {
 export function ReturnSummary({
   record,
   badge = <ReturnStateBadge state={record.state} />,
-  isInScope = true,
+  isInScope,
   children,
 }) {
   const { t } = useTranslation('returns');
-  const linkTo = useRouteLink();
-  const isStaff = !useIsDealerUser();
-  const linkInScope = (route, id) => (isInScope ? linkTo(route, { id }) : undefined);
+  const linkTo = useRouteLink({ isInScope });
 
   return (
     <Card gap="lg">
@@ -58,15 +57,9 @@ export function ReturnSummary({
         <KeyValue
           label={t('order')}
           value={record.orderNo}
-          onPress={linkInScope(Route.OrderDetail, record.orderId)}
+          onPress={linkTo(Route.OrderDetail, { id: record.orderId })}
         />
-        {isStaff && (
-          <KeyValue
-            label={t('dealer')}
-            value={record.dealerName}
-            onPress={linkInScope(Route.DealerDetail, record.dealerId)}
-          />
-        )}
+        <DealerKeyValue record={record} isInScope={isInScope} />
         {children}
       </Stack>
       <Note text={record.reason} />

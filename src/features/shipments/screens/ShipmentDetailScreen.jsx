@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DealerKeyValue } from '../../../components/DealerLinks';
 import {
   Card,
   DetailScreen,
@@ -9,7 +10,7 @@ import {
   Section,
   useSheet,
 } from '../../../design-system';
-import { useIsDealerUser, useRouteLink } from '../../../hooks';
+import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatMoney, formatWeekdayDate, groupDigits, joinParts } from '../../../utils';
 import { LogisticsTimeline } from '../components/LogisticsTimeline';
@@ -20,7 +21,7 @@ import { useShipmentQuery, useVoidShipment } from '../hooks';
 function OrderFactsCard({ shipment }) {
   const { t } = useTranslation('shipments');
   const linkTo = useRouteLink();
-  const isStaff = !useIsDealerUser();
+
   return (
     <Card gap="lg">
       <KeyValue
@@ -28,13 +29,7 @@ function OrderFactsCard({ shipment }) {
         value={shipment.orderNo}
         onPress={linkTo(Route.OrderDetail, { id: shipment.orderId })}
       />
-      {isStaff && (
-        <KeyValue
-          label={t('dealer')}
-          value={shipment.dealerName}
-          onPress={linkTo(Route.DealerDetail, { id: shipment.dealerId })}
-        />
-      )}
+      <DealerKeyValue record={shipment} />
       <KeyValue label={t('deliverTo')} value={shipment.deliveryAddress} />
       <KeyValue label={t('requestedDate')} value={formatWeekdayDate(shipment.requestedDate)} />
       <KeyValue label={t('value')} amount={formatMoney(shipment.amount)} />

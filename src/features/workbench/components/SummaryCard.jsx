@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeTermDays } from '../../../components/describeTermDays';
 import { Badge, Callout, HeadlineCard } from '../../../design-system';
 import {
   compareMoney,
@@ -21,7 +22,7 @@ function listBalanceFigures({ outstanding, overdue }, t) {
 function CreditSummary({ credit }) {
   const { t } = useTranslation('workbench');
   const isOverLimit = compareMoney(credit.available, '0') < 0;
-  const terms = credit.termDays > 0 ? t('termDays', { count: credit.termDays }) : t('noTerms');
+  const terms = describeTermDays(credit.termDays);
   return (
     <>
       <HeadlineCard
