@@ -15,7 +15,10 @@ export const listApplications = (params) => http.get('/applications', params);
 /** @returns {Promise<Schemas['ApplicationOutput']>} */
 export const getApplication = (id) => http.get(`/applications/${id}`);
 
-/** @param {{id: string} & Schemas['ApplicationPatch']} variables */
+/**
+ * @param {{id: string} & Schemas['ApplicationPatch']} variables
+ * @returns {Promise<Schemas['ApplicationOutput']>}
+ */
 export const updateApplication = ({ id, ...patch }) => http.patch(`/applications/${id}`, patch);
 
 /**
@@ -25,7 +28,10 @@ export const updateApplication = ({ id, ...patch }) => http.patch(`/applications
 export const approveApplication = ({ id, ...body }, options) =>
   http.post(`/applications/${id}/approve`, body, options);
 
-/** @param {{id: string} & Schemas['ApplicationRejectionInput']} variables */
+/**
+ * @param {{id: string} & Schemas['ApplicationRejectionInput']} variables
+ * @returns {Promise<Schemas['ApplicationOutput']>}
+ */
 export const rejectApplication = ({ id, ...body }, options) =>
   http.post(`/applications/${id}/reject`, body, options);
 

@@ -5,8 +5,14 @@ import { createSaveRequest, http } from '../../api';
 /** @returns {Promise<Schemas['ProductOutput']>} */
 export const getProduct = (id) => http.get(`/products/${id}`);
 
-/** @type {(variables: Schemas['ProductInput'] | Schemas['ProductPatch'], options: object) => Promise<Schemas['ProductOutput']>} */
+/**
+ * @param {Schemas['ProductInput'] | ({id: string} & Schemas['ProductPatch'])} variables
+ * @returns {Promise<Schemas['ProductOutput']>}
+ */
 export const saveProduct = createSaveRequest('/products');
 
-/** @type {(variables: Schemas['ProductLinePatch'], options: object) => Promise<Schemas['ProductLineOutput']>} */
+/**
+ * @param {Schemas['ProductLineInput'] | ({id: string} & Schemas['ProductLinePatch'])} variables
+ * @returns {Promise<Schemas['ProductLineOutput']>}
+ */
 export const saveProductLine = createSaveRequest('/product-lines');

@@ -23,7 +23,10 @@ export function saveCustomer({ id, processType, comment, ...fields }, options) {
 
 export const deleteCustomer = (id) => http.delete(`/customers/${id}`);
 
-/** @param {Schemas['CustomerReassignInput'] & {id: string}} assignment */
+/**
+ * @param {{id: string} & Schemas['CustomerReassignInput']} variables
+ * @returns {Promise<Schemas['CustomerOutput']>}
+ */
 export const reassignCustomer = ({ id, ...body }, options) =>
   http.post(`/customers/${id}/reassign`, body, options);
 

@@ -19,15 +19,23 @@ export const listAuthorisations = (params) => http.get('/authorisations', params
 /** @returns {Promise<Schemas['ExpiryPage']>} */
 export const listExpiries = (params) => http.get('/expiries', params);
 
-/** @param {Schemas['AuthorisationBatchInput']} body */
+/**
+ * @param {Schemas['AuthorisationBatchInput']} body
+ * @returns {Promise<Schemas['AuthorisationOutput'][]>}
+ */
 export const authoriseLines = (body, options) => http.post('/authorisations/batch', body, options);
 
-/** @param {Schemas['RenewalInput']} body */
+/**
+ * @param {Schemas['RenewalInput']} body
+ * @returns {Promise<Schemas['AuthorisationOutput'][]>}
+ */
 export const renewLines = (body, options) => http.post('/authorisations/renew', body, options);
 
+/** @param {{id: string} & Schemas['AuthorisationRevocationInput']} variables */
 export const revokeLine = ({ id, reason }, options) =>
   http.post(`/authorisations/${id}/revoke`, { reason }, options);
 
+/** @param {{dealerId: string, productId: string} & Schemas['ExclusionInput']} variables */
 export const excludeProduct = ({ reason, ...ids }, options) =>
   http.post(`${getProductPath(ids)}/exclude`, { reason }, options);
 

@@ -17,23 +17,50 @@ export const listTermChanges = (params) => http.get('/payment-terms', params);
 /** @returns {Promise<Schemas['LimitPreviewOutput']>} */
 export const previewLimit = (params) => http.get('/payment-terms/preview', params);
 
-/** @param {Schemas['TermChangeInput']} body */
+/**
+ * @param {Schemas['TermChangeInput']} body
+ * @returns {Promise<Schemas['TermChangeOutput']>}
+ */
 export const requestTermChange = (body, options) => http.post('/payment-terms', body, options);
 
-/** @param {Schemas['DealerInput']} body */
+/**
+ * @param {Schemas['DealerInput']} body
+ * @returns {Promise<Schemas['DealerOutput']>}
+ */
 export const createDealer = (body, options) => http.post('/dealers', body, options);
 
-/** @param {{id: string} & Schemas['DealerUpdate']} variables */
+/**
+ * @param {{id: string} & Schemas['DealerUpdate']} variables
+ * @returns {Promise<Schemas['DealerOutput']>}
+ */
 export const updateDealer = ({ id, ...body }) => http.patch(`/dealers/${id}`, body);
 
-const createDealerAction =
-  (action) =>
-  ({ id, ...body }, options) =>
-    http.post(`/dealers/${id}/${action}`, body, options);
+/**
+ * @param {{id: string} & Schemas['SuspensionInput']} variables
+ * @returns {Promise<Schemas['DealerOutput']>}
+ */
+export const suspendDealer = ({ id, ...body }, options) =>
+  http.post(`/dealers/${id}/suspend`, body, options);
 
-export const suspendDealer = createDealerAction('suspend');
-export const resumeDealer = createDealerAction('resume');
-export const transferDealer = createDealerAction('transfer');
-export const addNote = createDealerAction('notes');
+/**
+ * @param {{id: string} & Schemas['SuspensionInput']} variables
+ * @returns {Promise<Schemas['DealerOutput']>}
+ */
+export const resumeDealer = ({ id, ...body }, options) =>
+  http.post(`/dealers/${id}/resume`, body, options);
+
+/**
+ * @param {{id: string} & Schemas['DealerTransferInput']} variables
+ * @returns {Promise<Schemas['DealerOutput']>}
+ */
+export const transferDealer = ({ id, ...body }, options) =>
+  http.post(`/dealers/${id}/transfer`, body, options);
+
+/**
+ * @param {{id: string} & Schemas['DealerNoteInput']} variables
+ * @returns {Promise<Schemas['DealerNoteOutput']>}
+ */
+export const addNote = ({ id, ...body }, options) =>
+  http.post(`/dealers/${id}/notes`, body, options);
 
 export const deleteNote = ({ id, noteId }) => http.delete(`/dealers/${id}/notes/${noteId}`);

@@ -20,22 +20,37 @@ export const quoteChange = (orderId, newLines) =>
 
 /**
  * Submits a new order, or with `id` an existing draft.
+ * @param {Schemas['OrderInput'] | ({id: string} & Schemas['SubmitInput'])} variables
  * @returns {Promise<Schemas['OrderOutput']>}
  */
 export const submitOrder = ({ id, ...body }, options) =>
   http.post(id ? `/orders/${id}/submit` : '/orders', body, options);
 
-/** @returns {Promise<Schemas['OrderOutput']>} */
+/**
+ * @param {Schemas['OrderInput'] | ({id: string} & Schemas['DraftPatch'])} variables
+ * @returns {Promise<Schemas['OrderOutput']>}
+ */
 export const saveDraft = ({ id, ...body }, options) =>
   id
     ? http.patch(`/orders/${id}`, body)
     : http.post('/orders', { ...body, isDraft: true }, options);
 
+/**
+ * @param {{id: string} & Schemas['CancelInput']} variables
+ * @returns {Promise<Schemas['OrderOutput']>}
+ */
 export const cancelOrder = ({ id, ...body }, options) =>
   http.post(`/orders/${id}/cancel`, body, options);
 
+/**
+ * @param {{id: string} & Schemas['ReasonInput']} variables
+ * @returns {Promise<Schemas['OrderOutput']>}
+ */
 export const closeOrder = ({ id, ...body }, options) =>
   http.post(`/orders/${id}/close`, body, options);
 
-/** @param {Schemas['ChangeInput']} body */
+/**
+ * @param {Schemas['ChangeInput']} body
+ * @returns {Promise<Schemas['RevisionOutput']>}
+ */
 export const requestChange = (body, options) => http.post('/order-changes', body, options);

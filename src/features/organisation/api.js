@@ -11,7 +11,10 @@ export const getUser = (id) => http.get(`/users/${id}`);
 /** @returns {Promise<Schemas['HoldingsOutput']>} */
 export const getHoldings = (id) => http.get(`/users/${id}/holdings`);
 
-/** @type {(variables: Schemas['UserInput'] | Schemas['UserPatch'], options: object) => Promise} */
+/**
+ * @param {Schemas['UserInput'] | ({id: string} & Schemas['UserPatch'])} variables
+ * @returns {Promise<Schemas['UserWithPasswordOutput'] | Schemas['UserOutput']>}
+ */
 export const saveUser = createSaveRequest('/users');
 
 /** @returns {Promise<Schemas['UserWithPasswordOutput']>} */
@@ -30,7 +33,10 @@ export const getPermissionCatalog = () => http.get('/permissions');
 /** @returns {Promise<Schemas['RoleOutput']>} */
 export const getRole = (id) => http.get(`/roles/${id}`);
 
-/** @type {(variables: Schemas['RoleInput'], options: object) => Promise<Schemas['RoleOutput']>} */
+/**
+ * @param {Schemas['RoleInput'] | ({id: string} & Schemas['RolePatch'])} variables
+ * @returns {Promise<Schemas['RoleOutput']>}
+ */
 export const saveRole = createSaveRequest('/roles');
 
 export const deleteRole = (id) => http.delete(`/roles/${id}`);
@@ -38,7 +44,10 @@ export const deleteRole = (id) => http.delete(`/roles/${id}`);
 /** @returns {Promise<Schemas['Page_DepartmentOutput_']>} */
 export const listDepartments = (params) => http.get('/departments', params);
 
-/** @type {(variables: Schemas['DepartmentPatch'], options: object) => Promise} */
+/**
+ * @param {Schemas['DepartmentInput'] | ({id: string} & Schemas['DepartmentPatch'])} variables
+ * @returns {Promise<Schemas['DepartmentOutput']>}
+ */
 export const saveDepartment = createSaveRequest('/departments');
 
 /** @returns {Promise<Schemas['Page_CrmDepartmentOutput_']>} */
@@ -53,5 +62,8 @@ export async function listAllCrmDepartments(cursor) {
 /** @returns {Promise<Schemas['CrmDepartmentOutput']>} */
 export const getCrmDepartment = (id) => http.get(`/crm-departments/${id}`);
 
-/** @type {(variables: Schemas['CrmDepartmentInput'], options: object) => Promise} */
+/**
+ * @param {Schemas['CrmDepartmentInput'] | ({id: string} & Schemas['CrmDepartmentPatch'])} variables
+ * @returns {Promise<Schemas['CrmDepartmentOutput']>}
+ */
 export const saveCrmDepartment = createSaveRequest('/crm-departments');

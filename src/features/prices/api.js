@@ -21,6 +21,9 @@ export const previewPrice = (params) => http.get('/price-requests/preview', para
  */
 export const requestPrice = (body, options) => http.post('/price-requests', body, options);
 
-/** @returns {Promise<Schemas['PriceOutput']>} */
+/**
+ * @param {{id: string} & Schemas['RevocationInput']} variables
+ * @returns {Promise<Schemas['PriceOutput']>}
+ */
 export const revokePrice = ({ id, reason }, options) =>
   http.post(`/price-requests/${id}/revoke`, { reason }, options);

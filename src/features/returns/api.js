@@ -20,9 +20,17 @@ export const getReturnForm = (params) => http.get('/returns/form', params);
  */
 export const requestReturn = (body, options) => http.post('/returns', body, options);
 
+/**
+ * @param {{id: string} & Schemas['GoodsReceivedInput']} variables
+ * @returns {Promise<Schemas['ReturnOutput']>}
+ */
 export const receiveReturn = ({ id, ...body }, options) =>
   http.post(`/returns/${id}/receive`, body, options);
 
+/**
+ * @param {{id: string} & Schemas['ReasonInput']} variables
+ * @returns {Promise<Schemas['ReturnOutput']>}
+ */
 export const cancelReturn = ({ id, ...body }, options) =>
   http.post(`/returns/${id}/cancel`, body, options);
 

@@ -20,11 +20,20 @@ export const getShipmentForm = (orderId) => http.get('/shipments/form', { orderI
  */
 export const createShipment = (body, options) => http.post('/shipments', body, options);
 
+/**
+ * @param {{id: string} & Schemas['LogisticsEventInput']} variables
+ * @returns {Promise<Schemas['ShipmentOutput']>}
+ */
 export const addLogisticsEvent = ({ id, ...body }, options) =>
   http.post(`/shipments/${id}/events`, body, options);
 
+/** @returns {Promise<Schemas['ShipmentOutput']>} */
 export const deliverShipment = ({ id }, options) =>
   http.post(`/shipments/${id}/deliver`, undefined, options);
 
+/**
+ * @param {{id: string} & Schemas['ReasonInput']} variables
+ * @returns {Promise<Schemas['ShipmentOutput']>}
+ */
 export const voidShipment = ({ id, ...body }, options) =>
   http.post(`/shipments/${id}/void`, body, options);

@@ -1,4 +1,6 @@
 import { http } from '../../api';
 
-/** @returns {Promise<import('../../api/schema').components['schemas']['WorkbenchOutput']>} */
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['WorkbenchOutput']>} */
 export const getWorkbench = () => http.get('/workbench');
