@@ -1,6 +1,5 @@
 // A list and a form of made-up parts, for the tests of the shared components.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import * as yup from 'yup';
 import { http, usePagedQuery, useWrite } from '../../src/api';
 import {
@@ -10,6 +9,7 @@ import {
   RecordCard,
   Screen,
   TextField,
+  useSearch,
   useValidatedForm,
 } from '../../src/design-system';
 import { moneyRule, textRule } from '../../src/utils';
@@ -24,13 +24,13 @@ export const useCreatePart = (options) =>
   useWrite((body, writeOptions) => http.post('/parts', body, writeOptions), options);
 
 export function PartList({ onCreate }) {
-  const [search, setSearch] = useState('');
-  const query = usePagedQuery({ ...partSource, params: { search } });
+  const search = useSearch();
+  const query = usePagedQuery({ ...partSource, params: { search: search.value } });
   return (
     <Screen title="Parts">
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch }}
+        search={search}
         create={{ label: 'Add part', onPress: onCreate }}
         renderItem={(part) => <RecordCard title={part.name} />}
       />

@@ -36,6 +36,7 @@ export { ToastHost } from './screen/ToastHost';
 
 export { Detail, DetailScreen, QueryContent } from './data/Detail';
 export { EmptyState } from './data/EmptyState';
+export { createFilterOptions, useSearch } from './data/listControls';
 export { PagedList } from './data/PagedList';
 export { hasVisibleData, StaleDataBanner, useRefreshControl } from './data/QueryStates';
 export { ShowMoreButton } from './data/ShowMoreButton';

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api';
 import { Button } from '../controls/Button';
 import { CheckRow } from '../controls/ToggleRows';
+import { useSearch } from '../data/listControls';
 import { PagedList } from '../data/PagedList';
 import { ActionBar } from '../screen/ActionBar';
 import { Sheet } from './Sheet';
@@ -20,8 +20,8 @@ function RecordPicker({
   onClose,
 }) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const query = usePagedQuery({ ...source, params: { ...source.params, search } });
+  const search = useSearch(searchPlaceholder);
+  const query = usePagedQuery({ ...source, params: { ...source.params, search: search.value } });
 
   function selectRecord(record, isSelected) {
     if (!isMultiple) {
@@ -43,7 +43,7 @@ function RecordPicker({
     <>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: searchPlaceholder }}
+        search={search}
         renderItem={renderRecord}
         empty={empty}
         keyboardDismissMode="on-drag"

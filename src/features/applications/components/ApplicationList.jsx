@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, RecordCard } from '../../../design-system';
+import { PagedList, RecordCard, useSearch } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatRelativeTime, joinParts } from '../../../utils';
@@ -13,9 +13,9 @@ const TONES_BY_STATE = { approved: 'success', rejected: 'error' };
 export function ApplicationList() {
   const { t } = useTranslation('applications');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('searchHint'));
   const [state, setState] = useState(STATES[0]);
-  const query = useApplicationList({ search, state });
+  const query = useApplicationList({ search: search.value, state });
 
   const renderApplication = (application) => (
     <RecordCard
@@ -36,7 +36,7 @@ export function ApplicationList() {
   return (
     <PagedList
       query={query}
-      search={{ value: search, onChange: setSearch, placeholder: t('searchHint') }}
+      search={search}
       filter={{
         options: STATES.map((value) => ({ value, label: t(`filters.${value}`) })),
         value: state,

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
-import { Badge, PagedList, RecordCard, Screen } from '../../../design-system';
+import {
+  Badge,
+  createFilterOptions,
+  PagedList,
+  RecordCard,
+  Screen,
+  useSearch,
+} from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
@@ -36,21 +43,17 @@ function ContractCard({ contract, onPress }) {
 export function ContractListScreen() {
   const { t } = useTranslation('contracts');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('searchHint'));
   const [state, setState] = useState(null);
-  const query = useContractList({ search, state });
-  const stateOptions = STATES.map((value) => ({ value, label: t(`processStates.${value}`) }));
+  const query = useContractList({ search: search.value, state });
+  const stateOptions = createFilterOptions(STATES, (value) => t(`processStates.${value}`));
 
   return (
     <Screen title={t('contracts')}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('searchHint') }}
-        filter={{
-          options: [{ value: null, label: t('all') }, ...stateOptions],
-          value: state,
-          onChange: setState,
-        }}
+        search={search}
+        filter={{ options: stateOptions, value: state, onChange: setState }}
         create={{ label: t('newContract'), onPress: linkTo(Route.ContractForm) }}
         empty={{ icon: 'file-sign', message: t('emptyHint') }}
         renderItem={(contract) => (

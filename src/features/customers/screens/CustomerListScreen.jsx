@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, Screen, Tabs } from '../../../design-system';
+import { createFilterOptions, PagedList, Screen, Tabs, useSearch } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { CustomerCard } from '../components/CustomerCard';
@@ -22,26 +22,26 @@ const STATUSES_BY_TIER = {
 function CustomerList({ tier, dealerId }) {
   const { t } = useTranslation('customers');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('customerPicker.searchHint'));
   const [status, setStatus] = useState(null);
   const isSecondTier = tier === 'secondTier';
-  const query = useCustomerList({ isSecondTier, dealerId, search, ...PARAMS_BY_STATUS[status] });
+  const query = useCustomerList({
+    isSecondTier,
+    dealerId,
+    search: search.value,
+    ...PARAMS_BY_STATUS[status],
+  });
   // Staff add direct customers, and a dealer its second-tier ones.
   const canAdd = useIsDealerUser() === isSecondTier;
-  const statusOptions = STATUSES_BY_TIER[tier].map((value) => ({
-    value,
-    label: t(`statuses.${value}`),
-  }));
+  const statusOptions = createFilterOptions(STATUSES_BY_TIER[tier], (value) =>
+    t(`statuses.${value}`),
+  );
 
   return (
     <PagedList
       query={query}
-      search={{ value: search, onChange: setSearch, placeholder: t('customerPicker.searchHint') }}
-      filter={{
-        options: [{ value: null, label: t('all') }, ...statusOptions],
-        value: status,
-        onChange: setStatus,
-      }}
+      search={search}
+      filter={{ options: statusOptions, value: status, onChange: setStatus }}
       create={{ label: t('addCustomer'), onPress: canAdd ? linkTo(Route.CustomerForm) : undefined }}
       empty={{ icon: 'domain', message: t(`emptyHints.${canAdd ? tier : 'ofDealers'}`) }}
       renderItem={(customer) => (

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STYLES_BY_PROCESS_TYPE } from '../../../components/processTypes';
-import { Note, PagedList, RecordCard, Screen, useSheet } from '../../../design-system';
+import {
+  createFilterOptions,
+  Note,
+  PagedList,
+  RecordCard,
+  Screen,
+  useSearch,
+  useSheet,
+} from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { joinParts } from '../../../utils';
@@ -10,8 +18,8 @@ import { RegistrationStateBadge } from '../components/StateBadges';
 import { useRegistrationList } from '../hooks';
 import { PROCESS_TYPES_BY_KIND } from '../processTypes';
 
-const STATES_BY_STATUS = {
-  inReview: 'applied',
+const STATUSES_BY_STATE = {
+  applied: 'inReview',
   registered: 'registered',
   draft: 'draft',
   rejected: 'rejected',
@@ -40,14 +48,13 @@ export function RegistrationListScreen({ route }) {
   const { kind, customerId } = route.params;
   const linkTo = useRouteLink();
   const menuSheet = useSheet();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('registrationSearchHint'));
   const [state, setState] = useState(null);
-  const query = useRegistrationList({ kind, customerId, search, state });
+  const query = useRegistrationList({ kind, customerId, search: search.value, state });
   const formKind = kind ?? 'first';
-  const stateOptions = Object.entries(STATES_BY_STATUS).map(([status, value]) => ({
-    value,
-    label: t(`statuses.${status}`),
-  }));
+  const stateOptions = createFilterOptions(Object.keys(STATUSES_BY_STATE), (value) =>
+    t(`statuses.${STATUSES_BY_STATE[value]}`),
+  );
 
   return (
     <Screen
@@ -55,12 +62,8 @@ export function RegistrationListScreen({ route }) {
     >
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('registrationSearchHint') }}
-        filter={{
-          options: [{ value: null, label: t('all') }, ...stateOptions],
-          value: state,
-          onChange: setState,
-        }}
+        search={search}
+        filter={{ options: stateOptions, value: state, onChange: setState }}
         create={{
           label: t('newRegistration'),
           onPress: customerId ? undefined : linkTo(Route.RegistrationForm, { kind: formKind }),

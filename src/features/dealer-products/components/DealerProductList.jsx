@@ -1,7 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../api';
-import { ActionBar, Button, CardSegment, PagedList, useSheet } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  CardSegment,
+  createFilterOptions,
+  PagedList,
+  useSearch,
+  useSheet,
+} from '../../../design-system';
 import { useIsDealerUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { groupCatalogRows } from '../catalogItems';
@@ -39,17 +47,22 @@ export function DealerProductList({ dealerId, header }) {
   const isOnline = useIsOnline();
   const isDealerUser = useIsDealerUser();
   const canManage = usePermission('authorisation.manage');
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('productSearchHint'));
   const [filter, setFilter] = useState(null);
-  const { query, items, authorisations } = useCatalogItems({ dealerId, search, filter, canManage });
+  const { query, items, authorisations } = useCatalogItems({
+    dealerId,
+    search: search.value,
+    filter,
+    canManage,
+  });
   const menuSheet = useSheet();
   const renewalSheet = useSheet();
   const openRenewal = (authorisation) => renewalSheet.open([authorisation]);
 
-  const filterOptions = (isDealerUser ? DEALER_FILTERS : STAFF_FILTERS).map((value) => ({
-    value,
-    label: t(`filters.${value}`),
-  }));
+  const filterOptions = createFilterOptions(
+    isDealerUser ? DEALER_FILTERS : STAFF_FILTERS,
+    (value) => t(`filters.${value}`),
+  );
 
   const renderItem = ({ authorisation, product, isLast }) => (
     <CardSegment isFirst={!product} isLast={isLast}>
@@ -75,12 +88,8 @@ export function DealerProductList({ dealerId, header }) {
         query={query}
         items={items}
         header={header}
-        search={{ value: search, onChange: setSearch, placeholder: t('productSearchHint') }}
-        filter={{
-          options: [{ value: null, label: t('all') }, ...filterOptions],
-          value: filter,
-          onChange: setFilter,
-        }}
+        search={search}
+        filter={{ options: filterOptions, value: filter, onChange: setFilter }}
         empty={{
           icon: 'shield-check-outline',
           message: t(isDealerUser ? 'dealerEmptyHint' : 'emptyHint'),

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSegment, CheckRow, PagedList } from '../../../design-system';
+import { CardSegment, CheckRow, PagedList, useSearch } from '../../../design-system';
 import { joinParts, toggleItem } from '../../../utils';
 import { describeExpiry } from '../../prices';
 import { useProductLineList } from '../hooks';
@@ -8,8 +7,8 @@ import { useProductLineList } from '../hooks';
 /** Every product line, to choose from. One that `authorisations` cover today is shown but fixed. */
 export function ProductLineChecklist({ header, authorisations, selectedIds, onChange }) {
   const { t } = useTranslation('dealer-products');
-  const [search, setSearch] = useState('');
-  const query = useProductLineList({ search });
+  const search = useSearch(t('authorise.searchHint'));
+  const query = useProductLineList({ search: search.value });
 
   function renderLine(line, index) {
     const current = authorisations.find(({ productLineId }) => productLineId === line.id);
@@ -35,7 +34,7 @@ export function ProductLineChecklist({ header, authorisations, selectedIds, onCh
     <PagedList
       query={query}
       header={header}
-      search={{ value: search, onChange: setSearch, placeholder: t('authorise.searchHint') }}
+      search={search}
       empty={{ icon: 'shape-outline', message: t('authorise.noLines') }}
       renderItem={renderLine}
       isDense

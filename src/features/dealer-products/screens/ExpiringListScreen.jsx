@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../api';
-import { ActionBar, Button, PagedList, Screen, useSheet } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  createFilterOptions,
+  PagedList,
+  Screen,
+  useSearch,
+  useSheet,
+} from '../../../design-system';
 import { ExpiringLineCard, ExpiringPriceCard } from '../components/ExpiryCards';
 import { RenewalSheet } from '../components/RenewalSheet';
 import { useAuthorisationList, useExpiryList } from '../hooks';
@@ -11,18 +19,18 @@ const KINDS = ['authorisation', 'price'];
 export function ExpiringListScreen() {
   const { t } = useTranslation('dealer-products');
   const isOnline = useIsOnline();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('expiring.searchHint'));
   const [kind, setKind] = useState(null);
-  const query = useExpiryList({ search, kind });
+  const query = useExpiryList({ search: search.value, kind });
   const { items: lines, hasNextPage: hasMoreLines } = useAuthorisationList({ isExpiring: true });
   const renewalSheet = useSheet();
-  const canRenewAll = lines.length > 1 && kind !== 'price' && !search;
+  const canRenewAll = lines.length > 1 && kind !== 'price' && !search.value;
 
-  const kindOptions = KINDS.map((value) => ({
-    value,
-    label: t(`expiring.kinds.${value}`),
-    count: query.firstPage?.kindCounts[value],
-  }));
+  const kindOptions = createFilterOptions(
+    KINDS,
+    (value) => t(`expiring.kinds.${value}`),
+    query.firstPage?.kindCounts,
+  );
   const footer = (
     <ActionBar>
       {canRenewAll && (
@@ -41,12 +49,8 @@ export function ExpiringListScreen() {
     <Screen title={t('expiring.title')} subtitle={t('expiring.subtitle')} footer={footer}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('expiring.searchHint') }}
-        filter={{
-          options: [{ value: null, label: t('all') }, ...kindOptions],
-          value: kind,
-          onChange: setKind,
-        }}
+        search={search}
+        filter={{ options: kindOptions, value: kind, onChange: setKind }}
         empty={{ icon: 'calendar-check-outline', message: t('expiring.emptyHint') }}
         renderItem={({ authorisation, price }) =>
           authorisation ? (

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   ConfirmSheet,
+  createFilterOptions,
   IconButton,
   Note,
   PagedList,
   Text,
   Timeline,
+  useSearch,
   useSheet,
 } from '../../../design-system';
 import { useCurrentUser, useRouteLink } from '../../../hooks';
@@ -59,28 +61,27 @@ function DayCard({ group, onDeleteNote }) {
 export function ActivityTab({ dealerId, actions }) {
   const { t } = useTranslation('dealers');
   const { permissions } = useCurrentUser();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('activity.searchHint'));
   const [category, setCategory] = useState(null);
-  const query = useActivityList(dealerId, { search, category });
+  const query = useActivityList(dealerId, { search: search.value, category });
   const groups = useMemo(() => groupByDay(query.items), [query.items]);
   const deleteSheet = useSheet();
   const deleteNote = useDeleteNote({ successMessage: t('note.deleted') });
 
-  const categoryOptions = Object.entries(PERMISSIONS_BY_CATEGORY)
-    .filter(([, permission]) => permissions.includes(permission))
-    .map(([value]) => ({ value, label: t(`activity.categories.${value}`) }));
+  const categories = Object.keys(PERMISSIONS_BY_CATEGORY).filter((value) =>
+    permissions.includes(PERMISSIONS_BY_CATEGORY[value]),
+  );
+  const categoryOptions = createFilterOptions(categories, (value) =>
+    t(`activity.categories.${value}`),
+  );
 
   return (
     <>
       <PagedList
         query={query}
         items={groups}
-        search={{ value: search, onChange: setSearch, placeholder: t('activity.searchHint') }}
-        filter={{
-          options: [{ value: null, label: t('all') }, ...categoryOptions],
-          value: category,
-          onChange: setCategory,
-        }}
+        search={search}
+        filter={{ options: categoryOptions, value: category, onChange: setCategory }}
         create={actions.addNote}
         empty={{ icon: 'history' }}
         renderItem={(group) => (

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OwnerFilterChip } from '../../../components/OwnerPicker';
-import { OptionSheet, PagedList, Screen, useSheet } from '../../../design-system';
+import {
+  createFilterOptions,
+  OptionSheet,
+  PagedList,
+  Screen,
+  useSearch,
+  useSheet,
+} from '../../../design-system';
 import { useCurrentUser, usePermission, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { DealerCard } from '../components/DealerCard';
@@ -21,18 +28,15 @@ export function DealerListScreen({ route }) {
   const linkTo = useRouteLink();
   const sortSheet = useSheet();
   const canFilterByOwner = usePermission('dept.viewAll') || user.side === 'admin';
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('dealerPicker.searchHint'));
   const [filter, setFilter] = useState(route.params.filter ?? null);
   const [sort, setSort] = useState('lastOrder');
   const [owner, setOwner] = useState(null);
-  const query = useDealerList({ search, filter, sort, ownerId: owner?.id });
-  const countsQuery = useDealerCountsQuery({ search, ownerId: owner?.id });
+  const query = useDealerList({ search: search.value, filter, sort, ownerId: owner?.id });
+  const countsQuery = useDealerCountsQuery({ search: search.value, ownerId: owner?.id });
   const counts = countsQuery.data;
 
-  const filterOptions = [
-    { value: null, label: t('all') },
-    ...FILTERS.map((value) => ({ value, label: t(`filters.${value}`), count: counts?.[value] })),
-  ];
+  const filterOptions = createFilterOptions(FILTERS, (value) => t(`filters.${value}`), counts);
   const sortOptions = Object.entries(ICONS_BY_SORT).map(([value, icon]) => ({
     value,
     icon,
@@ -49,7 +53,7 @@ export function DealerListScreen({ route }) {
     >
       <PagedList
         query={{ ...query, refetch }}
-        search={{ value: search, onChange: setSearch, placeholder: t('dealerPicker.searchHint') }}
+        search={search}
         filter={{
           options: filterOptions,
           value: filter,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from '../../../components/OrderCard';
-import { PagedList } from '../../../design-system';
+import { createFilterOptions, PagedList, useSearch } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { useOrderList } from '../hooks';
@@ -20,29 +20,25 @@ export function OrderList({ dealerId, initialFilter = null, header }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
   const isDealerUser = useIsDealerUser();
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState(initialFilter);
-  const query = useOrderList({ dealerId, search, status: STATUSES_BY_FILTER[filter] });
   const showsDealer = !isDealerUser && !dealerId;
   const staffSearchHint = showsDealer ? 'searchByDealer' : 'searchByNumber';
+  const search = useSearch(t(isDealerUser ? 'searchByProduct' : staffSearchHint));
+  const [filter, setFilter] = useState(initialFilter);
+  const query = useOrderList({
+    dealerId,
+    search: search.value,
+    status: STATUSES_BY_FILTER[filter],
+  });
 
-  const filterOptions = [
-    { value: null, label: t('all') },
-    ...Object.keys(STATUSES_BY_FILTER).map((value) => ({
-      value,
-      label: t(value === 'inReview' ? 'inReview' : `orderStatuses.${value}`),
-    })),
-  ];
+  const filterOptions = createFilterOptions(Object.keys(STATUSES_BY_FILTER), (value) =>
+    t(value === 'inReview' ? 'inReview' : `orderStatuses.${value}`),
+  );
 
   return (
     <PagedList
       query={query}
       header={header}
-      search={{
-        value: search,
-        onChange: setSearch,
-        placeholder: t(isDealerUser ? 'searchByProduct' : staffSearchHint),
-      }}
+      search={search}
       filter={{ options: filterOptions, value: filter, onChange: setFilter }}
       create={{ label: t('newOrder'), onPress: linkTo(Route.OrderForm) }}
       empty={{ icon: 'cart-outline', message: t(isDealerUser ? 'emptyHint' : 'staffEmptyHint') }}

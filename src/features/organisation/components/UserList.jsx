@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordFilterChip } from '../../../components/RecordFilterChip';
 import { ROLE_SOURCE } from '../../../components/RolePicker';
-import { PagedList, RecordCard } from '../../../design-system';
+import { createFilterOptions, PagedList, RecordCard, useSearch } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { joinNames, joinParts } from '../../../utils';
@@ -15,17 +15,15 @@ const DISABLED_FILTER = 'disabled';
 export function UserList({ initialRole = null }) {
   const { t } = useTranslation('organisation');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
+  const search = useSearch(t('users.searchHint'));
   const [filter, setFilter] = useState(null);
   const [role, setRole] = useState(initialRole);
   const filterParams = filter === DISABLED_FILTER ? { status: filter } : { side: filter };
-  const query = useUserList({ search, roleId: role?.id, ...filterParams });
+  const query = useUserList({ search: search.value, roleId: role?.id, ...filterParams });
 
-  const options = [
-    { value: null, label: t('all') },
-    ...SIDES.map((side) => ({ value: side, label: t(`sides.${side}`) })),
-    { value: DISABLED_FILTER, label: t('users.disabled') },
-  ];
+  const options = createFilterOptions([...SIDES, DISABLED_FILTER], (value) =>
+    t(value === DISABLED_FILTER ? 'users.disabled' : `sides.${value}`),
+  );
   const roleChip = (
     <RecordFilterChip
       label={t('roles.role')}
@@ -52,7 +50,7 @@ export function UserList({ initialRole = null }) {
   return (
     <PagedList
       query={query}
-      search={{ value: search, onChange: setSearch, placeholder: t('users.searchHint') }}
+      search={search}
       filter={{ options, value: filter, onChange: setFilter, children: roleChip }}
       isFiltered={Boolean(role)}
       onClearFilters={() => setRole(null)}

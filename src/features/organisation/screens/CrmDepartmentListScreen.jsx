@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, RecordCard, Screen } from '../../../design-system';
+import { PagedList, RecordCard, Screen, useSearch } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { joinParts } from '../../../utils';
@@ -10,11 +9,11 @@ import { useCrmDepartmentList } from '../hooks';
 export function CrmDepartmentListScreen() {
   const { t } = useTranslation('organisation');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
-  const query = useCrmDepartmentList({ search });
+  const search = useSearch(t('crm.searchHint'));
+  const query = useCrmDepartmentList({ search: search.value });
 
   const renderDepartment = ({ id, name, code, depth, parentName, managerName, userCount }) => (
-    <TreeRow depth={search ? 0 : depth}>
+    <TreeRow depth={search.value ? 0 : depth}>
       <RecordCard
         icon="sitemap-outline"
         tone={depth === 0 ? 'primary' : 'info'}
@@ -32,7 +31,7 @@ export function CrmDepartmentListScreen() {
     <Screen title={t('crm.title')}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('crm.searchHint') }}
+        search={search}
         create={{ label: t('crm.add'), onPress: linkTo(Route.CrmDepartmentForm) }}
         empty={{ icon: 'sitemap-outline', message: t('crm.emptyHint') }}
         renderItem={renderDepartment}

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, Screen, Text, useSheet } from '../../../design-system';
+import { PagedList, Screen, Text, useSearch, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { DepartmentCard } from '../components/DepartmentCard';
@@ -17,8 +16,8 @@ function toCrmOption({ id, name, code }, _index, crmDepartments) {
 export function DepartmentTreeScreen() {
   const { t } = useTranslation('organisation');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
-  const query = useDepartmentList({ search });
+  const search = useSearch(t('departments.searchHint'));
+  const query = useDepartmentList({ search: search.value });
   const crmOptions = useAllCrmDepartmentsQuery().data?.map(toCrmOption);
   const sheet = useSheet();
   const map = useSaveDepartment({ successMessage: t('departments.mapped') });
@@ -31,7 +30,7 @@ export function DepartmentTreeScreen() {
       : department;
 
   const renderDepartment = (department) => (
-    <TreeRow depth={search ? 0 : department.depth}>
+    <TreeRow depth={search.value ? 0 : department.depth}>
       <DepartmentCard
         department={applyChoice(department)}
         crmOptions={crmOptions}
@@ -56,7 +55,7 @@ export function DepartmentTreeScreen() {
     <Screen title={t('departments.title')} actions={[crmAction]}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('departments.searchHint') }}
+        search={search}
         summary={query.items.length > 0 ? explanation : undefined}
         create={{ label: t('departments.add'), onPress: () => sheet.open({}) }}
         empty={{ icon: 'file-tree-outline', message: t('departments.emptyHint') }}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRoleSize, hasAllPermissions } from '../../../components/RolePicker';
-import { Badge, PagedList, RecordCard, Screen } from '../../../design-system';
+import { Badge, PagedList, RecordCard, Screen, useSearch } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { joinParts } from '../../../utils';
@@ -10,8 +9,8 @@ import { useRoleList } from '../hooks';
 export function RoleListScreen() {
   const { t } = useTranslation('organisation');
   const linkTo = useRouteLink();
-  const [search, setSearch] = useState('');
-  const query = useRoleList({ search });
+  const search = useSearch(t('rolePicker.searchHint'));
+  const query = useRoleList({ search: search.value });
 
   const renderRole = (role) => (
     <RecordCard
@@ -31,7 +30,7 @@ export function RoleListScreen() {
     <Screen title={t('roles.title')}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('rolePicker.searchHint') }}
+        search={search}
         create={{ label: t('roles.add'), onPress: linkTo(Route.RoleForm) }}
         empty={{ icon: 'shield-account-outline' }}
         renderItem={renderRole}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList } from '../../../design-system';
+import { createFilterOptions, PagedList, useSearch } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { usePriceList } from '../hooks';
@@ -14,35 +14,27 @@ export function PriceList({ dealerId, header }) {
   const { t } = useTranslation('prices');
   const linkTo = useRouteLink();
   const isDealerUser = useIsDealerUser();
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState(null);
-  const query = usePriceList({ dealerId, search, status });
-  const counts = query.firstPage?.statusCounts;
   const showsDealer = !isDealerUser && !dealerId;
+  const search = useSearch(t(showsDealer ? 'searchHint' : 'productSearchHint'));
+  const [status, setStatus] = useState(null);
+  const query = usePriceList({ dealerId, search: search.value, status });
+  const counts = query.firstPage?.statusCounts;
 
   const rareStatuses = RARE_STATUSES.filter(
     (value) => showsDealer || counts?.[value] || value === status,
   );
-  const options = [...MAIN_STATUSES, ...rareStatuses].map((value) => ({
-    value,
-    label: t(`statuses.${value}`),
-    count: counts?.[value],
-  }));
+  const options = createFilterOptions(
+    [...MAIN_STATUSES, ...rareStatuses],
+    (value) => t(`statuses.${value}`),
+    counts,
+  );
 
   return (
     <PagedList
       query={query}
       header={header}
-      search={{
-        value: search,
-        onChange: setSearch,
-        placeholder: t(showsDealer ? 'searchHint' : 'productSearchHint'),
-      }}
-      filter={{
-        options: [{ value: null, label: t('all') }, ...options],
-        value: status,
-        onChange: setStatus,
-      }}
+      search={search}
+      filter={{ options, value: status, onChange: setStatus }}
       create={{ label: t('apply'), onPress: linkTo(Route.PriceForm, { dealerId }) }}
       empty={{ icon: 'tag-outline', message: t('emptyHint') }}
       renderItem={(price) => <PriceCard price={price} showsDealer={showsDealer} />}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList } from '../../../design-system';
+import { createFilterOptions, PagedList } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { useProcessList } from '../hooks';
@@ -18,11 +18,6 @@ function getTypeOptions(countsByType, selectedType, t) {
   return [{ value: null, label: t('all'), count: total }, ...options];
 }
 
-const getStateOptions = (t) => [
-  { value: null, label: t('all') },
-  ...STATES.map((state) => ({ value: state, label: t(`processStates.${state}`) })),
-];
-
 /** One tab. The reviewer's queue filters by type, and the other tabs by state. */
 export function ProcessList({ tab, search }) {
   const { t } = useTranslation('processes');
@@ -36,7 +31,7 @@ export function ProcessList({ tab, search }) {
   });
   const options = isQueue
     ? getTypeOptions(query.firstPage?.pendingCounts, filter, t)
-    : getStateOptions(t);
+    : createFilterOptions(STATES, (value) => t(`processStates.${value}`));
 
   return (
     <PagedList

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, RecordCard, Screen } from '../../../design-system';
+import {
+  createFilterOptions,
+  PagedList,
+  RecordCard,
+  Screen,
+  useSearch,
+} from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
@@ -13,14 +19,13 @@ export function ReturnListScreen({ route }) {
   const linkTo = useRouteLink();
   const { orderId } = route.params;
   const showsDealer = !useIsDealerUser() && !orderId;
-  const [search, setSearch] = useState('');
+  const search = useSearch(t(showsDealer ? 'staffSearchHint' : 'searchHint'));
   const [state, setState] = useState(null);
-  const query = useReturnList({ orderId, search, state });
+  const query = useReturnList({ orderId, search: search.value, state });
 
-  const stateOptions = [
-    { value: null, label: t('all') },
-    ...Object.keys(TONES_BY_STATE).map((value) => ({ value, label: t(`returnStates.${value}`) })),
-  ];
+  const stateOptions = createFilterOptions(Object.keys(TONES_BY_STATE), (value) =>
+    t(`returnStates.${value}`),
+  );
   const renderReturn = (record) => (
     <RecordCard
       title={record.no}
@@ -38,11 +43,7 @@ export function ReturnListScreen({ route }) {
     <Screen title={t('title')} subtitle={orderId && query.firstPage?.items[0]?.orderNo}>
       <PagedList
         query={query}
-        search={{
-          value: search,
-          onChange: setSearch,
-          placeholder: t(showsDealer ? 'staffSearchHint' : 'searchHint'),
-        }}
+        search={search}
         filter={{ options: stateOptions, value: state, onChange: setState }}
         create={{ label: t('newReturn'), onPress: linkTo(Route.ReturnForm, { orderId }) }}
         empty={{ icon: 'package-variant', message: t('emptyHint') }}

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeProducts } from '../../../components/describeProducts';
-import { PagedList, RecordCard, Screen } from '../../../design-system';
+import {
+  createFilterOptions,
+  PagedList,
+  RecordCard,
+  Screen,
+  useSearch,
+} from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { formatDay, formatMoney, joinParts } from '../../../utils';
@@ -13,14 +19,13 @@ export function ShipmentListScreen({ route }) {
   const linkTo = useRouteLink();
   const { orderId } = route.params;
   const showsDealer = !useIsDealerUser() && !orderId;
-  const [search, setSearch] = useState('');
+  const search = useSearch(t(showsDealer ? 'staffSearchHint' : 'searchHint'));
   const [status, setStatus] = useState(null);
-  const query = useShipmentList({ orderId, search, status });
+  const query = useShipmentList({ orderId, search: search.value, status });
 
-  const statusOptions = [
-    { value: null, label: t('all') },
-    ...Object.keys(STYLES_BY_STATUS).map((value) => ({ value, label: t(`statuses.${value}`) })),
-  ];
+  const statusOptions = createFilterOptions(Object.keys(STYLES_BY_STATUS), (value) =>
+    t(`statuses.${value}`),
+  );
   const renderShipment = (shipment) => (
     <RecordCard
       title={orderId ? shipment.no : shipment.orderNo}
@@ -38,11 +43,7 @@ export function ShipmentListScreen({ route }) {
     <Screen title={t('title')} subtitle={orderId && query.firstPage?.items[0]?.orderNo}>
       <PagedList
         query={query}
-        search={{
-          value: search,
-          onChange: setSearch,
-          placeholder: t(showsDealer ? 'staffSearchHint' : 'searchHint'),
-        }}
+        search={search}
         filter={{ options: statusOptions, value: status, onChange: setStatus }}
         create={{
           label: t('newShipment'),

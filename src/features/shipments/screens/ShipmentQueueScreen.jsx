@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeProducts } from '../../../components/describeProducts';
 import { OrderStatusBadge } from '../../../components/StatusBadges';
@@ -11,6 +10,7 @@ import {
   Screen,
   Stack,
   Text,
+  useSearch,
 } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -57,13 +57,13 @@ function WaitingOrderCard({ order }) {
 
 export function ShipmentQueueScreen() {
   const { t } = useTranslation('shipments');
-  const [search, setSearch] = useState('');
-  const query = useWaitingOrderList({ search });
+  const search = useSearch(t('queueSearchHint'));
+  const query = useWaitingOrderList({ search: search.value });
   return (
     <Screen title={t('queueTitle')} subtitle={t('queueOrder')}>
       <PagedList
         query={query}
-        search={{ value: search, onChange: setSearch, placeholder: t('queueSearchHint') }}
+        search={search}
         empty={{ icon: 'dolly', message: t('queueEmptyHint') }}
         renderItem={(order) => <WaitingOrderCard order={order} />}
       />
