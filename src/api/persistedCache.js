@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { useSessionStore } from '../stores/session';
 import { isAccessError } from './ApiError';
+import { keepFirstPage } from './pages';
 
 export const CACHE_STORAGE_KEY = 'dealerlane.cache';
 
@@ -10,21 +11,14 @@ export const CACHE_STORAGE_KEY = 'dealerlane.cache';
 const CACHE_VERSION = 1;
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_QUERY_COUNT = 80;
-const MAX_PAGE_COUNT = 2;
 // Android cannot read back an entry over 2 MB, and a Chinese character takes 3 bytes.
 const MAX_CHARACTER_COUNT = 600_000;
 
 function trimQuery(query) {
   const { data } = query.state;
-  const trimmedData = data?.pages
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
   const state = {
     ...query.state,
-    data: trimmedData,
+    data: data?.pages ? keepFirstPage(data) : data,
     status: 'success',
     error: null,
     fetchFailureReason: null,

@@ -20,12 +20,12 @@ it('stores the 80 most recent queries', async () => {
   expect(queries.at(-1).queryKey).toEqual([1]);
 });
 
-it('stores the first two pages of a list', async () => {
+it('stores the first page of a list', async () => {
   const [query] = await saveAndRestore([
     createQuery(1, { pages: [1, 2, 3], pageParams: [null, 'a', 'b'] }),
   ]);
 
-  expect(query.state.data).toEqual({ pages: [1, 2], pageParams: [null, 'a'] });
+  expect(query.state.data).toEqual({ pages: [1], pageParams: [null] });
 });
 
 it('drops older queries that would pass the size limit', async () => {
