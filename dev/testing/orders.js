@@ -1,3 +1,9 @@
+import { screen } from '@testing-library/react-native';
+import { Route } from '../../src/routes';
+import { mockApi } from './api';
+import { createDealerUser } from './factories';
+import { renderWithProviders } from './renderWithProviders';
+
 export const createOrderLine = (index = 1, fields = {}) => ({
   productId: `product-${index}`,
   productName: `Drive ${index}`,
@@ -40,3 +46,29 @@ export const createOrder = (fields) => ({
   allowedActions: [],
   ...fields,
 });
+
+export const createOrderQuote = (fields) => ({
+  lines: [createOrderLine()],
+  total: '1000.00',
+  credit: createCreditProjection(),
+  isOverLimit: false,
+  reviewer: null,
+  ...fields,
+});
+
+export async function renderReorderForm({ quote = createOrderQuote(), ...formFields } = {}) {
+  const quoteRequests = mockApi('post', '/orders/quote', quote);
+  mockApi('get', '/orders/form', {
+    credit: createCreditProjection(),
+    addresses: [],
+    hasCustomers: false,
+    source: createOrder(),
+    lines: [createOrderLine()],
+    unavailableProductNames: [],
+    ...formFields,
+  });
+  const params = { reorderId: 'order-1' };
+  await renderWithProviders(Route.OrderForm, { user: createDealerUser(), params });
+  await screen.findByLabelText('Drive 1 quantity');
+  return quoteRequests;
+}

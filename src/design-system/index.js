@@ -21,6 +21,7 @@ export { RecordCard } from './content/RecordCard';
 export { ExpandableCard, Section } from './content/Section';
 export { TileGrid } from './content/TileGrid';
 export { Timeline } from './content/Timeline';
+export { TruncatedRows } from './content/TruncatedRows';
 
 export { Button } from './controls/Button';
 export { Chip, FilterChips } from './controls/Chips';
@@ -46,6 +47,7 @@ export { MenuSheet, OptionSheet } from './sheets/ChoiceSheets';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { RecordPickerSheet } from './sheets/RecordPickerSheet';
 export { Sheet } from './sheets/Sheet';
+export { SheetHost } from './sheets/SheetHost';
 export { useSheet } from './sheets/useSheet';
 
 export { ChoiceField, PickerField, SelectField } from './form/ChoiceFields';

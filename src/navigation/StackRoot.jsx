@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
+import { SheetHost } from '../design-system';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -26,7 +26,7 @@ export function StackRoot({ screens, initialRoute, children }) {
       initialState={createInitialState(Object.keys(screens), initialRoute)}
       documentTitle={DOCUMENT_TITLE}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen
@@ -37,7 +37,7 @@ export function StackRoot({ screens, initialRoute, children }) {
             />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
       {children}
     </NavigationContainer>
   );

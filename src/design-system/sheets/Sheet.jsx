@@ -2,7 +2,7 @@ import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack, useLatestRef } from '../../hooks';
 import { Row, Stack } from '../basics/Layout';
@@ -11,7 +11,8 @@ import { IconButton } from '../controls/IconButton';
 import { useColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 import { IsInSheetContext } from './context';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetChrome';
+import { useOpenSheetRegistration } from './SheetHost';
 
 const TALL_SNAP_POINTS = ['92%'];
 
@@ -41,6 +42,11 @@ function OpenSheet({ onClose, title, message, isTall, children }) {
   const modalRef = useRef(null);
   const onCloseRef = useLatestRef(onClose);
   useHardwareBack(true, onClose);
+  useOpenSheetRegistration();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -53,7 +59,12 @@ function OpenSheet({ onClose, title, message, isTall, children }) {
   const handleDismiss = () => modalRef.current && onCloseRef.current();
 
   const header = <SheetHeader title={title} message={message} onClose={onClose} />;
-  const dialogProps = { role: 'dialog', 'aria-modal': true, 'aria-label': title };
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: onClose,
+  };
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -65,6 +76,7 @@ function OpenSheet({ onClose, title, message, isTall, children }) {
       topInset={insets.top + spacing.sm}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

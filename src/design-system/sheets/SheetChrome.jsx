@@ -5,6 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 
+/** VoiceOver skips only the siblings of a modal view, and this one's siblings are the screens. */
+export function SheetContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 export function SheetBackdrop(props) {
   return (
     <BottomSheetBackdrop
@@ -34,6 +43,7 @@ export function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { pointerEvents: 'none' },
   handle: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.sm },
   indicator: { width: 40, height: 4, borderRadius: radius.pill },

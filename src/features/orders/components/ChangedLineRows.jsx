@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ListRow, Stack, Text } from '../../../design-system';
+import { Badge, Card, ListRow, Stack, Text, TruncatedRows } from '../../../design-system';
 import { formatMoney, groupDigits } from '../../../utils';
 
 const TONES_BY_CHANGE = {
@@ -66,9 +66,11 @@ function ChangedLineRow({ oldLine, newLine, change }) {
 export function ChangedLineRows({ oldLines, newLines }) {
   return (
     <Card isDivided>
-      {pairLines(oldLines, newLines).map((row) => (
-        <ChangedLineRow key={(row.newLine ?? row.oldLine).productId} {...row} />
-      ))}
+      <TruncatedRows
+        items={pairLines(oldLines, newLines)}
+        keyExtractor={(row) => (row.newLine ?? row.oldLine).productId}
+        renderItem={(row) => <ChangedLineRow {...row} />}
+      />
     </Card>
   );
 }

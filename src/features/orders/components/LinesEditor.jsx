@@ -17,6 +17,7 @@ import {
 import { useCurrentUser } from '../../../hooks';
 import { describeFieldError, showErrorToast } from '../../../utils';
 import { MAX_LINE_COUNT, toFormLine } from '../orderForm';
+import { useInvalidLineScroll } from '../useInvalidLineScroll';
 import { EditableLine } from './EditableLine';
 
 /** The scrolling body of an order form: `header`, the lines in `name`, then `children`. */
@@ -27,6 +28,8 @@ export function LinesEditor({ name, quote, header, children }) {
   const picker = useSheet();
   const { fields, append, remove } = useFieldArray({ name });
   const quotedLines = new Map(quote.data?.lines.map((line) => [line.productId, line]));
+  const refusedIndex = fields.findIndex((line) => line.productId === quote.refusedProductId);
+  const scrollProps = useInvalidLineScroll(name, refusedIndex);
 
   function toggleProduct(product, isSelected) {
     if (!isSelected) {
@@ -50,7 +53,7 @@ export function LinesEditor({ name, quote, header, children }) {
         amount={amount}
         unitPrice={unitPrice}
         priceSource={priceSource}
-        isRefused={item.productId === quote.refusedProductId}
+        isRefused={index === refusedIndex}
         onRemove={remove}
       />
     );
@@ -60,6 +63,7 @@ export function LinesEditor({ name, quote, header, children }) {
     <>
       {/* FlatList, because recycling a row would move a focused input to another product. */}
       <FlatList
+        {...scrollProps}
         data={fields}
         renderItem={renderLine}
         windowSize={3}

@@ -16,7 +16,7 @@ import { formatMoney, joinNames } from '../../../utils';
 import { ChangedLineRows } from './ChangedLineRows';
 import { CreditProjectionCard } from './CreditProjectionCard';
 import { DeliveryCard } from './DeliveryCard';
-import { OrderLineRow } from './OrderLineRow';
+import { OrderLineRows } from './OrderLineRows';
 
 const NAMED_PRODUCT_COUNT = 3;
 
@@ -60,9 +60,7 @@ export function OverLimitRecordView(props) {
         title={t('productCount', { count: record.newLines.length })}
         subtitle={joinNames(names)}
       >
-        {record.newLines.map((line) => (
-          <OrderLineRow key={line.productId} line={line} />
-        ))}
+        <OrderLineRows lines={record.newLines} />
       </ExpandableCard>
       <DeliveryCard order={record} />
     </>

@@ -16,7 +16,7 @@ import { Route } from '../../../routes';
 import { formatDateTime, formatMoney } from '../../../utils';
 import { DeliveryCard } from '../components/DeliveryCard';
 import { OrderActionBar } from '../components/OrderActionBar';
-import { OrderLineRow } from '../components/OrderLineRow';
+import { OrderLineRows } from '../components/OrderLineRows';
 import { OrderTimeline } from '../components/OrderTimeline';
 import { hasShipped, RelatedRecords } from '../components/RelatedRecords';
 import { useOrderQuery } from '../hooks';
@@ -66,9 +66,7 @@ function OrderBody({ order }) {
       <LatestReviewCallout event={order.timeline.at(-1)} />
       <Section title={t('productCount', { count: order.lines.length })}>
         <Card isDivided>
-          {order.lines.map((line) => (
-            <OrderLineRow key={line.productId} line={line} showsShipping={hasShipped(order)} />
-          ))}
+          <OrderLineRows lines={order.lines} showsShipping={hasShipped(order)} />
         </Card>
       </Section>
       <DeliveryCard

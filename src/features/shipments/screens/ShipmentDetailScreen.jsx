@@ -8,6 +8,7 @@ import {
   MenuSheet,
   ReasonSheet,
   Section,
+  TruncatedRows,
   useSheet,
 } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
@@ -54,14 +55,17 @@ function ShipmentBody({ shipment }) {
       </Section>
       <Section title={t('productCount', { count: shipment.lines.length })}>
         <Card isDivided>
-          {shipment.lines.map((line) => (
-            <ListRow
-              key={line.productId}
-              title={line.productName}
-              subtitle={joinParts(line.productCode, formatMoney(line.unitPrice))}
-              amount={`${groupDigits(line.qty)} ${line.unit}`}
-            />
-          ))}
+          <TruncatedRows
+            items={shipment.lines}
+            keyExtractor={(line) => line.productId}
+            renderItem={(line) => (
+              <ListRow
+                title={line.productName}
+                subtitle={joinParts(line.productCode, formatMoney(line.unitPrice))}
+                amount={`${groupDigits(line.qty)} ${line.unit}`}
+              />
+            )}
+          />
         </Card>
       </Section>
       <OrderFactsCard shipment={shipment} />

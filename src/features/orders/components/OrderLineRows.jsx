@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PriceSourceBadge } from '../../../components/PriceSourceBadge';
-import { Meter, Row, spacing, Stack, Text } from '../../../design-system';
+import { Meter, Row, spacing, Stack, Text, TruncatedRows } from '../../../design-system';
 import { formatMoney, groupDigits, joinParts } from '../../../utils';
 
 function ShippingProgress({ line }) {
@@ -21,7 +21,7 @@ function ShippingProgress({ line }) {
   );
 }
 
-export function OrderLineRow({ line, showsShipping }) {
+function OrderLineRow({ line, showsShipping }) {
   const quantity = `${groupDigits(line.qty)} ${line.unit} × ${formatMoney(line.unitPrice)}`;
   return (
     <Stack gap="xxs" style={styles.row}>
@@ -39,6 +39,17 @@ export function OrderLineRow({ line, showsShipping }) {
       </Row>
       {showsShipping && <ShippingProgress line={line} />}
     </Stack>
+  );
+}
+
+/** The rows of a divided Card. */
+export function OrderLineRows({ lines, showsShipping }) {
+  return (
+    <TruncatedRows
+      items={lines}
+      keyExtractor={(line) => line.productId}
+      renderItem={(line) => <OrderLineRow line={line} showsShipping={showsShipping} />}
+    />
   );
 }
 
