@@ -6,6 +6,7 @@ import { getApiAddress } from './src/services/apiAddress';
 import { camera } from './src/services/camera';
 import { datePicker } from './src/services/datePicker';
 import { haptics } from './src/services/haptics';
+import { syncNativeAppearance } from './src/services/nativeAppearance';
 import { createPushService } from './src/services/push';
 
 const apiAddress = getApiAddress();
@@ -21,4 +22,5 @@ function PhoneApp() {
   return <App services={services} />;
 }
 
+syncNativeAppearance();
 AppRegistry.registerComponent(appConfig.name, () => PhoneApp);

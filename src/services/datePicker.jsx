@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
  * @property {string} [minimumDate]
  * @property {string} [maximumDate]
  * @property {string} locale iOS only: Android's dialog follows the phone's language.
- * @property {boolean} isDark iOS only: Android's dialog follows the activity's theme.
+ * @property {boolean} isDark iOS only: Android's dialog follows nativeAppearance.js.
  * @property {(date: string) => void} onChange
  * @property {() => void} onDismiss Android only: the inline calendar has nothing to dismiss.
  */

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useColors } from '../theme/ThemeProvider';
-
-const MAX_FONT_SCALE = 1.6;
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 /** `variant` is a key of typography.js, and `tone` a colour of tokens.js. */
 export function Text({ variant = 'body', tone = 'text', align, grow, isStruck, style, ...props }) {

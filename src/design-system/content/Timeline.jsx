@@ -8,12 +8,24 @@ import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 
 const NODE_RADIUS = 12;
+const NODE_SIZE = NODE_RADIUS * 2;
 const STYLES_BY_STATE = {
   done: { icon: 'check', tone: 'success', titleTone: 'text' },
   current: { icon: 'clock-outline', tone: 'primary' },
   failed: { icon: 'close', tone: 'error', titleTone: 'text' },
   upcoming: { icon: 'circle-small', tone: 'neutral', titleTone: 'secondary' },
 };
+
+// Android computes a percentage coordinate once, so a stretched viewBox follows the step's height.
+function Connector({ color }) {
+  return (
+    <View style={styles.connector}>
+      <Svg width="100%" height="100%" viewBox="0 0 2 2" preserveAspectRatio="none">
+        <Line x1={1} x2={1} y1={0} y2={2} stroke={color} strokeWidth={2} />
+      </Svg>
+    </View>
+  );
+}
 
 function TimelineStep({ step, isLast }) {
   const colors = useColors();
@@ -22,18 +34,8 @@ function TimelineStep({ step, isLast }) {
   return (
     <Row gap="md" align="stretch">
       <View style={styles.rail} aria-hidden>
-        <View style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height="100%">
-            {!isLast && (
-              <Line
-                x1={NODE_RADIUS}
-                x2={NODE_RADIUS}
-                y1={NODE_RADIUS * 2 + spacing.xxs}
-                y2="97%"
-                stroke={colors.outline}
-                strokeWidth={2}
-              />
-            )}
+        <Stack align="center" justify="center" style={styles.node}>
+          <Svg width={NODE_SIZE} height={NODE_SIZE} style={StyleSheet.absoluteFill}>
             <Circle
               cx={NODE_RADIUS}
               cy={NODE_RADIUS}
@@ -41,10 +43,9 @@ function TimelineStep({ step, isLast }) {
               fill={colors[`${nodeTone}Container`]}
             />
           </Svg>
-        </View>
-        <Stack align="center" justify="center" style={styles.node}>
           <Icon name={step.icon ?? icon} tone={nodeTone} size={14} />
         </Stack>
+        {!isLast && <Connector color={colors.outline} />}
       </View>
       <OptionalTouchable onPress={step.onPress} style={[styles.body, !isLast && styles.spaced]}>
         <Row align="flex-start">
@@ -80,8 +81,15 @@ export function Timeline({ steps }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: NODE_RADIUS * 2 },
-  node: { height: NODE_RADIUS * 2 },
+  rail: { width: NODE_SIZE },
+  node: { height: NODE_SIZE },
+  connector: {
+    position: 'absolute',
+    top: NODE_SIZE + spacing.xxs,
+    bottom: spacing.xxs,
+    left: NODE_RADIUS - 1,
+    width: 2,
+  },
   body: { flex: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
   spaced: { paddingBottom: spacing.lg },
 });

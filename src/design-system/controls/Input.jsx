@@ -7,6 +7,7 @@ import { Text } from '../basics/Text';
 import { IsInSheetContext } from '../sheets/context';
 import { useColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 /** The style of the bordered box around an input or a chosen value. */
 export function useInputBoxStyle({ isFocused, hasError, isDisabled }) {
@@ -32,7 +33,7 @@ export function BareInput({ variant = 'body', style, ...props }) {
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, { color: colors.text, fontFamily, fontWeight }, style]}
       {...props}
     />

@@ -32,7 +32,7 @@ export function SwitchRow({ isChecked, onChange, isDisabled, ...rowProps }) {
     <ListRow
       action={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={Boolean(isChecked)}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,13 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_QUANTITY, parseIntegerInput } from '../../utils';
 import { Row, Stack } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { BareInput, useInputBoxStyle } from '../controls/Input';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { ErrorText } from './FieldFrame';
 import { useField, useNextFieldProps } from './useField';
+
+const WIDE_INPUT_WIDTH = 68;
+
+/** A width that fits `text` at the phone's text size. */
+function useInputWidth(text) {
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  return (text.length > 4 ? WIDE_INPUT_WIDTH : MIN_TOUCH_SIZE) * fontScale;
+}
 
 /**
  * A typed or stepped quantity bound to `name`, at the end of a row that starts with `children`, or
@@ -19,6 +28,7 @@ export function QuantityField({ name, label, min = 1, max = MAX_QUANTITY, onRemo
   const nextFieldProps = useNextFieldProps(name);
   const boxStyle = useInputBoxStyle({ hasError: Boolean(field.error) });
   const text = String(field.value ?? '');
+  const inputWidth = useInputWidth(text);
   const quantity = parseIntegerInput(text).value ?? min - 1;
   const removesLine = Boolean(onRemove) && quantity <= min;
 
@@ -41,7 +51,7 @@ export function QuantityField({ name, label, min = 1, max = MAX_QUANTITY, onRemo
             tone="primary"
             isPlain
           />
-          <View style={[styles.inputBox, text.length > 4 && styles.wideInputBox]}>
+          <View style={[styles.inputBox, { width: inputWidth }]}>
             <BareInput
               ref={field.ref}
               variant="amount"
@@ -72,7 +82,6 @@ export function QuantityField({ name, label, min = 1, max = MAX_QUANTITY, onRemo
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
-  inputBox: { flexDirection: 'row', alignSelf: 'stretch', width: MIN_TOUCH_SIZE },
-  wideInputBox: { width: 68 },
+  inputBox: { flexDirection: 'row', alignSelf: 'stretch' },
   input: { textAlign: 'center' },
 });

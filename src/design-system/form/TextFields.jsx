@@ -25,8 +25,9 @@ export function TextField({ name, label, hint, isOptional, ...inputProps }) {
   );
 }
 
+/** It grows with its text. iOS keeps the cursor above the keyboard only if it does not scroll. */
 export function MultilineField(props) {
-  return <TextField multiline {...props} />;
+  return <TextField multiline scrollEnabled={false} {...props} />;
 }
 
 export function AddressField(props) {

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { getMountedFields } from '../../utils/formState';
 
 /** Records that the error of `name` has a place on screen, so that it does not go to a toast. */
@@ -34,8 +35,9 @@ function findNextTextInput(control, name) {
 
 /** The TextInput props that make the return key move on to the form's next text input. */
 export function useNextFieldProps(name) {
+  const { t } = useTranslation();
   const { control, setFocus } = useFormContext();
-  const [hasNextField, setHasNextField] = useState(false);
+  const [hasNextField, setHasNextField] = useState(null);
   useEffect(() => setHasNextField(Boolean(findNextTextInput(control, name))), [control, name]);
 
   function focusNextField() {
@@ -45,9 +47,16 @@ export function useNextFieldProps(name) {
     }
   }
 
-  return {
-    returnKeyType: hasNextField ? 'next' : 'done',
-    submitBehavior: hasNextField ? 'submit' : 'blurAndSubmit',
-    onSubmitEditing: focusNextField,
-  };
+  // iOS adds a return button to a number pad and never relabels it, so wait for the right label.
+  if (hasNextField === null) {
+    return {};
+  }
+  return hasNextField
+    ? {
+        returnKeyType: 'next',
+        inputAccessoryViewButtonLabel: t('actions.next'),
+        submitBehavior: 'submit',
+        onSubmitEditing: focusNextField,
+      }
+    : { returnKeyType: 'done', inputAccessoryViewButtonLabel: t('actions.done') };
 }

@@ -6,6 +6,8 @@ const MEDIUM = createFontStyle('PlusJakartaSans-Medium');
 const SEMIBOLD = createFontStyle('PlusJakartaSans-SemiBold');
 const DISPLAY = createFontStyle('SpaceGrotesk-Bold');
 
+export const MAX_FONT_SCALE = 1.6;
+
 /** The text variants. */
 export const typography = {
   figure: { ...DISPLAY, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
