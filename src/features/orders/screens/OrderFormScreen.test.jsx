@@ -1,5 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createCreditProjection, createOrder, createOrderQuote, dropConnection, failWith, mockApi, pressButton, renderReorderForm, setConnected } from '../../../../dev/testing';
+import {
+  createCreditProjection,
+  createOrder,
+  createOrderQuote,
+  dropConnection,
+  failWith,
+  mockApi,
+  pressButton,
+  renderReorderForm,
+  setConnected,
+} from '../../../../dev/testing';
 
 const pressSubmit = () => pressButton('Submit order');
 

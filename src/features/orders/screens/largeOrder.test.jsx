@@ -1,6 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { createOrder, createOrderLine, createOrderQuote, failWith, mockApi, pressButton, renderReorderForm, renderWithProviders } from '../../../../dev/testing';
+import {
+  createOrder,
+  createOrderLine,
+  createOrderQuote,
+  failWith,
+  mockApi,
+  pressButton,
+  renderReorderForm,
+  renderWithProviders,
+} from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
 const mockRenderedFields = new Set();
