@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/push';
+import { createEmitter } from '../../src/utils';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 

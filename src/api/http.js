@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { expireSession, useSessionStore } from '../stores/session';
+import { createEmitter } from '../utils';
 import { toApiError } from './ApiError';
 import { decodeFileResponse } from './fileResponse';
 
@@ -14,17 +15,14 @@ const client = axios.create({
   transitional: { clarifyTimeoutError: true },
   paramsSerializer: { indexes: null },
 });
-const errorListeners = new Set();
+const errors = createEmitter();
 
 export function setApiAddress(apiAddress) {
   client.defaults.baseURL = apiAddress;
 }
 
-/** Calls `listener` with the ApiError of every failed request. Returns an unsubscribe function. */
-export function subscribeToApiErrors(listener) {
-  errorListeners.add(listener);
-  return () => errorListeners.delete(listener);
-}
+/** Subscribes a listener to the ApiError of every failed request. Returns an unsubscribe function. */
+export const subscribeToApiErrors = errors.subscribe;
 
 const createAuthHeaders = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
@@ -42,7 +40,7 @@ async function sendRequest(config) {
     if (error.status === 401 && token && token === useSessionStore.getState().token) {
       expireSession();
     }
-    errorListeners.forEach((listener) => listener(error));
+    errors.emit(error);
     throw error;
   }
 }

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { createEmitter } from '../utils';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const MIN_RECONNECT_DELAY_MS = 1000;
@@ -15,17 +16,6 @@ const IDLE_TIMEOUT_MS = 75_000;
  * @property {(handler: () => void) => Function} onInterruption pushes may have been missed
  * @property {(message: object) => void} open reports a tap on the app's own banner
  */
-
-export function createEmitter() {
-  const handlers = new Set();
-  return {
-    emit: (event) => handlers.forEach((handler) => handler(event)),
-    subscribe(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-  };
-}
 
 /** Keeps one authenticated socket open while the app is active. Returns a function that ends it. */
 function maintainSocket({ url, sessionToken, onMessage, onInterruption }) {

@@ -1,5 +1,6 @@
 export * from './collections';
 export * from './dates';
+export * from './emitter';
 export * from './errorMessages';
 export { applyFieldErrors, changeFieldValue } from './formState';
 export * from './money';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../basics/Icon';
 import { Row, Stack } from '../basics/Layout';
 import { Text } from '../basics/Text';
-import { useColors, useToneColors } from '../theme/ThemeProvider';
+import { useToneColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 
 const ICONS_BY_TONE = {
@@ -34,27 +34,6 @@ export function Callout({ tone = 'info', icon, title, message, children }) {
   );
 }
 
-/** Words that a person wrote, such as a reason, inside a Card. Nothing shows without `text`. */
-export function Note({ label, text }) {
-  const colors = useColors();
-  if (!text) {
-    return null;
-  }
-  return (
-    <Stack gap="xxs" padding="md" style={[styles.note, { backgroundColor: colors.background }]}>
-      {label ? (
-        <Text variant="caption" tone="secondary">
-          {label}
-        </Text>
-      ) : null}
-      <Text variant="bodySmall" selectable>
-        {text}
-      </Text>
-    </Stack>
-  );
-}
-
 const styles = StyleSheet.create({
   callout: { borderRadius: radius.card, padding: spacing.md + spacing.xxs },
-  note: { borderRadius: radius.field },
 });

@@ -1,6 +1,6 @@
 import { Route } from '../../routes';
 import { formatMoney, joinParts } from '../../utils';
-import { ContractRecordView } from './components/ContractRecord';
+import { ContractRecordView } from './components/ContractRecordView';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { ContractDetailScreen } from './screens/ContractDetailScreen';

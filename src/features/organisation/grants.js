@@ -1,5 +1,6 @@
 /** A role's grants are permissions (`order.read`), whole modules (`order.*`) or `*`. */
 import { ALL_PERMISSIONS } from '../../components/RolePicker';
+import { useCurrentUser } from '../../hooks';
 
 /** In display order: daily work first, administration last. */
 export const ICONS_BY_MODULE = {
@@ -36,4 +37,10 @@ export function setModuleGrants(grants, module, permissions) {
   const otherGrants = grants.filter((grant) => getModuleKey(grant) !== module.key);
   const isWhole = permissions.length === module.permissions.length;
   return [...otherGrants, ...(isWhole ? [getWildcard(module.key)] : permissions)].sort();
+}
+
+/** Returns `canGrant(permission)`. Only an administrator grants what they do not hold. */
+export function useCanGrant() {
+  const { isAdministrator, permissions } = useCurrentUser();
+  return (permission) => isAdministrator || permissions.includes(permission);
 }

@@ -1,6 +1,6 @@
 import { Route } from '../../routes';
 import { formatMoney } from '../../utils';
-import { ReturnRecordView } from './components/ReturnSummary';
+import { ReturnRecordView } from './components/ReturnRecordView';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { ReturnDetailScreen } from './screens/ReturnDetailScreen';

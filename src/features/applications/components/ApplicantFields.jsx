@@ -1,22 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import * as yup from 'yup';
 import { Card, ChoiceField, MobileField, MultilineField, TextField } from '../../../design-system';
-import { choiceRule, mobileRule, textRule } from '../../../utils';
 
 const APPLICANT_SIDES = ['dealer', 'sales'];
-
-export const applicantSchema = yup.object({
-  name: textRule(),
-  company: textRule(),
-  mobile: mobileRule(),
-  side: choiceRule(),
-  note: textRule({ max: 500, isOptional: true }),
-});
-
-export function toApplicantValues(application = {}) {
-  const { name = '', company = '', mobile = '', side = null, note = '' } = application;
-  return { name, company, mobile, side, note };
-}
 
 /** `isOwn` lets the phone offer its owner's details. */
 export function ApplicantFields({ isOwn }) {

@@ -12,7 +12,8 @@ import {
   Timeline,
   useValidatedForm,
 } from '../../../design-system';
-import { ApplicantFields, applicantSchema, toApplicantValues } from '../components/ApplicantFields';
+import { applicantSchema, toApplicantValues } from '../applicantForm';
+import { ApplicantFields } from '../components/ApplicantFields';
 import { useSubmitApplication } from '../hooks';
 
 function Confirmation({ mobile, onDone }) {

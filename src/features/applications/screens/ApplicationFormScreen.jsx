@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormLoader, FormScreen, useValidatedForm } from '../../../design-system';
-import { ApplicantFields, applicantSchema, toApplicantValues } from '../components/ApplicantFields';
+import { applicantSchema, toApplicantValues } from '../applicantForm';
+import { ApplicantFields } from '../components/ApplicantFields';
 import { useApplicationQuery, useUpdateApplication } from '../hooks';
 
 function ApplicationForm({ application, onSaved }) {

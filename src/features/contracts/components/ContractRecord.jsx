@@ -89,7 +89,3 @@ export function ContractRecord({ contract, isInScope }) {
     </>
   );
 }
-
-export function ContractRecordView({ process, record }) {
-  return <ContractRecord contract={record} isInScope={process.isRecordInScope} />;
-}

@@ -1,19 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Row, Stack, Text, TileGrid } from '../../../design-system';
+import { Avatar, Row, Stack, Text } from '../../../design-system';
 import { formatYear, joinParts } from '../../../utils';
-
-const QUICK_ACTION_COUNT = 4;
-// In order of preference: the user gets the first ones that they are allowed.
-const QUICK_ACTIONS = [
-  'call',
-  'authorise',
-  'requestPrice',
-  'addNote',
-  'recordReceipt',
-  'recordInvoice',
-  'requestTerms',
-  'finance',
-];
 
 export function DealerIdentity({ dealer }) {
   const { t } = useTranslation('dealers');
@@ -31,9 +18,4 @@ export function DealerIdentity({ dealer }) {
       </Stack>
     </Row>
   );
-}
-
-export function QuickActions({ actions }) {
-  const tiles = QUICK_ACTIONS.map((name) => actions[name]).filter((action) => action.onPress);
-  return <TileGrid tiles={tiles.slice(0, QUICK_ACTION_COUNT)} />;
 }

@@ -23,20 +23,20 @@ function useFirstUserStep({ id, name, contactName }) {
   const openUserForm = linkTo(Route.UserForm, { dealer: { id, name, contactName } });
   return {
     icon: 'account-plus-outline',
-    title: t('obstacles.noUser'),
-    subtitle: t(openUserForm ? 'obstacles.addUserHint' : 'obstacles.noUserHint'),
+    title: t('prerequisites.noUser'),
+    subtitle: t(openUserForm ? 'prerequisites.addUserHint' : 'prerequisites.noUserHint'),
     onPress: openUserForm ?? linkTo(Route.ApplicationList),
   };
 }
 
-/** What stands between the dealer and its next order. `userCount` is undefined while it loads. */
+/** What the dealer lacks before it can order. `userCount` is undefined while it loads. */
 export function OrderPrerequisites({ dealer, userCount, actions }) {
   const { t } = useTranslation('dealers');
   const describeStep = (name, { icon, onPress }) => ({
     icon,
     onPress,
-    title: t(`obstacles.${name}`),
-    subtitle: t(`obstacles.${name}Hint`),
+    title: t(`prerequisites.${name}`),
+    subtitle: t(`prerequisites.${name}Hint`),
   });
   const firstUserStep = useFirstUserStep(dealer);
   const needsTerms = !isPositiveMoney(dealer.creditLimit) && !dealer.hasTermsInReview;

@@ -13,12 +13,15 @@ import {
 } from '../../../design-system';
 import { AgeingCard } from './AgeingCard';
 import { CreditBreakdown } from './CreditBreakdown';
-import { DealerIdentity, QuickActions } from './DealerIdentity';
+import { DealerIdentity } from './DealerIdentity';
+import { DealerUsers } from './DealerUsers';
 import { OrderPrerequisites, Reminders } from './NextSteps';
 import { ProfileSection } from './ProfileSection';
-import { DealerUsers, SecondTierCustomers, TopProducts } from './RelatedSections';
+import { QuickActions } from './QuickActions';
+import { SecondTierCustomers } from './SecondTierCustomers';
 import { SalesChart } from './SalesChart';
 import { useOverviewQuery } from '../hooks';
+import { TopProducts } from './TopProducts';
 
 // Past this offset, the dealer's name has scrolled out of view.
 const NAME_SCROLL_OFFSET = 40;

@@ -4,8 +4,8 @@ import { Callout, Card, Detail, ListRow, QueryContent } from '../../../design-sy
 import { AgeingCard } from './AgeingCard';
 import { CreditBreakdown } from './CreditBreakdown';
 import { DealerIdentity } from './DealerIdentity';
+import { PersonRow } from './PersonRow';
 import { ProfileSection } from './ProfileSection';
-import { PersonRow } from './RelatedSections';
 import { SalesChart } from './SalesChart';
 import { useOverviewQuery } from '../hooks';
 import { describeExpiries } from '../dealerContent';

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, IconButton, ListRow, shadows, spacing } from '../../../design-system';
 import { useServices } from '../../../services/context';
 import { joinParts } from '../../../utils';
-import { usePushDelivery } from '../hooks';
 import { describeMessage } from '../messageContent';
+import { usePushDelivery } from '../usePushDelivery';
 
 const VISIBLE_DURATION_MS = 8000;
 

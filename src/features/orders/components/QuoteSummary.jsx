@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../api';
 import { Callout, Link, Row, Stack, Text } from '../../../design-system';
-import { describeError, formatMoney, isPositiveMoney } from '../../../utils';
+import { describeError, formatMoney } from '../../../utils';
 
 function QuoteError({ quote }) {
   const { t } = useTranslation();
@@ -34,20 +34,5 @@ export function QuoteSummary({ quote, label, caption, captionTone = 'secondary' 
         </Text>
       </Row>
     </>
-  );
-}
-
-export function OverLimitCallout({ credit, reviewer }) {
-  const { t } = useTranslation('orders');
-  const availability = isPositiveMoney(credit.available)
-    ? t('youHaveAvailable', { amount: credit.available })
-    : t('noCreditLeft');
-  const review = reviewer ? t('reviewerConfirms', { name: reviewer.name }) : t('errors.noReviewer');
-  return (
-    <Callout
-      tone="warning"
-      title={t('overYourLimit', { amount: credit.excess })}
-      message={t('twoSentences', { first: availability, second: review })}
-    />
   );
 }

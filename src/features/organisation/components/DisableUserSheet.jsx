@@ -3,19 +3,10 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { OwnerField } from '../../../components/OwnerPicker';
 import { FormSheet, QueryContent, Text } from '../../../design-system';
-import { useCurrentUser } from '../../../hooks';
 import { choiceRule } from '../../../utils';
+import { listHeldKinds, useTransferableKinds } from '../holdings';
 import { useDisableUser } from '../hooks';
-import { Holdings, listHeldKinds } from './Holdings';
-
-const TRANSFER_PERMISSIONS = { dealers: 'dealer.transfer', customers: 'customer.reassign' };
-
-/** The kinds of `holdings` that exist and that the current user may transfer. */
-export function useTransferableKinds(holdings) {
-  const { permissions } = useCurrentUser();
-  const heldKinds = holdings ? listHeldKinds(holdings) : [];
-  return heldKinds.filter((kind) => permissions.includes(TRANSFER_PERMISSIONS[kind]));
-}
+import { Holdings } from './Holdings';
 
 function Handover({ userId, holdings, kinds, isOptional }) {
   const { t } = useTranslation('organisation');

@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../design-system';
 import { joinNames } from '../../../utils';
-
-const STYLES_BY_HOLDING = {
-  dealers: { icon: 'storefront-outline', tone: 'primary' },
-  customers: { icon: 'domain', tone: 'info' },
-  pendingReviews: { icon: 'clipboard-clock-outline', tone: 'warning' },
-};
-
-export const listHeldKinds = (holdings) =>
-  Object.keys(STYLES_BY_HOLDING).filter((kind) => holdings[kind].count > 0);
+import { listHeldKinds, STYLES_BY_HOLDING } from '../holdings';
 
 /** The dealers, customers and pending reviews that depend on a user. */
 export function Holdings({ holdings }) {

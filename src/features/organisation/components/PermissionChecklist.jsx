@@ -3,13 +3,7 @@ import { ALL_PERMISSIONS } from '../../../components/RolePicker';
 import { Card, CheckRow, FieldError, Section, SwitchRow, useField } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { toggleItem } from '../../../utils';
-import { ICONS_BY_MODULE, isGranted, setModuleGrants } from '../grants';
-
-/** Returns `canGrant(permission)`. Only an administrator grants what they do not hold. */
-export function useCanGrant() {
-  const { isAdministrator, permissions } = useCurrentUser();
-  return (permission) => isAdministrator || permissions.includes(permission);
-}
+import { ICONS_BY_MODULE, isGranted, setModuleGrants, useCanGrant } from '../grants';
 
 function describeSides(sides, t) {
   const sideNames = sides.map((side) => t(`sides.${side}`)).join(' / ');

@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, FieldFrame, Row } from '../../../design-system';
 import { changeFieldValue } from '../../../utils';
-import { useCanGrant } from './PermissionChecklist';
+import { useCanGrant } from '../grants';
 
 /** Replaces the form's permissions with a preset's, and names the role unless the user has. */
 export function RolePresets({ presets }) {

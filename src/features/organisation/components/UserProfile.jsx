@@ -1,25 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { PersonCard } from '../../../components/PersonCard';
-import { Callout, Card, KeyValue, ListRow, Section } from '../../../design-system';
+import { KeyValue } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { createCallHandler, formatDate, joinNames } from '../../../utils';
 import { getAvatarTone, SideBadge, StatusBadge } from './UserBadges';
-
-export function PasswordNotice({ user }) {
-  const { t } = useTranslation('organisation');
-  if (!user.passwordExpiresAt || user.status !== 'active') {
-    return null;
-  }
-  return new Date(user.passwordExpiresAt) > new Date() ? (
-    <Callout
-      icon="lock-clock"
-      message={t('users.passwordTemporary', { day: user.passwordExpiresAt })}
-    />
-  ) : (
-    <Callout tone="warning" message={t('users.passwordExpired')} />
-  );
-}
 
 export function UserProfile({ user }) {
   const { t } = useTranslation('organisation');
@@ -59,23 +44,4 @@ export function UserProfile({ user }) {
       ) : null}
     </PersonCard>
   );
-}
-
-export function LinkedCustomers({ customers }) {
-  const { t } = useTranslation('organisation');
-  const linkTo = useRouteLink();
-  return customers.length > 0 ? (
-    <Section title={t('users.linkedCustomers')}>
-      <Card isDivided>
-        {customers.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            icon="domain"
-            title={name}
-            onPress={linkTo(Route.CustomerDetail, { id })}
-          />
-        ))}
-      </Card>
-    </Section>
-  ) : null;
 }

@@ -4,11 +4,14 @@ import { CredentialsScreen } from '../../../components/CredentialsScreen';
 import { DetailScreen, Section, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { DisableUserSheet, useTransferableKinds } from '../components/DisableUserSheet';
-import { Holdings, listHeldKinds } from '../components/Holdings';
+import { DisableUserSheet } from '../components/DisableUserSheet';
+import { Holdings } from '../components/Holdings';
+import { LinkedCustomers } from '../components/LinkedCustomers';
+import { PasswordNotice } from '../components/PasswordNotice';
 import { PermissionSummary } from '../components/PermissionSummary';
 import { UserActionBar } from '../components/UserActionBar';
-import { LinkedCustomers, PasswordNotice, UserProfile } from '../components/UserProfile';
+import { UserProfile } from '../components/UserProfile';
+import { listHeldKinds, useTransferableKinds } from '../holdings';
 import { useHoldingsQuery, useUserQuery } from '../hooks';
 
 function HoldingsSection({ user, holdings, onTransfer }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DealerKeyValue } from '../../../components/DealerLinks';
-import { ProcessStateBadge } from '../../../components/StatusBadges';
 import { Card, IconChip, KeyValue, Note, Row, Stack, Text } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
@@ -65,23 +64,6 @@ export function ReturnSummary({
       <Note text={record.reason} />
       {record.photoPath ? <ReturnPhoto photoPath={record.photoPath} /> : null}
     </Card>
-  );
-}
-
-export function ReturnRecordView({ process, record }) {
-  const { t } = useTranslation('returns');
-  const linkTo = useRouteLink();
-  const openTrack = process.isRecordInScope && linkTo(Route.ReturnDetail, { id: record.id });
-  return (
-    <ReturnSummary
-      record={record}
-      badge={<ProcessStateBadge state={process.state} />}
-      isInScope={process.isRecordInScope}
-    >
-      {openTrack && process.state === 'approved' ? (
-        <KeyValue label={t('track')} value={record.no} onPress={openTrack} />
-      ) : null}
-    </ReturnSummary>
   );
 }
 

@@ -1,0 +1,15 @@
+import * as yup from 'yup';
+import { choiceRule, mobileRule, textRule } from '../../utils';
+
+export const applicantSchema = yup.object({
+  name: textRule(),
+  company: textRule(),
+  mobile: mobileRule(),
+  side: choiceRule(),
+  note: textRule({ max: 500, isOptional: true }),
+});
+
+export function toApplicantValues(application = {}) {
+  const { name = '', company = '', mobile = '', side = null, note = '' } = application;
+  return { name, company, mobile, side, note };
+}
