@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createCredit,
+  createDealer,
   createDealerUser,
   createUser,
   failWith,
@@ -13,7 +14,6 @@ import {
   renderWithProviders,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
-import { createDealer } from '../api';
 
 const renderDetail = (options) =>
   renderWithProviders(Route.DealerDetail, { params: { id: 'dealer-1' }, ...options });

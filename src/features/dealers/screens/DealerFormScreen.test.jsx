@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  createDealer,
   createUser,
   failField,
   fillField,
@@ -9,7 +10,6 @@ import {
   renderWithProviders,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
-import { createDealer } from '../api';
 
 async function fillRequiredFields() {
   await fillField('Company name', 'Wuxi Drives');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createDealer,
   createPage,
   createUser,
   failWith,
@@ -10,7 +11,6 @@ import {
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
 import { getToday, shiftDate } from '../../../utils';
-import { createDealer } from '../api';
 
 const COUNTS = { total: 24, overdue: 2, nearLimit: 3, expiring: 4, inactive: 0, suspended: 0 };
 

@@ -2,13 +2,13 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createLogisticsEvent,
+  createShipment,
   failWith,
   mockApi,
   pressButton,
   renderWithProviders,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
-import { createShipment } from '../api';
 
 async function renderShipment(fields) {
   mockApi('get', '/shipments/:id', createShipment(fields));

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   createOrderLine,
+  createShipment,
   failField,
   mockApi,
   pressButton,
@@ -9,7 +10,6 @@ import {
   setConnected,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
-import { createShipment } from '../api';
 
 async function renderForm(fields) {
   mockApi('get', '/shipments/:id', createShipment());

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createPage,
+  createShipment,
   createUser,
   mockApi,
   pressControl,
   renderWithProviders,
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
-import { createShipment } from '../api';
 
 it("filters one order's shipments by status on the server", async () => {
   const requests = mockApi('get', '/shipments', createPage([createShipment()]));
