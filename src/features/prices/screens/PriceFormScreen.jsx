@@ -41,6 +41,12 @@ function PriceForm({ initialValues, dealerName, initialProduct }) {
     onSuccess: (price) => navigation.replace(Route.ProcessDetail, { id: price.processId }),
   });
 
+  function clearProductOfOtherDealer(dealer) {
+    if (dealer.id !== dealerId) {
+      form.setValue('productId', null);
+    }
+  }
+
   return (
     <FormScreen
       title={t(`processTypes.${kind}`)}
@@ -51,9 +57,7 @@ function PriceForm({ initialValues, dealerName, initialProduct }) {
     >
       <Card gap="lg">
         <PriceKindField />
-        {!initialValues.dealerId && (
-          <DealerField onSelect={() => form.setValue('productId', null)} />
-        )}
+        {!initialValues.dealerId && <DealerField onSelect={clearProductOfOtherDealer} />}
         <RecordField
           key={dealerId}
           name="productId"

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createComparison,
+  createDealer,
   createDealerProduct,
   createDealerUser,
   createPage,
@@ -123,4 +124,22 @@ it('disables Submit when offline', async () => {
   await setConnected(false);
 
   expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+});
+
+it('keeps the product when the same dealer is chosen again', async () => {
+  const product = createDealerProduct();
+  mockApi('get', '/dealers', createPage([createDealer()]));
+  mockApi('get', '/dealers/:id/products', createPage([product]));
+  mockApi('get', '/price-requests/preview', {
+    ...createComparison(),
+    dealer: createDealer(),
+    product,
+  });
+  await renderWithProviders(Route.PriceForm);
+  await screen.findByText('Price today');
+
+  await pressButton(/^Dealer, Huadong/);
+  await pressControl('radio', /Huadong/);
+
+  expect(screen.getByRole('button', { name: 'Product, Servo drive' })).toBeVisible();
 });

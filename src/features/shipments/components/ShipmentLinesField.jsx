@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, QuantityField, Section, spacing, Text } from '../../../design-system';
-import { joinParts } from '../../../utils';
+import { joinParts, parseIntegerInput } from '../../../utils';
 import { getQuantityName, getRemainingQuantities, getZeroQuantities } from '../shipmentForm';
 
 export function ShipmentLinesField({ lines }) {
@@ -11,7 +11,9 @@ export function ShipmentLinesField({ lines }) {
   const shipsEverything = useWatch({
     name: 'quantities',
     compute: (quantities) =>
-      lines.every((line) => Number(quantities[line.productId]) === line.remainingQty),
+      lines.every(
+        (line) => parseIntegerInput(quantities[line.productId]).value === line.remainingQty,
+      ),
   });
 
   function toggleQuantities() {

@@ -113,3 +113,11 @@ it('disables submitting when offline', async () => {
 
   expect(getSubmitButton()).toBeDisabled();
 });
+
+it('reads a quantity in full-width digits as all that remains', async () => {
+  await renderForm();
+
+  await enterQuantity('Drive 1', '４');
+
+  expect(screen.getByRole('button', { name: 'Set all to 0' })).toBeVisible();
+});
