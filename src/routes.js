@@ -14,7 +14,7 @@ export const Route = {
 
   OrderList: 'OrderList', // dealerId?, status?
   OrderDetail: 'OrderDetail', // id
-  OrderForm: 'OrderForm', // id? (a draft), reorderId?
+  OrderForm: 'OrderForm', // id? (a draft), reorderId?, product? (the first line's)
   OrderChangeForm: 'OrderChangeForm', // orderId, sourceProcessId?
 
   DealerList: 'DealerList', // filter?

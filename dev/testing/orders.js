@@ -56,8 +56,8 @@ export const createOrderQuote = (fields) => ({
   ...fields,
 });
 
-export async function renderReorderForm({ quote = createOrderQuote(), ...formFields } = {}) {
-  const quoteRequests = mockApi('post', '/orders/quote', quote);
+/** Answers the order form's first request, by default as for a reorder of `createOrder()`. */
+export function mockOrderForm(fields) {
   mockApi('get', '/orders/form', {
     credit: createCreditProjection(),
     addresses: [],
@@ -65,8 +65,13 @@ export async function renderReorderForm({ quote = createOrderQuote(), ...formFie
     source: createOrder(),
     lines: [createOrderLine()],
     unavailableProductNames: [],
-    ...formFields,
+    ...fields,
   });
+}
+
+export async function renderReorderForm({ quote = createOrderQuote(), ...formFields } = {}) {
+  const quoteRequests = mockApi('post', '/orders/quote', quote);
+  mockOrderForm(formFields);
   const params = { reorderId: 'order-1' };
   await renderWithProviders(Route.OrderForm, { user: createDealerUser(), params });
   await screen.findByLabelText('Drive 1 quantity');

@@ -13,6 +13,11 @@ export function toFormLine({ productId, productName, unitPrice, priceSource, qty
   return { productId, productName, unitPrice, priceSource, qty: String(qty) };
 }
 
+/** The line of a `product` that the user has just chosen. */
+export function createFormLine({ id, name, unitPrice, priceSource }) {
+  return toFormLine({ productId: id, productName: name, unitPrice, priceSource, qty: 1 });
+}
+
 /** Returns the lines as the API takes them, or null while they are empty or not valid. */
 export function parseLines(formLines) {
   return linesRule.isValidSync(formLines) ? linesRule.cast(formLines) : null;

@@ -47,7 +47,7 @@ export function DealerProductDetailScreen({ route }) {
     product.allowedActions.includes('order') && {
       icon: 'cart-plus',
       label: t('detail.order'),
-      onPress: linkTo(Route.OrderForm, { productId: product.id }),
+      onPress: linkTo(Route.OrderForm, { product }),
     },
     MENU_ACTIONS.some((action) => product.allowedActions.includes(action)) && {
       icon: 'dots-horizontal',

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAuthorisation,
   createDealerProduct,
+  createOrderQuote,
   createPage,
   createPrice,
   createPurchases,
   failWith,
   mockApi,
+  mockOrderForm,
   pressButton,
   pressControl,
   renderWithProviders,
@@ -77,4 +79,17 @@ it('is not found outside the scope', async () => {
   await renderProduct(failWith(404, 'notFound'));
 
   expect(await screen.findByText('Not found')).toBeVisible();
+});
+
+it('starts an order with the product as its line', async () => {
+  const quoteRequests = mockApi('post', '/orders/quote', createOrderQuote());
+  mockOrderForm({ source: null, lines: [] });
+  await renderProduct(createDetail({ allowedActions: ['order'] }));
+
+  await pressButton('Order this product');
+
+  expect(await screen.findByLabelText('Servo drive quantity')).toHaveDisplayValue('1');
+  await waitFor(() =>
+    expect(quoteRequests[0].body.lines).toEqual([{ productId: 'product-1', qty: 1 }]),
+  );
 });

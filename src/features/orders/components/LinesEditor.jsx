@@ -16,7 +16,7 @@ import {
 } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { describeFieldError, showErrorToast } from '../../../utils';
-import { MAX_LINE_COUNT, toFormLine } from '../orderForm';
+import { createFormLine, MAX_LINE_COUNT } from '../orderForm';
 import { useInvalidLineScroll } from '../useInvalidLineScroll';
 import { EditableLine } from './EditableLine';
 
@@ -35,8 +35,7 @@ export function LinesEditor({ name, quote, header, children }) {
     if (!isSelected) {
       remove(fields.findIndex((line) => line.productId === product.id));
     } else if (fields.length < MAX_LINE_COUNT) {
-      const line = { ...product, productId: product.id, productName: product.name, qty: 1 };
-      append(toFormLine(line), { shouldFocus: false });
+      append(createFormLine(product), { shouldFocus: false });
     } else {
       showErrorToast(describeFieldError({ code: 'tooMany', params: { max: MAX_LINE_COUNT } }));
     }

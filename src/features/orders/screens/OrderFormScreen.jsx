@@ -19,7 +19,7 @@ import { LinesEditor } from '../components/LinesEditor';
 import { OverLimitCallout } from '../components/OverLimitCallout';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { useOrderFormQuery, useSaveDraft, useSubmitOrder } from '../hooks';
-import { linesRule, toFormLine } from '../orderForm';
+import { createFormLine, linesRule, toFormLine } from '../orderForm';
 import { useQuote } from '../useQuote';
 
 const DEFAULT_LEAD_DAYS = 7;
@@ -32,10 +32,10 @@ const schema = yup.object({
   reason: textRule({ max: 500, isOptional: true }),
 });
 
-function getDefaultValues({ source, lines, addresses }, isDraft) {
+function toOrderValues({ source, lines, addresses }, { isDraft, product }) {
   const keepsDate = isDraft && source.requestedDate >= getToday();
   return {
-    lines: lines.map(toFormLine),
+    lines: product ? [createFormLine(product)] : lines.map(toFormLine),
     deliveryAddress: source?.deliveryAddress ?? addresses[0] ?? '',
     requestedDate: keepsDate ? source.requestedDate : shiftDate(getToday(), DEFAULT_LEAD_DAYS),
     customerId: source?.customerId ?? null,
@@ -59,11 +59,14 @@ function FormNotices({ credit, unavailableProductNames }) {
   );
 }
 
-function OrderForm({ title, draftId, formData }) {
+function OrderForm({ title, draftId, product, formData }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const form = useValidatedForm(schema, getDefaultValues(formData, Boolean(draftId)));
+  const form = useValidatedForm(
+    schema,
+    toOrderValues(formData, { isDraft: Boolean(draftId), product }),
+  );
   const openOrder = ({ id }) => navigation.popTo(Route.OrderDetail, { id });
   const saveDraft = useSaveDraft({ successMessage: t('draftSaved'), onSuccess: openOrder });
   const submit = useSubmitOrder({
@@ -136,12 +139,12 @@ function OrderForm({ title, draftId, formData }) {
 
 export function OrderFormScreen({ route }) {
   const { t } = useTranslation('orders');
-  const { id, reorderId } = route.params;
+  const { id, reorderId, product } = route.params;
   const title = t(id ? 'draftOrder' : 'newOrder');
   const query = useOrderFormQuery(id ?? reorderId);
   return (
     <FormLoader title={title} queries={[query]}>
-      {(formData) => <OrderForm title={title} draftId={id} formData={formData} />}
+      {(formData) => <OrderForm title={title} draftId={id} product={product} formData={formData} />}
     </FormLoader>
   );
 }
