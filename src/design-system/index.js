@@ -45,7 +45,7 @@ export { hasVisibleData, StaleDataBanner, useRefreshControl } from './data/Query
 export { ShowMoreButton } from './data/ShowMoreButton';
 export { Skeleton } from './data/Skeleton';
 
-export { MenuSheet, OptionSheet } from './sheets/ChoiceSheets';
+export { createMenuAction, MenuSheet, OptionSheet } from './sheets/ChoiceSheets';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { RecordPickerSheet } from './sheets/RecordPickerSheet';
 export { Sheet } from './sheets/Sheet';

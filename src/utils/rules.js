@@ -46,6 +46,12 @@ function createRangeCheck(min, max, compare) {
   };
 }
 
+const createMinLengthTest = (min) => ({
+  name: 'min',
+  message: createRuleMessage('tooShort', { min }),
+  test: (text) => !text || text.length >= min,
+});
+
 /** Trimmed text. A blank optional text gives ''. */
 export function textRule({ min = 1, max = 100, isOptional = false } = {}) {
   const schema = yup
@@ -53,12 +59,15 @@ export function textRule({ min = 1, max = 100, isOptional = false } = {}) {
     .ensure()
     .trim()
     .max(max, createRuleMessage('tooLong', { max }))
-    .test('min', createRuleMessage('tooShort', { min }), (text) => !text || text.length >= min);
+    .test(createMinLengthTest(min));
   return isOptional ? schema : schema.required(createRuleMessage('required'));
 }
 
 /** The reason or comment that goes with a request or a decision. */
 export const reasonRule = (options) => textRule({ min: 2, max: 500, ...options });
+
+/** An optional remark of any length up to that of a reason. */
+export const noteRule = () => reasonRule({ min: 1, isOptional: true });
 
 /** Gives a string with 2 decimals. `min` and `max` are decimal strings. */
 export function moneyRule({ min = '0.01', max = MAX_MONEY, isOptional } = {}) {
@@ -99,5 +108,5 @@ export function passwordRule({ min = 8, max = 128 } = {}) {
     .string()
     .required(createRuleMessage('required'))
     .max(max, createRuleMessage('tooLong', { max }))
-    .test('min', createRuleMessage('tooShort', { min }), (text) => !text || text.length >= min);
+    .test(createMinLengthTest(min));
 }

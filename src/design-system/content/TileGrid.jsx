@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks';
 import { Row } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
@@ -6,12 +7,10 @@ import { spacing } from '../theme/tokens';
 import { CountBadge } from './Badge';
 import { IconChip } from './IconChip';
 
-// Below this width, a word such as "Applications" no longer fits a quarter of a card.
-const NARROW_WINDOW_WIDTH = 360;
-
 /** `{icon, label, tone?, count?, onPress}` tiles, four to a row. One without `onPress` is left out. */
 export function TileGrid({ tiles }) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // In a narrow window, a word such as "Applications" no longer fits a quarter of a card.
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row gap="none" rowGap="lg" align="flex-start" wrap style={styles.grid}>
       {tiles

@@ -28,8 +28,8 @@ function useOptionField(name, options, isOptional) {
   return field;
 }
 
-/** Two to five `{value, label}` options, all in view. */
-export function ChoiceField({ name, options, ...frame }) {
+/** Two to five `{value, label}` options, all in view. `onSelect(value)` runs before the change. */
+export function ChoiceField({ name, options, onSelect, ...frame }) {
   const field = useOptionField(name, options, frame.isOptional);
   return (
     <FieldFrame error={field.error} {...frame}>
@@ -39,7 +39,10 @@ export function ChoiceField({ name, options, ...frame }) {
             key={String(option.value)}
             label={option.label}
             isSelected={option.value === field.value}
-            onPress={() => field.onChange(option.value)}
+            onPress={() => {
+              onSelect?.(option.value);
+              field.onChange(option.value);
+            }}
           />
         ))}
       </Row>

@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { i18n } from '../../i18n';
 import { ListRow } from '../content/ListRow';
 import { CheckRow } from '../controls/ToggleRows';
 import { Sheet } from './Sheet';
+
+/** The Header action that opens the MenuSheet of `sheet`. */
+export const createMenuAction = (sheet) => ({
+  icon: 'dots-horizontal',
+  label: i18n.t('actions.more'),
+  onPress: sheet.open,
+});
 
 /**
  * A menu of `{label, icon, description?, isDestructive?, onPress}` actions. Entries that are falsy

@@ -1,12 +1,12 @@
 import * as yup from 'yup';
-import { choiceRule, mobileRule, textRule } from '../../utils';
+import { choiceRule, mobileRule, noteRule, textRule } from '../../utils';
 
 export const applicantSchema = yup.object({
   name: textRule(),
   company: textRule(),
   mobile: mobileRule(),
   side: choiceRule(),
-  note: textRule({ max: 500, isOptional: true }),
+  note: noteRule(),
 });
 
 export function toApplicantValues(application = {}) {

@@ -1,7 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_WIDTH_FOR_ICON = 360;
+import { useIsNarrowWindow } from '../../hooks';
 
 /** Returns `icon`, or nothing on a phone so narrow that a row with a button needs the room. */
-export const useRowIcon = (icon) =>
-  useWindowDimensions().width >= MIN_WIDTH_FOR_ICON ? icon : undefined;
+export const useRowIcon = (icon) => (useIsNarrowWindow() ? undefined : icon);

@@ -15,7 +15,15 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { choiceRule, joinNames, listRule, moneyRule, reasonRule, textRule } from '../../../utils';
+import {
+  choiceRule,
+  joinNames,
+  listRule,
+  moneyRule,
+  noteRule,
+  reasonRule,
+  textRule,
+} from '../../../utils';
 import { AmountField } from '../components/AmountField';
 import { LinkedOrdersField } from '../components/LinkedOrdersField';
 import { useContractFormQuery, useContractQuoteQuery, useSubmitContract } from '../hooks';
@@ -28,7 +36,7 @@ const schema = yup.object({
   no: textRule({ max: 40 }),
   amount: moneyRule(),
   paymentClause: reasonRule(),
-  note: textRule({ max: 500, isOptional: true }),
+  note: noteRule(),
 });
 
 function ContractForm({ formData, onSaved }) {

@@ -11,7 +11,7 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, integerRule, textRule } from '../../../utils';
+import { choiceRule, integerRule, noteRule, textRule } from '../../../utils';
 import { useSaveRegistration } from '../hooks';
 import { CustomerProductFields, PredecessorField } from './RegistrationSubjectFields';
 import { ReviewerFields } from './RequestFields';
@@ -19,7 +19,7 @@ import { ReviewerFields } from './RequestFields';
 const projectSchema = yup.object({
   projectName: textRule(),
   qtyPerYear: integerRule(),
-  comment: textRule({ max: 500, isOptional: true }),
+  comment: noteRule(),
 });
 const productSchema = projectSchema.shape({ customerId: choiceRule(), productId: choiceRule() });
 const predecessorSchema = projectSchema.shape({ predecessorId: choiceRule() });

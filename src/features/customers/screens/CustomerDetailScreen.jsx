@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { DealerKeyValue } from '../../../components/DealerLinks';
-import { Card, DetailScreen, Divider, KeyValue, MenuSheet, useSheet } from '../../../design-system';
+import {
+  Card,
+  createMenuAction,
+  DetailScreen,
+  Divider,
+  KeyValue,
+  MenuSheet,
+  useSheet,
+} from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { CustomerActionBar } from '../components/CustomerActionBar';
@@ -78,11 +86,7 @@ export function CustomerDetailScreen({ route }) {
       label: t('editCustomer'),
       onPress: linkTo(Route.CustomerForm, { id }),
     },
-    (isAllowed('delete') || isAllowed('reassign')) && {
-      icon: 'dots-horizontal',
-      label: t('actions.more'),
-      onPress: menuSheet.open,
-    },
+    (isAllowed('delete') || isAllowed('reassign')) && createMenuAction(menuSheet),
   ];
 
   return (

@@ -11,7 +11,7 @@ import {
 } from '../../../design-system';
 import { useIsDealerUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
-import { choiceRule, taxIdRule, textRule } from '../../../utils';
+import { choiceRule, noteRule, taxIdRule, textRule } from '../../../utils';
 import { FormUnavailable } from '../components/FormUnavailable';
 import { RequestFields } from '../components/RequestFields';
 import { useCustomerQuery, useSaveCustomer } from '../hooks';
@@ -24,7 +24,7 @@ const schema = yup.object({
   industry: textRule({ isOptional: true }),
   contact: textRule({ isOptional: true }),
   processType: choiceRule({ isOptional: true }),
-  comment: textRule({ max: 500, isOptional: true }),
+  comment: noteRule(),
 });
 
 /** The reviews that the form can start for `customer`, or for a new customer. */

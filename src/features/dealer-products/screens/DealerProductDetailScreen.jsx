@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  createMenuAction,
   DetailScreen,
   hasVisibleData,
   PagedList,
@@ -49,11 +50,8 @@ export function DealerProductDetailScreen({ route }) {
       label: t('detail.order'),
       onPress: linkTo(Route.OrderForm, { product }),
     },
-    MENU_ACTIONS.some((action) => product.allowedActions.includes(action)) && {
-      icon: 'dots-horizontal',
-      label: t('actions.more'),
-      onPress: menuSheet.open,
-    },
+    MENU_ACTIONS.some((action) => product.allowedActions.includes(action)) &&
+      createMenuAction(menuSheet),
   ];
 
   return (

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDealerQuery } from '../../../components/useDealerQuery';
-import { hasVisibleData, MenuSheet, Screen, Tabs, useSheet } from '../../../design-system';
+import {
+  createMenuAction,
+  hasVisibleData,
+  MenuSheet,
+  Screen,
+  Tabs,
+  useSheet,
+} from '../../../design-system';
 import { useIsDealerUser } from '../../../hooks';
 import { DealerProductList } from '../../dealer-products';
 import { OrderList } from '../../orders';
@@ -51,9 +58,7 @@ function StaffDealerScreen({ route }) {
   return (
     <Screen
       title={dealer && (!isOverview || isNameHidden) ? dealer.name : t('dealer')}
-      actions={[
-        hasMenu && { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open },
-      ]}
+      actions={[hasMenu && createMenuAction(menuSheet)]}
     >
       {!isOverview && tabBar}
       <activeTab.Body

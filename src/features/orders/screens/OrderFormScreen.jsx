@@ -13,7 +13,7 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { choiceRule, getToday, joinNames, shiftDate, textRule } from '../../../utils';
+import { choiceRule, getToday, joinNames, noteRule, shiftDate, textRule } from '../../../utils';
 import { DeliveryFields } from '../components/DeliveryFields';
 import { LinesEditor } from '../components/LinesEditor';
 import { OverLimitCallout } from '../components/OverLimitCallout';
@@ -29,7 +29,7 @@ const schema = yup.object({
   deliveryAddress: textRule({ max: 200 }),
   requestedDate: choiceRule(),
   customerId: choiceRule({ isOptional: true }),
-  reason: textRule({ max: 500, isOptional: true }),
+  reason: noteRule(),
 });
 
 function toOrderValues({ source, lines, addresses }, { isDraft, product }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProcessQuery } from '../../../components/useProcessQuery';
-import { Callout, DetailScreen, Section, useSheet } from '../../../design-system';
+import { Callout, createMenuAction, DetailScreen, Section, useSheet } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { FollowUpActionBar } from '../components/FollowUpActionBar';
 import { ProcessHistory } from '../components/ProcessHistory';
@@ -49,13 +49,12 @@ export function ProcessDetailScreen({ route }) {
   const query = useProcessQuery(route.params.id);
   const menuSheet = useSheet();
   const { type, subject, allowedActions } = query.data ?? {};
-  const menuAction = { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open };
 
   return (
     <DetailScreen
       title={type ? t(`processTypes.${type}`) : t('process')}
       subtitle={subject}
-      actions={[allowedActions?.includes('transfer') && menuAction]}
+      actions={[allowedActions?.includes('transfer') && createMenuAction(menuSheet)]}
       query={query}
       footer={(process) => (
         <ProcessActionBar key={process.id} process={process} menuSheet={menuSheet} />

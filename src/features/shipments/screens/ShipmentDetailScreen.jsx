@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DealerKeyValue } from '../../../components/DealerLinks';
 import {
   Card,
+  createMenuAction,
   DetailScreen,
   KeyValue,
   ListRow,
@@ -80,14 +81,13 @@ export function ShipmentDetailScreen({ route }) {
   const menuSheet = useSheet();
   const voidSheet = useSheet();
   const voidShipment = useVoidShipment({ successMessage: t('shipmentVoided') });
-  const menuAction = { icon: 'dots-horizontal', label: t('actions.more'), onPress: menuSheet.open };
 
   return (
     <>
       <DetailScreen
         title={t('shipment')}
         subtitle={query.data?.no}
-        actions={[query.data?.allowedActions.includes('void') && menuAction]}
+        actions={[query.data?.allowedActions.includes('void') && createMenuAction(menuSheet)]}
         query={query}
         footer={(shipment) => <ShipmentActionBar shipment={shipment} />}
       >
