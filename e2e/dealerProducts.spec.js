@@ -72,7 +72,7 @@ test('revokes a line', async ({ page, company }) => {
   expect(await listOfferedNames(company)).toEqual([]);
 });
 
-test('excludes a product and restores it', async ({ page, company }) => {
+test('excludes a product', async ({ page, company }) => {
   await openProductsTab(page, company);
   await page.getByRole('button', { name: company.product.name }).click();
 
@@ -81,6 +81,13 @@ test('excludes a product and restores it', async ({ page, company }) => {
   await getButton(sheet, 'Exclude product').click();
   await expect(page.getByText('It is excluded for this dealer.')).toBeVisible();
   expect(await listOfferedNames(company)).toEqual([]);
+});
+
+test('restores an excluded product', async ({ page, company }) => {
+  const { salesperson, dealer, product } = company;
+  await salesperson.api.post(`/dealers/${dealer.id}/products/${product.id}/exclude`);
+  await openProductsTab(page, company);
+  await page.getByRole('button', { name: product.name }).click();
 
   await getButton(page, 'Restore product').click();
   await expect(getButton(page, 'Apply for price')).toBeVisible();

@@ -48,22 +48,29 @@ test('an approval takes three taps from Workbench', async ({ page, company }) =>
   await expect.poll(() => getStatus(company, order)).toBe('confirmed');
 });
 
-test('rejecting needs a comment, and then returns the order to draft', async ({
-  page,
-  company,
-}) => {
+async function openRejectSheet(page, company) {
   const order = await createOrder(company, { qty: 120 });
   await signInUser(page, company.salesperson);
   await openPendingReview(page, order.dealerName);
   await getButton(page, 'Reject').click();
-  const dialog = page.getByRole('dialog');
+  return { order, sheet: page.getByRole('dialog') };
+}
 
-  await getButton(dialog, 'Reject').click();
-  await expect(dialog.getByText('This is required.')).toBeVisible();
+test('rejecting needs a comment', async ({ page, company }) => {
+  const { order, sheet } = await openRejectSheet(page, company);
+
+  await getButton(sheet, 'Reject').click();
+
+  await expect(sheet.getByText('This is required.')).toBeVisible();
   expect(await getStatus(company, order)).toBe('overLimitPending');
+});
 
-  await getTextbox(dialog, 'Comment').fill('Pay the open invoice first');
-  await getButton(dialog, 'Reject').click();
+test('a rejection returns the order to draft', async ({ page, company }) => {
+  const { order, sheet } = await openRejectSheet(page, company);
+
+  await getTextbox(sheet, 'Comment').fill('Pay the open invoice first');
+  await getButton(sheet, 'Reject').click();
+
   await expect.poll(() => getStatus(company, order)).toBe('draft');
 });
 
