@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,8 @@ from dealerlane.returns.photos import MAX_UPLOAD_BYTES, PHOTOS_PATH
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
     database = app.state.database = Database(**REQUEST_LIMITS)
     push_hub = app.state.push_hub = PushHub(database)
+    # Otherwise every full collection walks the imported modules, and stalls the requests in flight.
+    gc.freeze()
     async with asyncio.TaskGroup() as tasks:
         listener = tasks.create_task(push_hub.run_listener())
         purger = tasks.create_task(purge_periodically(database))

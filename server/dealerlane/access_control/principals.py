@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import ALL_PERMISSIONS, Permission, resolve_permissions
-from dealerlane.core.database import Row, Session, fetch_rows
+from dealerlane.core.database import AnySelect, Row, Session, build_array_filter, fetch_rows
 from dealerlane.core.errors import NoPermissionError
 from dealerlane.master_data.organisation import Department, Role, Side, User, UserRole, UserStatus
 
@@ -77,6 +78,17 @@ PRINCIPALS = select(
     EFFECTIVE_CRM_DEPT_ID.label("crm_dept_id"),
     func.array(ROLE_GRANTS).label("grants"),
 )
+
+
+@lru_cache(maxsize=256)
+def select_member_ids(crm_dept_id: UUID) -> AnySelect:
+    """Select the users whose `EFFECTIVE_CRM_DEPT_ID` is `crm_dept_id`, through indexes."""
+    dept_ids = select(col(Department.id)).where(col(Department.crm_dept_id) == crm_dept_id)
+    is_in_mapped_dept = build_array_filter(col(User.dept_id), dept_ids)
+    is_member = (col(User.crm_dept_id) == crm_dept_id) | (
+        col(User.crm_dept_id).is_(None) & is_in_mapped_dept
+    )
+    return select(col(User.id)).where(is_member)
 
 
 def build_principal(row: Row) -> Principal:

@@ -3,14 +3,17 @@
 Writers lock the dealer first, then the process, then the record.
 """
 
-from typing import TypeVar
+from functools import lru_cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
 from sqlmodel import col, select
+from sqlmodel.sql.expression import SelectOfScalar
 
-from dealerlane.access_control.principals import Context
+from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.access_control.templates import get_template, get_template_params
 from dealerlane.core.database import AnySelect, Row, Session, fetch_row
 from dealerlane.core.errors import NotFoundError
 from dealerlane.core.tables import Record
@@ -19,15 +22,44 @@ from dealerlane.master_data.dealer import Dealer
 RecordType = TypeVar("RecordType", bound=Record)
 
 
+@lru_cache(maxsize=512)
+def select_record(
+    model: type[Record], template: Principal | None, is_locking: bool
+) -> SelectOfScalar[Any]:
+    statement = select(model).where(model.id == bindparam("record_id"))
+    if template:
+        statement = statement.where(get_scope_filter(template, model))
+    if not is_locking:
+        return statement
+    # FOR NO KEY UPDATE lets other transactions insert rows that refer to this one.
+    locking_statement = statement.with_for_update(of=model, key_share=True)
+    return locking_statement.execution_options(populate_existing=True)
+
+
+async def fetch_record(
+    session: Session,
+    user: Principal | None,
+    model: type[RecordType],
+    record_id: UUID,
+    *,
+    field: str | None,
+    is_locking: bool,
+) -> RecordType:
+    """Without a `user`, no row scope applies."""
+    statement = select_record(model, user and get_template(user), is_locking)
+    params = {"record_id": record_id, **(get_template_params(user) if user else {})}
+    record: RecordType | None = (await session.exec(statement, params=params)).first()
+    if record is None:
+        raise NotFoundError(model, record_id, field=field)
+    return record
+
+
 async def load_record(
     context: Context, model: type[RecordType], record_id: UUID, *, field: str | None = None
 ) -> RecordType:
     """`field` names the body field that held `record_id`."""
-    statement = select(model).where(model.id == record_id, get_scope_filter(context.user, model))
-    record = (await context.session.exec(statement)).first()
-    if record is None:
-        raise NotFoundError(model, record_id, field=field)
-    return record
+    session, user = context.session, context.user
+    return await fetch_record(session, user, model, record_id, field=field, is_locking=False)
 
 
 async def load_row(
@@ -42,31 +74,17 @@ async def load_row(
 
 
 async def lock_unscoped_record(
-    session: Session,
-    model: type[RecordType],
-    record_id: UUID,
-    *filters: ColumnElement[bool],
-    field: str | None = None,
+    session: Session, model: type[RecordType], record_id: UUID
 ) -> RecordType:
     """Lock and re-read a record that the caller has a right to, such as a reviewer's."""
-    statement = (
-        select(model)
-        .where(model.id == record_id, *filters)
-        # FOR NO KEY UPDATE lets other transactions insert rows that refer to this one.
-        .with_for_update(of=model, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    record = (await session.exec(statement)).first()
-    if record is None:
-        raise NotFoundError(model, record_id, field=field)
-    return record
+    return await fetch_record(session, None, model, record_id, field=None, is_locking=True)
 
 
 async def lock_record(
     context: Context, model: type[RecordType], record_id: UUID, *, field: str | None = None
 ) -> RecordType:
-    scope_filter = get_scope_filter(context.user, model)
-    return await lock_unscoped_record(context.session, model, record_id, scope_filter, field=field)
+    session, user = context.session, context.user
+    return await fetch_record(session, user, model, record_id, field=field, is_locking=True)
 
 
 async def lock_dealer_record(

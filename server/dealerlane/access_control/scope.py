@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, false, or_, true
 from sqlmodel import SQLModel, col, select
 
 from dealerlane.access_control.permissions import Permission
-from dealerlane.access_control.principals import EFFECTIVE_CRM_DEPT_ID, Principal
+from dealerlane.access_control.principals import Principal, select_member_ids
+from dealerlane.core.database import build_array_filter
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import (
@@ -60,20 +61,23 @@ def scope_to_everyone(model: type[Model]) -> type[Model]:
 
 def build_owner_filter(user: Principal, owner_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     """For a sales user: rows that they own, and with `dept.viewAll` those of their department."""
-    if user.crm_dept_id and user.has_permission(Permission.DEPT_VIEW_ALL):
-        colleague_ids = select(User.id).where(EFFECTIVE_CRM_DEPT_ID.in_([user.crm_dept_id]))
-        return owner_id.in_(colleague_ids.correlate(None))
+    if user.crm_dept_id is not None and user.has_permission(Permission.DEPT_VIEW_ALL):
+        # With IN, the planner would spread the rows over all users, and expect far too few.
+        return build_array_filter(owner_id, select_member_ids(user.crm_dept_id))
     return owner_id == user.id
 
 
 def build_dealer_filter(
-    user: Principal, dealer_id: SQLColumnExpression[Any]
+    user: Principal, dealer_id: SQLColumnExpression[Any], *, is_inside_or: bool = False
 ) -> ColumnElement[bool]:
     if user.side is Side.ADMIN:
         return true()
     if user.side is Side.DEALER:
         return dealer_id == user.dealer_id
     dealer_ids = select(Dealer.id).where(build_owner_filter(user, col(Dealer.owner_id)))
+    if is_inside_or:
+        # There, IN can use no index, and the planner assumes that it keeps half of the rows.
+        return build_array_filter(dealer_id, dealer_ids)
     return dealer_id.in_(dealer_ids.correlate(None))
 
 

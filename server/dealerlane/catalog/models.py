@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field
 
 from dealerlane.access_control.scope import scope_by_dealer, scope_to_everyone
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_money, declare_unique
 
 
@@ -23,6 +24,7 @@ class Product(Record, table=True):
     __table_args__ = (
         declare_unique("uq_product_code", text("replace(code, '-', '')"), field="code"),
         Index(None, "name", "id"),
+        declare_search_index("product", ["name"], ["code"]),
         CheckConstraint("list_price > 0", name="list_price"),
     )
 
@@ -46,6 +48,7 @@ class Authorisation(Record, table=True):
             where="revoked_at IS NULL",
         ),
         Index(None, "valid_to"),
+        Index(None, "dealer_id", "valid_to"),
     )
 
     dealer_id: UUID = Field(foreign_key="dealer.id")

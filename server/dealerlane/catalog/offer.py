@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, any_, bindparam
 from sqlmodel import col, select
 
 from dealerlane.catalog.models import Authorisation, Product, ProductExclusion
@@ -29,7 +29,7 @@ IS_ON_OFFER: ColumnElement[bool] = (
     )
 )
 PRODUCTS_WITH_OFFER = select(Product, IS_ON_OFFER).where(
-    col(Product.id).in_(bindparam("product_ids", expanding=True))
+    col(Product.id) == any_(bindparam("product_ids"))
 )
 
 

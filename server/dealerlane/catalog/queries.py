@@ -13,7 +13,7 @@ from dealerlane.catalog.schemas import (
     ProductQuery,
 )
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_reference_filter, build_search_filter
 from dealerlane.core.tables import get_columns
 
 PRODUCT_LINES = select(
@@ -46,8 +46,12 @@ async def list_products(context: Context, query: ProductQuery) -> Page[ProductOu
     if query.product_line_id:
         statement = statement.where(col(Product.product_line_id) == query.product_line_id)
     if query.search:
-        names = [col(Product.name), col(ProductLine.name)]
-        statement = statement.where(build_search_filter(query.search, names, [col(Product.code)]))
+        is_line = build_search_filter(query.search, [col(ProductLine.name)])
+        line_id = col(Product.product_line_id)
+        statement = statement.where(
+            build_search_filter(query.search, [col(Product.name)], [col(Product.code)])
+            | await build_reference_filter(context.session, line_id, ProductLine, is_line)
+        )
     page = await fetch_page(context.session, statement, query, [col(Product.name), col(Product.id)])
     return Page[ProductOutput].model_validate(page)
 

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 from dealerlane.processes.models import ProcessState
 
@@ -23,6 +24,7 @@ class Contract(Record, table=True):
         ),
         Index(None, "dealer_id", "id"),
         Index(None, "state", "id"),
+        declare_search_index("contract", code_columns=["contract_number"]),
         CheckConstraint("amount > 0", name="amount"),
     )
 

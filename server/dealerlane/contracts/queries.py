@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlmodel import col
 
+from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, load_row
@@ -24,7 +25,7 @@ from dealerlane.contracts.schemas import (
 from dealerlane.core.database import Row, Session, fetch_rows
 from dealerlane.core.errors import NotFoundError
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_number_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import User
@@ -67,7 +68,8 @@ async def list_contracts(context: Context, query: ContractQuery) -> Page[Contrac
         statement = statement.where(col(Contract.dealer_id) == query.dealer_id)
     if query.search:
         statement = statement.where(
-            build_search_filter(query.search, [col(Dealer.name)], [col(Contract.contract_number)])
+            build_number_filter(query.search, [col(Contract.contract_number)])
+            | await build_dealer_name_filter(context, col(Contract.dealer_id), query.search)
         )
     sort_keys = [col(Contract.id)]
     page = await fetch_page(context.session, statement, query, sort_keys, is_descending=True)

@@ -2,7 +2,17 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 
 import asyncpg
-from sqlalchemy import Select, insert
+from sqlalchemy import (
+    ColumnElement,
+    CursorResult,
+    Executable,
+    Select,
+    SQLColumnExpression,
+    any_,
+    func,
+    insert,
+    orm,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,6 +23,13 @@ CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
 # Below the app's 15 seconds, so that the app receives the 503.
 REQUEST_TIMEOUT_SECONDS = 12
+PLANNER_SETTINGS = {
+    # JIT compilation and starting parallel workers each take longer than this server's queries.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default describes a rotating disk, and prefers reading a whole table to an index.
+    "random_page_cost": "1.1",
+}
 # PostgreSQL enforces these itself, so they also free the locks of a process that hangs.
 REQUEST_LIMITS = {
     "lock_timeout": "5s",
@@ -36,8 +53,7 @@ async def connect_database(**server_settings: str) -> Connection:
         get_settings().database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
         connection_class=Connection,
-        # JIT compilation takes longer than any of this server's queries.
-        server_settings={"jit": "off", **server_settings},
+        server_settings=PLANNER_SETTINGS | server_settings,
     )
 
 
@@ -82,11 +98,28 @@ class Database:
         await self.rate_limit_engine.dispose()
 
 
+def build_array_filter(column: SQLColumnExpression[Any], values: AnySelect) -> ColumnElement[bool]:
+    """Like IN, but PostgreSQL reads `values` once, and looks them up in an index on `column`."""
+    return column == any_(func.array(values.correlate(None).scalar_subquery()))
+
+
+async def execute_statement(
+    session: Session, statement: Executable, params: Mapping[str, Any] | Sequence[Row] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run a statement that loads and changes no record object, without the ORM's overhead."""
+
+    def flush_and_execute(sync_session: orm.Session) -> CursorResult[*tuple[Any, ...]]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, params)
+
+    return await session.run_sync(flush_and_execute)
+
+
 async def fetch_rows(
     session: Session, statement: AnySelect, params: Mapping[str, Any] | None = None
 ) -> list[Row]:
     """Return rows keyed by column name, for output schemas to validate."""
-    result = await session.exec(statement, params=params)  # type: ignore[call-overload]
+    result = await execute_statement(session, statement, params)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
@@ -106,4 +139,4 @@ async def save_records(session: Session, *records: SQLModel) -> None:
 
 async def insert_rows(session: Session, model: type[SQLModel], rows: Sequence[Row]) -> None:
     if rows:
-        await session.exec(insert(model), params=rows, execution_options={"render_nulls": True})
+        await execute_statement(session, insert(model), rows)

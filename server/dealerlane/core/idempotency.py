@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, SQLModel, col
 
 from dealerlane.core.clock import get_current_time
-from dealerlane.core.database import Session
+from dealerlane.core.database import Session, execute_statement
 from dealerlane.core.errors import ConflictError, InvalidInputError
 
 KEY_LIFETIME = timedelta(days=7)
@@ -41,7 +41,6 @@ STORE_RESPONSE = (
     update(IdempotencyKey)
     .where(col(IdempotencyKey.key_hash) == bindparam("claimed_hash"))
     .values(status_code=bindparam("status"), response_body=bindparam("body"))
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -65,7 +64,7 @@ async def claim_idempotency_key(session: Session, request: Request, user_id: UUI
     body_hash = hmac.digest(key.encode(), await request.body(), "sha256")
     expires_at = get_current_time() + KEY_LIFETIME
     claim = {"key_hash": key_hash, "body_hash": body_hash, "expires_at": expires_at}
-    if (await session.exec(CLAIM_KEY, params=claim)).first():
+    if (await execute_statement(session, CLAIM_KEY, claim)).first():
         request.state.idempotency_key_hash = key_hash
         return
 
@@ -91,4 +90,4 @@ async def store_idempotent_response(session: Session, request: Request, response
     if key_hash := getattr(request.state, "idempotency_key_hash", None):
         body = remove_secrets(bytes(response.body))
         params = {"claimed_hash": key_hash, "status": response.status_code, "body": body}
-        await session.exec(STORE_RESPONSE, params=params)
+        await execute_statement(session, STORE_RESPONSE, params)

@@ -34,6 +34,8 @@ def is_above_debug_level(record: logging.LogRecord) -> bool:
 
 
 def configure_logging() -> None:
+    # Uvicorn's access log repeats ours, and adds the query strings.
+    logging.getLogger("uvicorn.access").handlers.clear()
     # At debug level Uvicorn logs WebSocket frames, and a socket's first frame holds a token.
     logging.getLogger("uvicorn.error").addFilter(is_above_debug_level)
     structlog.configure(

@@ -2,12 +2,32 @@ import unicodedata
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column, or_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Index,
+    Label,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    false,
+    func,
+    literal,
+    literal_column,
+    or_,
+    select,
+)
 
+from dealerlane.core.database import Session
 from dealerlane.core.normalization import compact_code, find_mobile
+from dealerlane.core.tables import Record
 
 # Chinese company names hold brackets, such as （上海）, which keyboards type in either width.
 FULL_WIDTH_BRACKETS = str.maketrans("()", "（）")
+TRIGRAM_LENGTH = 3
+# Of SO-202701-0148, without its hyphens.
+WHOLE_NUMBER_LENGTH = 12
+NUMBER_SUFFIX_LENGTH = 6
 
 
 def build_like_pattern(term: str) -> str:
@@ -32,4 +52,58 @@ def build_search_filter(
     return or_(
         *(column.ilike(build_like_pattern(text)) for column in text_columns for text in text_terms),
         *(remove_hyphens(column).ilike(build_like_pattern(code_term)) for column in code_columns),
+    )
+
+
+def build_number_filter(
+    term: str, number_columns: Sequence[SQLColumnExpression[Any]]
+) -> ColumnElement[bool]:
+    """Match document numbers: codes in upper case, with an index from `declare_search_index`."""
+    code_term = compact_code(term)
+    # One or two Chinese characters are part of a name, and the index could not rule them out.
+    if len(code_term) < TRIGRAM_LENGTH and not code_term.isascii():
+        return false()
+    if len(code_term) < WHOLE_NUMBER_LENGTH:
+        return build_search_filter(term, [], number_columns)
+    # Most numbers start alike, so the index looks up only the end of the term.
+    suffix_pattern = build_like_pattern(code_term[-NUMBER_SUFFIX_LENGTH:])
+    return or_(
+        *(
+            number.like(suffix_pattern) & (func.strpos(number, code_term) > 0)
+            for number in map(remove_hyphens, number_columns)
+        )
+    )
+
+
+async def build_reference_filter(
+    session: Session,
+    reference: SQLColumnExpression[Any],
+    model: type[Record],
+    *filters: ColumnElement[bool],
+) -> ColumnElement[bool]:
+    """Match the rows of a large table whose `reference` is a row of `model` that passes `filters`.
+
+    The ids are fetched first: an OR across a join can use no index, and the ids tell the planner
+    whether few or many rows match.
+    """
+    ids = await session.scalar(select(func.array_agg(model.id)).where(*filters))
+    return reference == any_(literal(ids, ARRAY(Uuid))) if ids else false()
+
+
+def declare_search_index(
+    table_name: str, text_columns: Sequence[str] = (), code_columns: Sequence[str] = ()
+) -> Index:
+    """Declare the trigram index for `build_search_filter` on the same columns."""
+    expressions = [*text_columns, *(f"replace({name}, '-', '')" for name in code_columns)]
+    labels: list[Label[str]] = [
+        literal_column(expression).label(f"key_{index}")
+        for index, expression in enumerate(expressions)
+    ]
+    return Index(
+        f"ix_{table_name}_search",
+        *labels,
+        postgresql_using="gin",
+        postgresql_ops={label.name: "gin_trgm_ops" for label in labels},
+        # Every search would scan the list of pending insertions.
+        postgresql_with={"fastupdate": "off"},
     )

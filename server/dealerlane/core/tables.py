@@ -29,6 +29,11 @@ def generate_id() -> UUID:
     return UUID(int=high_bits << 64 | 1 << 63 | secrets.randbits(62))
 
 
+def get_first_id_at(instant: datetime) -> UUID:
+    """Return the lower bound of the ids that are generated from `instant` on."""
+    return UUID(int=int(instant.timestamp() * 1000) << 80)
+
+
 class Record(SQLModel):
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     created_at: datetime = Field(default_factory=get_current_time)

@@ -7,6 +7,7 @@ from sqlmodel import Field, SQLModel, col, select
 
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import declare_scope, get_scope_filter
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_unique
 from dealerlane.master_data.customer import Customer, CustomerState
 from dealerlane.master_data.organisation import Side
@@ -32,6 +33,7 @@ class ProductRegistration(Record, table=True):
             where="kind = 'first' AND state <> 'rejected'",
         ),
         Index(None, "customer_id", "id"),
+        declare_search_index("product_registration", ["project_name"]),
         Index(None, "state", "id"),
         CheckConstraint("qty_per_year BETWEEN 1 AND 999999", name="qty_per_year"),
     )

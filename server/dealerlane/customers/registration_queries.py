@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -9,9 +9,10 @@ from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.catalog.models import Product
-from dealerlane.core.database import AnySelect, Row
+from dealerlane.catalog.search import build_product_filter
+from dealerlane.core.database import AnySelect, Row, Session
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_reference_filter, build_search_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.customers.access import can_request_reviews
 from dealerlane.customers.models import UNCLAIMED_STATES, ProductRegistration
@@ -76,6 +77,16 @@ def build_output(user: Principal, row: Row) -> RegistrationOutput:
     return RegistrationOutput.model_validate({**row, "allowed_actions": allowed_actions})
 
 
+async def build_registration_search_filter(session: Session, term: str) -> ColumnElement[bool]:
+    customer_id = col(ProductRegistration.customer_id)
+    is_customer = build_search_filter(term, [col(Customer.name)])
+    return or_(
+        build_search_filter(term, [col(ProductRegistration.project_name)]),
+        await build_reference_filter(session, customer_id, Customer, is_customer),
+        await build_product_filter(session, col(ProductRegistration.product_id), term),
+    )
+
+
 async def fetch_registration_page(
     context: Context, query: RegistrationQuery
 ) -> Page[RegistrationOutput]:
@@ -92,8 +103,9 @@ async def fetch_registration_page(
     if query.is_second_tier is not None:
         statement = statement.where(col(Customer.dealer_id).is_not(None) == query.is_second_tier)
     if query.search:
-        texts = [col(Customer.name), col(Product.name), col(ProductRegistration.project_name)]
-        statement = statement.where(build_search_filter(query.search, texts, [col(Product.code)]))
+        statement = statement.where(
+            await build_registration_search_filter(context.session, query.search)
+        )
     sort_keys = [col(ProductRegistration.id)]
     page = await fetch_page(context.session, statement, query, sort_keys, is_descending=True)
     items = [build_output(user, row) for row in page["items"]]

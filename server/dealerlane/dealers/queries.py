@@ -103,6 +103,7 @@ async def list_dealers(context: Context, query: DealerQuery) -> Page[DealerRowOu
         query,
         [SORT_KEYS[query.sort], col(Dealer.id)],
         is_descending=query.sort is not DealerSort.NAME,
+        is_small_table=True,
     )
     for dealer in page["items"]:
         complete_summary(context.user, dealer)

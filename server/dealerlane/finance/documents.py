@@ -19,7 +19,7 @@ from dealerlane.finance.models import Document
 from dealerlane.finance.schemas import FinanceQuery
 from dealerlane.ledger.models import LedgerEntry
 from dealerlane.ledger.service import reverse_ledger_entry
-from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.dealer import select_dealer_name
 from dealerlane.master_data.organisation import User
 
 Creator = aliased(User)
@@ -27,9 +27,7 @@ Voider = aliased(User)
 
 
 def select_documents(model: type[Document]) -> AnySelect:
-    return select(*get_columns(model), col(Dealer.name).label("dealer_name")).join_from(
-        model, Dealer
-    )
+    return select(*get_columns(model), select_dealer_name(col(model.dealer_id))).select_from(model)
 
 
 async def fetch_document_page(

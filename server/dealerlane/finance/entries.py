@@ -15,19 +15,18 @@ from dealerlane.finance.models import Receipt, Statement
 from dealerlane.finance.schemas import AdjustmentInput, FinanceQuery, LedgerEntryOutput
 from dealerlane.ledger.models import EntryKind, LedgerEntry
 from dealerlane.ledger.service import post_ledger_entry
-from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.dealer import Dealer, select_dealer_name
 
 ReversedEntry = aliased(LedgerEntry)
-ENTRY_ROWS = (
-    select(
-        *get_columns(LedgerEntry),
-        col(Dealer.name).label("dealer_name"),
-        col(Receipt.method),
-        col(ReversedEntry.kind).label("reversed_kind"),
-    )
-    .join_from(LedgerEntry, Dealer)
-    .outerjoin(Receipt, col(Receipt.ledger_entry_id) == LedgerEntry.id)
-    .outerjoin(ReversedEntry, col(ReversedEntry.id) == LedgerEntry.reversed_entry_id)
+ENTRY_ROWS = select(
+    *get_columns(LedgerEntry),
+    select_dealer_name(col(LedgerEntry.dealer_id)),
+    select(col(Receipt.method))
+    .where(col(Receipt.ledger_entry_id) == LedgerEntry.id)
+    .label("method"),
+    select(col(ReversedEntry.kind))
+    .where(col(ReversedEntry.id) == LedgerEntry.reversed_entry_id)
+    .label("reversed_kind"),
 )
 
 

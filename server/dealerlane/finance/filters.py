@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression
-from sqlmodel import SQLModel, col
+from sqlmodel import SQLModel
 
+from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.clock import get_month_range
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_number_filter
 from dealerlane.finance.schemas import FinanceQuery
 from dealerlane.master_data.dealer import Dealer
 
@@ -26,11 +27,15 @@ async def build_list_filters(
     query: FinanceQuery,
     number_columns: Sequence[SQLColumnExpression[Any]] = (),
 ) -> list[ColumnElement[bool]]:
-    """Apply scope, `dealer_id` and `search` to a statement that joins `model` to `Dealer`."""
+    """Apply scope, `dealer_id` and `search` to a statement on `model`."""
+    dealer_id = vars(model)["dealer_id"]
     filters = [get_scope_filter(context.user, model)]
     if query.dealer_id:
         await load_record(context, Dealer, query.dealer_id)
-        filters.append(col(Dealer.id) == query.dealer_id)
+        filters.append(dealer_id == query.dealer_id)
     if query.search:
-        filters.append(build_search_filter(query.search, [col(Dealer.name)], number_columns))
+        is_match = await build_dealer_name_filter(context, dealer_id, query.search)
+        if number_columns:
+            is_match |= build_number_filter(query.search, number_columns)
+        filters.append(is_match)
     return filters

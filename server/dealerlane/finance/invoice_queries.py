@@ -33,7 +33,11 @@ IS_UNINVOICED = col(Shipment.invoice_id).is_(None) & col(Shipment.voided_at).is_
 
 
 async def list_invoices(context: Context, query: InvoiceQuery) -> Page[InvoiceRowOutput]:
-    statement = INVOICE_ROWS.where(col(OpenDebt.amount) > 0) if query.is_unpaid else INVOICE_ROWS
+    statement = INVOICE_ROWS
+    if query.is_unpaid:
+        statement = statement.where(
+            col(OpenDebt.amount) > 0, get_scope_filter(context.user, OpenDebt)
+        )
     page = await fetch_document_page(context, statement, Invoice, query)
     return Page[InvoiceRowOutput].model_validate(page)
 

@@ -8,6 +8,7 @@ from sqlalchemy import CheckConstraint, Index, Numeric, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 
 
@@ -31,6 +32,7 @@ def declare_document_constraints(table_name: str) -> tuple[Any, ...]:
         declare_unique(f"uq_{table_name}_number", compact_number, field="no", code="numberInUse"),
         Index(None, "document_date", "id"),
         Index(None, "dealer_id", "document_date", "id"),
+        declare_search_index(table_name, code_columns=["document_number"]),
         CheckConstraint("amount > 0", name="amount"),
         CheckConstraint("(voided_at IS NULL) = (voided_by_id IS NULL)", name="voided"),
     )

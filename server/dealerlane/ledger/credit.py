@@ -3,7 +3,7 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlmodel import col
 
 from dealerlane.core.clock import get_business_date
@@ -44,18 +44,20 @@ def calculate_excess(dealer: Dealer, increase: Decimal) -> Decimal:
     return max(ZERO, dealer.outstanding + increase - dealer.credit_limit)
 
 
-def select_overdue(today: date, *filters: ColumnElement[bool]) -> AnySelect:
+def select_overdue(today: date | ColumnElement[date], *filters: ColumnElement[bool]) -> AnySelect:
     """Select `overdue`, the sum of the matching debts that fell due before `today`."""
     total = func.coalesce(func.sum(OpenDebt.amount), 0).label("overdue")
     return select(total).where(col(OpenDebt.due_date) < today, *filters)
 
 
+OVERDUE_DEBTS = select_overdue(
+    bindparam("today"), col(OpenDebt.dealer_id) == bindparam("dealer_id")
+).add_columns(func.min(OpenDebt.due_date).label("oldest_due_date"))
+
+
 async def load_credit(session: Session, dealer: Dealer) -> CreditOutput:
     today = get_business_date()
-    statement = select_overdue(today, col(OpenDebt.dealer_id) == dealer.id)
-    (debts,) = await fetch_rows(
-        session, statement.add_columns(func.min(OpenDebt.due_date).label("oldest_due_date"))
-    )
+    (debts,) = await fetch_rows(session, OVERDUE_DEBTS, {"today": today, "dealer_id": dealer.id})
     return CreditOutput(
         credit_limit=dealer.credit_limit,
         term_days=dealer.term_days,

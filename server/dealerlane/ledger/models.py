@@ -7,6 +7,7 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 
 
@@ -27,6 +28,8 @@ class LedgerEntry(Record, table=True):
     __table_args__ = (
         Index(None, "dealer_id", "entry_date", "id"),
         Index(None, "entry_date", "id"),
+        Index(None, "dealer_id", "id"),
+        declare_search_index("ledger_entry", code_columns=["reference_number"]),
         declare_unique("uq_ledger_entry_reversal", "reversed_entry_id", code="wrongState"),
     )
 
@@ -49,8 +52,9 @@ class OpenDebt(SQLModel, table=True):
     """The unpaid part of a ledger entry. Derived, so that overdue amounts are cheap to read."""
 
     __tablename__ = "open_debt"
+    __table_args__ = (Index(None, "dealer_id", "due_date", postgresql_include=["amount"]),)
 
     entry_id: UUID = Field(foreign_key="ledger_entry.id", primary_key=True)
-    dealer_id: UUID = Field(foreign_key="dealer.id", index=True)
+    dealer_id: UUID = Field(foreign_key="dealer.id")
     due_date: date
     amount: Decimal = declare_money()

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlmodel import Field
 
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_unique
 
 
@@ -24,6 +25,7 @@ class Customer(Record, table=True):
             message="Customer already registered",
         ),
         Index(None, "name", "id"),
+        declare_search_index("customer", ["name", "contact", "region"], ["tax_id"]),
     )
 
     name: str

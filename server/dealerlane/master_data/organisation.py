@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_text_list, declare_unique
 
 
@@ -60,6 +61,9 @@ class User(Record, table=True):
     __table_args__ = (
         declare_unique("uq_app_user_account", text("replace(account, '-', '')"), field="account"),
         Index(None, "name", "id"),
+        Index(None, "crm_dept_id", "dept_id"),
+        Index(None, "side"),
+        declare_search_index("app_user", ["name"]),
         CheckConstraint("superior_id <> id", name="superior"),
         CheckConstraint("(side = 'dealer') = (dealer_id IS NOT NULL)", name="dealer"),
         ForeignKeyConstraint(["dealer_id"], ["dealer.id"], use_alter=True),

@@ -28,11 +28,12 @@ def advance_order(
     comment: str = "",
     process_id: UUID | None = None,
 ) -> None:
-    """Set the status of a saved order and add the step to its timeline."""
+    """Set the status of an order and add the step to its timeline."""
     order.status = status
     context.session.add(
         OrderEvent(
             order_id=order.id,
+            dealer_id=order.dealer_id,
             kind=kind,
             status=status,
             user_id=context.user.id,

@@ -5,12 +5,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Sequence, text
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
 from dealerlane.pricing.models import PriceSource
 
+ORDER_NUMBER_PREFIX = "SO"
 ORDER_NUMBER_SEQUENCE = Sequence("order_number_sequence", metadata=SQLModel.metadata)
 
 
@@ -35,6 +37,13 @@ COMMITTED_STATUSES = (
 # Literal SQL rather than parameters, so that a prepared statement can use the partial index.
 IS_WAITING_TO_SHIP = text(
     "(sales_order.status IN ('confirmed', 'changePending') OR sales_order.is_partly_shipped)"
+)
+
+
+# On a dealer's timeline, an order within the limit shows as submitted, a reviewed one as confirmed.
+IS_DEALER_ACTIVITY = text(
+    "(order_event.kind IN ('submitted', 'remainderClosed', 'cancelled')"
+    " OR order_event.kind = 'confirmed' AND order_event.process_id IS NOT NULL)"
 )
 
 
@@ -63,7 +72,11 @@ class Order(Record, table=True):
         declare_unique("uq_sales_order_number", "order_number"),
         Index(None, "dealer_id", "id"),
         Index(None, "status", "id"),
-        Index(None, "dealer_id", "confirmed_at"),
+        Index(None, "dealer_id", "status", "id"),
+        # Sales totals read these two indexes alone.
+        Index(None, "dealer_id", "confirmed_at", postgresql_include=["status", "total", "id"]),
+        Index(None, "confirmed_at", postgresql_include=["status", "total"]),
+        declare_search_index("sales_order", code_columns=["order_number"]),
         Index(
             "ix_sales_order_to_ship", "requested_date", "id", postgresql_where=IS_WAITING_TO_SHIP
         ),
@@ -96,6 +109,7 @@ class OrderLine(SQLModel, table=True):
 
     __tablename__ = "order_line"
     __table_args__ = (
+        Index(None, "price_request_id", postgresql_where=text("price_request_id IS NOT NULL")),
         CheckConstraint("qty BETWEEN 1 AND 999999", name="qty"),
         CheckConstraint("delivered_qty BETWEEN 0 AND shipped_qty", name="delivered_qty"),
         CheckConstraint("closed_qty BETWEEN 0 AND qty - shipped_qty", name="closed_qty"),
@@ -123,13 +137,21 @@ class OrderEvent(Record, table=True):
     """A step of the order's timeline. Read only through its order."""
 
     __tablename__ = "order_event"
+    __table_args__ = (
+        Index("ix_order_event_activity", "dealer_id", "id", postgresql_where=IS_DEALER_ACTIVITY),
+    )
 
     order_id: UUID = Field(foreign_key="sales_order.id", index=True)
+    # Copied from the order, so that a dealer's timeline reads one index.
+    dealer_id: UUID
     kind: OrderEventKind = declare_enum(OrderEventKind)
     status: OrderStatus = declare_enum(OrderStatus)
     user_id: UUID = Field(foreign_key="app_user.id")
     comment: str = ""
     process_id: UUID | None = Field(default=None, foreign_key="process.id")
+
+    # Never read: it makes a flush insert a new order before its events.
+    order: Order = Relationship(sa_relationship_kwargs={"lazy": "raise"})
 
 
 @scope_by_dealer

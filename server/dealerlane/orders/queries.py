@@ -1,29 +1,32 @@
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlmodel import col
 
+from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row
 from dealerlane.access_control.scope import get_scope_filter
-from dealerlane.catalog.models import Product
+from dealerlane.catalog.search import build_product_filter
 from dealerlane.core.clock import get_day_start, get_month_range
 from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.numbering import find_number_period
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
-from dealerlane.core.tables import get_columns
+from dealerlane.core.search import build_number_filter
+from dealerlane.core.tables import get_columns, get_first_id_at
 from dealerlane.master_data.customer import Customer
-from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.dealer import Dealer, select_dealer_name
 from dealerlane.master_data.organisation import User
 from dealerlane.orders.lines import load_lines
-from dealerlane.orders.models import Order, OrderEvent, OrderLine, OrderStatus
+from dealerlane.orders.models import ORDER_NUMBER_PREFIX, Order, OrderEvent, OrderLine, OrderStatus
 from dealerlane.orders.schemas import OrderAction, OrderOutput, OrderQuery, OrderRowOutput
 
 ORDER_ROWS = select(
     *(column for column in get_columns(Order) if column.name in OrderRowOutput.model_fields),
-    col(Dealer.name).label("dealer_name"),
-).join_from(Order, Dealer)
+    select_dealer_name(col(Order.dealer_id)),
+)
 ORDER_DETAILS = (
     select(
         *get_columns(Order),
@@ -42,19 +45,22 @@ TIMELINE = (
 )
 
 
-def build_order_search_filter(user: Principal, term: str) -> ColumnElement[bool]:
+def build_period_filter(first_day: date, end_day: date) -> ColumnElement[bool]:
+    """Match the orders created from `first_day` until before `end_day`, by their indexed ids."""
+    first_id, end_id = (get_first_id_at(get_day_start(day)) for day in (first_day, end_day))
+    return (col(Order.id) >= first_id) & (col(Order.id) < end_id)
+
+
+async def build_order_search_filter(context: Context, term: str) -> ColumnElement[bool]:
     """Match the order number, and for a dealer a product or for staff the dealer's name."""
-    number_filter = build_search_filter(term, [], [col(Order.order_number)])
-    if not user.is_dealer:
-        return or_(number_filter, build_search_filter(term, [col(Dealer.name)]))
-    has_product = (
-        select(col(OrderLine.order_id))
-        .join(Product)
-        .where(col(OrderLine.order_id) == Order.id)
-        .where(build_search_filter(term, [col(Product.name)], [col(Product.code)]))
-        .exists()
-    )
-    return or_(number_filter, has_product)
+    has_number = build_number_filter(term, [col(Order.order_number)])
+    if period := find_number_period(term, ORDER_NUMBER_PREFIX):
+        # Spares a scan of all newer orders. A number drawn at midnight can be a day early.
+        has_number &= build_period_filter(period[0], period[1] + timedelta(days=1))
+    if not context.user.is_dealer:
+        return has_number | await build_dealer_name_filter(context, col(Order.dealer_id), term)
+    is_product = await build_product_filter(context.session, col(OrderLine.product_id), term)
+    return has_number | exists().where(col(OrderLine.order_id) == Order.id, is_product)
 
 
 async def list_orders(context: Context, query: OrderQuery) -> Page[OrderRowOutput]:
@@ -68,10 +74,9 @@ async def list_orders(context: Context, query: OrderQuery) -> Page[OrderRowOutpu
         await load_record(context, Customer, query.customer_id)
         statement = statement.where(col(Order.customer_id) == query.customer_id)
     if query.month:
-        start, end = map(get_day_start, get_month_range(query.month))
-        statement = statement.where(col(Order.created_at) >= start, col(Order.created_at) < end)
+        statement = statement.where(build_period_filter(*get_month_range(query.month)))
     if query.search:
-        statement = statement.where(build_order_search_filter(context.user, query.search))
+        statement = statement.where(await build_order_search_filter(context, query.search))
     page = await fetch_page(context.session, statement, query, [col(Order.id)], is_descending=True)
     return Page[OrderRowOutput].model_validate(page)
 

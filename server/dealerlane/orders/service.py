@@ -8,7 +8,6 @@ from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, lock_dealer_record, lock_record
 from dealerlane.access_control.scope import get_own_dealer_id
-from dealerlane.core.database import save_records
 from dealerlane.core.date_checks import check_not_past
 from dealerlane.core.errors import InvalidInputError
 from dealerlane.core.numbering import generate_document_number
@@ -30,7 +29,13 @@ from dealerlane.orders.lines import (
     summarize_lines,
     to_line_inputs,
 )
-from dealerlane.orders.models import ORDER_NUMBER_SEQUENCE, Order, OrderEventKind, OrderStatus
+from dealerlane.orders.models import (
+    ORDER_NUMBER_PREFIX,
+    ORDER_NUMBER_SEQUENCE,
+    Order,
+    OrderEventKind,
+    OrderStatus,
+)
 from dealerlane.orders.over_limit import request_over_limit_approval
 from dealerlane.orders.schemas import DraftPatch, OrderInput, PricedLine, SubmitInput
 from dealerlane.pricing.quota import release_quota, reserve_quota
@@ -64,17 +69,20 @@ async def create_order(context: Context, body: OrderInput) -> Order:
         check_expected_total(lines, body.expected_total)
 
     order = Order(
-        order_number=await generate_document_number(context.session, "SO", ORDER_NUMBER_SEQUENCE),
+        order_number=await generate_document_number(
+            context.session, ORDER_NUMBER_PREFIX, ORDER_NUMBER_SEQUENCE
+        ),
         dealer_id=dealer.id,
         **body.model_dump(include=DRAFT_FIELDS, by_alias=False),
         **summarize_lines(lines),
     )
-    await save_records(context.session, order)
-    await insert_lines(context.session, order, lines)
+    # Written at the next flush, so a confirmed order needs no update after its insert.
+    context.session.add(order)
     if body.is_draft:
         advance_order(context, order, OrderStatus.DRAFT, OrderEventKind.DRAFTED)
     else:
         await submit_priced_order(context, dealer, order, lines)
+    await insert_lines(context.session, order, lines)
     return order
 
 

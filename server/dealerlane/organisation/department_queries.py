@@ -53,7 +53,9 @@ def select_departments(context: Context) -> AnySelect:
 
 
 def select_crm_departments(context: Context) -> AnySelect:
-    is_member = col(CrmDepartment.id) == EFFECTIVE_CRM_DEPT_ID
+    # Most users belong to a dealer and to no department, so their mapping need not be looked up.
+    has_department = col(User.crm_dept_id).is_not(None) | col(User.dept_id).is_not(None)
+    is_member = has_department & (col(CrmDepartment.id) == EFFECTIVE_CRM_DEPT_ID)
     return (
         select_nodes(context, CrmDepartment, CRM_DEPARTMENT_TREE, is_member)
         .add_columns(col(Manager.name).label("manager_name"))

@@ -6,9 +6,9 @@ from sqlmodel import col
 
 from dealerlane.access_control.permissions import (
     ALL_PERMISSIONS,
-    PERMISSIONS_BY_SIDE,
     Permission,
     expand_grants,
+    resolve_permissions,
 )
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_row
@@ -40,7 +40,7 @@ def list_suited_sides(grants: list[str]) -> list[Side]:
     return [
         side
         for side in Side
-        if all(expand_grants([grant]) & PERMISSIONS_BY_SIDE[side] for grant in grants)
+        if all(resolve_permissions(side, frozenset([grant])) for grant in grants)
     ]
 
 

@@ -33,7 +33,8 @@ class PriceSource(StrEnum):
 class PriceRequest(Record, table=True):
     __tablename__ = "price_request"
     __table_args__ = (
-        Index(None, "dealer_id", "product_id"),
+        Index(None, "product_id", "dealer_id", "valid_to"),
+        Index(None, "dealer_id", "valid_to"),
         Index(None, "dealer_id", "id"),
         Index(None, "state", "valid_to"),
         CheckConstraint("price > 0", name="price"),

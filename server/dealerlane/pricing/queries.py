@@ -4,16 +4,17 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
+from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row
 from dealerlane.access_control.scope import build_dealer_filter
 from dealerlane.catalog.models import Product
+from dealerlane.catalog.search import build_product_filter
 from dealerlane.catalog.validity import count_days_left
 from dealerlane.core.database import AnySelect, Row, fetch_rows
 from dealerlane.core.money import calculate_discount_percent
 from dealerlane.core.paging import fetch_page
-from dealerlane.core.search import build_search_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import User
@@ -68,9 +69,9 @@ def add_price_figures(row: Row) -> Row:
     }
 
 
-def build_price_filters(user: Principal, query: PriceQuery) -> list[ColumnElement[bool]]:
+async def build_price_filters(context: Context, query: PriceQuery) -> list[ColumnElement[bool]]:
     """Return the filters of `query` except `status`, which the counts leave out."""
-    filters = [build_listed_price_filter(user)]
+    filters = [build_listed_price_filter(context.user)]
     if query.dealer_id:
         filters.append(col(PriceRequest.dealer_id) == query.dealer_id)
     if query.product_id:
@@ -78,10 +79,11 @@ def build_price_filters(user: Principal, query: PriceQuery) -> list[ColumnElemen
     if query.kind:
         filters.append(col(PriceRequest.kind) == query.kind)
     if query.search:
-        names = [col(Product.name)]
-        if not (query.dealer_id or user.is_dealer):
-            names.append(col(Dealer.name))
-        filters.append(build_search_filter(query.search, names, [col(Product.code)]))
+        term = query.search
+        is_match = await build_product_filter(context.session, col(PriceRequest.product_id), term)
+        if not (query.dealer_id or context.user.is_dealer):
+            is_match |= await build_dealer_name_filter(context, col(PriceRequest.dealer_id), term)
+        filters.append(is_match)
     return filters
 
 
@@ -94,7 +96,7 @@ async def count_by_status(context: Context, statement: AnySelect) -> dict[str, i
 async def list_prices(context: Context, query: PriceQuery) -> PricePage:
     if query.dealer_id:
         await load_record(context, Dealer, query.dealer_id)
-    matches = PRICES.where(*build_price_filters(context.user, query))
+    matches = PRICES.where(*await build_price_filters(context, query))
     statement = matches.where(STATUS_FILTERS[query.status]) if query.status else matches
     page = await fetch_page(
         context.session, statement, query, [col(PriceRequest.id)], is_descending=True

@@ -7,7 +7,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 
 from dealerlane.catalog.validity import TODAY
@@ -20,7 +20,7 @@ VALID_PRICES = (
     select(PriceRequest)
     .where(
         PriceRequest.dealer_id == bindparam("dealer_id"),
-        col(PriceRequest.product_id).in_(bindparam("product_ids", expanding=True)),
+        col(PriceRequest.product_id) == any_(bindparam("product_ids")),
         IS_VALID_TODAY,
         ~IS_REPLACED,
     )

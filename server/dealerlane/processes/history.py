@@ -34,6 +34,7 @@ async def record_step(
 ) -> None:
     entry = ProcessHistory(
         process_id=process.id,
+        dealer_id=process.dealer_id,
         user_id=actor.id if actor else None,
         action=action,
         comment=comment,

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field
 
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
 
 
@@ -56,6 +57,10 @@ class Process(Record, table=True):
         ),
         Index(None, "initiator_id", "id"),
         Index(None, "dealer_id", "id"),
+        Index(None, "current_reviewer_id"),
+        Index(None, "type", "id"),
+        Index(None, "state", "id"),
+        declare_search_index("process", ["subject"], ["subject"]),
         CheckConstraint("current_reviewer_id <> initiator_id", name="reviewer"),
     )
 
@@ -77,9 +82,15 @@ class Process(Record, table=True):
 
 class ProcessHistory(Record, table=True):
     __tablename__ = "process_history"
-    __table_args__ = (Index(None, "user_id", "process_id"),)
+    __table_args__ = (
+        Index(None, "user_id", "process_id", postgresql_include=["action"]),
+        Index(None, "user_id", "action"),
+        Index(None, "dealer_id", "id"),
+    )
 
     process_id: UUID = Field(foreign_key="process.id", index=True)
+    # Copied from the process, so that a dealer's timeline reads one index.
+    dealer_id: UUID | None = None
     user_id: UUID | None = Field(default=None, foreign_key="app_user.id")
     action: HistoryAction = declare_enum(HistoryAction)
     comment: str = ""

@@ -1,15 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_row
 from dealerlane.access_control.scope import build_dealer_filter, get_scope_filter
-from dealerlane.core.database import fetch_rows
+from dealerlane.core.database import Session, fetch_rows
 from dealerlane.core.paging import fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_reference_filter, build_search_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import User
@@ -62,6 +62,17 @@ def build_tab_filter(user: Principal, tab: ProcessTab) -> ColumnElement[bool]:
             return build_related_filter(user)
 
 
+async def build_process_search_filter(session: Session, term: str) -> ColumnElement[bool]:
+    """Match the subject, or the name of the initiator or the dealer, who may be out of scope."""
+    is_dealer = build_search_filter(term, [col(Dealer.name)])
+    is_initiator = build_search_filter(term, [col(User.name)])
+    return or_(
+        build_search_filter(term, [col(Process.subject)], [col(Process.subject)]),
+        await build_reference_filter(session, col(Process.dealer_id), Dealer, is_dealer),
+        await build_reference_filter(session, col(Process.initiator_id), User, is_initiator),
+    )
+
+
 async def count_awaiting_by_type(context: Context) -> dict[ProcessType, int]:
     statement = (
         select(col(Process.type), func.count().label("count"))
@@ -72,17 +83,17 @@ async def count_awaiting_by_type(context: Context) -> dict[ProcessType, int]:
 
 
 async def list_processes(context: Context, query: ProcessQuery) -> ProcessPage:
-    statement = PROCESSES.where(
-        get_scope_filter(context.user, Process), build_tab_filter(context.user, query.tab)
-    )
+    statement = PROCESSES.where(build_tab_filter(context.user, query.tab))
+    # The filters of these two tabs are parts of the scope, which would only repeat them.
+    if query.tab not in (ProcessTab.RELATED, ProcessTab.REVIEWED):
+        statement = statement.where(get_scope_filter(context.user, Process))
     if query.type:
         statement = statement.where(col(Process.type) == query.type)
     if query.state:
         statement = statement.where(col(Process.state) == query.state)
     if query.search:
-        names = [col(Dealer.name), col(Initiator.name), col(Process.subject)]
         statement = statement.where(
-            build_search_filter(query.search, names, [col(Process.subject)])
+            await build_process_search_filter(context.session, query.search)
         )
     page = await fetch_page(
         context.session, statement, query, [col(Process.id)], is_descending=True

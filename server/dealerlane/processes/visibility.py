@@ -1,11 +1,12 @@
 """Who may see and decide a process."""
 
-from sqlalchemy import ColumnElement, false, or_
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, false, or_, select
+from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import build_dealer_filter, declare_scope
+from dealerlane.core.database import AnySelect, build_array_filter
 from dealerlane.processes.models import (
     HistoryAction,
     Process,
@@ -44,12 +45,14 @@ def build_awaiting_filter(user: Principal) -> ColumnElement[bool]:
     return (col(Process.state) == ProcessState.PENDING) & is_reviewer
 
 
-def build_reviewed_filter(user: Principal) -> ColumnElement[bool]:
-    return col(Process.id).in_(
-        select(ProcessHistory.process_id).where(
-            ProcessHistory.user_id == user.id, col(ProcessHistory.action).in_(REVIEW_ACTIONS)
-        )
+def select_step_process_ids(user: Principal, *actions: HistoryAction) -> AnySelect:
+    return select(col(ProcessHistory.process_id)).where(
+        col(ProcessHistory.user_id) == user.id, col(ProcessHistory.action).in_(actions)
     )
+
+
+def build_reviewed_filter(user: Principal) -> ColumnElement[bool]:
+    return col(Process.id).in_(select_step_process_ids(user, *REVIEW_ACTIONS))
 
 
 def build_related_filter(user: Principal) -> ColumnElement[bool]:
@@ -61,14 +64,17 @@ def build_related_filter(user: Principal) -> ColumnElement[bool]:
     ]
     is_readable = col(Process.type).in_(readable_types)
     is_initiator = col(Process.initiator_id) == user.id
-    is_in_scope = build_dealer_filter(user, col(Process.dealer_id))
+    is_in_scope = build_dealer_filter(user, col(Process.dealer_id), is_inside_or=True)
     if user.is_dealer:
         return is_in_scope & col(Process.is_dealer_initiated) & (is_readable | is_initiator)
     return or_(
         is_in_scope & is_readable,
         is_initiator,
         col(Process.current_reviewer_id) == user.id,
-        build_reviewed_filter(user),
+        # Whoever decided a process is still its reviewer, unless it is an application. So most
+        # requests need not read the user's whole history.
+        build_array_filter(col(Process.id), select_step_process_ids(user, HistoryAction.TRANSFER)),
+        col(Process.current_reviewer_id).is_(None) & build_reviewed_filter(user),
     )
 
 

@@ -35,13 +35,8 @@ from dealerlane.dealers.events import DealerEvent, DealerEventKind
 from dealerlane.ledger.models import LedgerEntry
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.master_data.organisation import User
-from dealerlane.orders.models import Order, OrderEvent, OrderEventKind
+from dealerlane.orders.models import IS_DEALER_ACTIVITY, Order, OrderEvent
 from dealerlane.processes.models import Process, ProcessHistory
-
-# An order within the limit shows as submitted, and one that was reviewed as confirmed.
-IS_SHOWN_ORDER_EVENT = col(OrderEvent.kind).in_(
-    [OrderEventKind.SUBMITTED, OrderEventKind.REMAINDER_CLOSED, OrderEventKind.CANCELLED]
-) | ((col(OrderEvent.kind) == OrderEventKind.CONFIRMED) & col(OrderEvent.process_id).is_not(None))
 
 ActivitySource = Literal["dealer", "order", "process", "ledger"]
 
@@ -109,21 +104,26 @@ ORDER_EVENTS = (
         record_id=col(Order.id),
     )
     .join_from(OrderEvent, Order)
-    .where(IS_SHOWN_ORDER_EVENT, col(Order.confirmed_at).is_not(None))
+    .where(col(OrderEvent.dealer_id) == Order.dealer_id)
+    .where(IS_DEALER_ACTIVITY, col(Order.confirmed_at).is_not(None))
 )
-REVIEW_STEPS = select_activity(
-    "process",
-    ProcessHistory,
-    kind=col(ProcessHistory.action),
-    user_id=col(ProcessHistory.user_id),
-    subject=col(Process.subject),
-    comment=col(ProcessHistory.comment),
-    amount=col(Process.amount),
-    record_id=col(Process.id),
-    params=col(ProcessHistory.params).op("||")(
-        func.jsonb_build_object("processType", Process.type)
-    ),
-).join_from(ProcessHistory, Process)
+REVIEW_STEPS = (
+    select_activity(
+        "process",
+        ProcessHistory,
+        kind=col(ProcessHistory.action),
+        user_id=col(ProcessHistory.user_id),
+        subject=col(Process.subject),
+        comment=col(ProcessHistory.comment),
+        amount=col(Process.amount),
+        record_id=col(Process.id),
+        params=col(ProcessHistory.params).op("||")(
+            func.jsonb_build_object("processType", Process.type)
+        ),
+    )
+    .join_from(ProcessHistory, Process)
+    .where(col(ProcessHistory.dealer_id) == Process.dealer_id)
+)
 LEDGER_ENTRIES = select_activity(
     "ledger",
     LedgerEntry,
@@ -185,8 +185,7 @@ async def list_activity(
         if query.category in (None, category) and user.has_permission(rows.permission)
     ]
     activity = union_all(*category_pages).subquery()
-    statement = select(activity, col(User.name).label("user_name")).join_from(
-        activity, User, col(User.id) == activity.c.user_id
-    )
+    user_name = select(col(User.name)).where(col(User.id) == activity.c.user_id)
+    statement = select(activity, user_name.label("user_name"))
     page = await fetch_page(context.session, statement, query, [activity.c.id], is_descending=True)
     return Page[ActivityOutput].model_validate(page)

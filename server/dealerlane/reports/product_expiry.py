@@ -10,7 +10,7 @@ from sqlmodel import col
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.scope import get_scope_filter
-from dealerlane.authorisations.queries import AUTHORISATIONS, get_authorisations
+from dealerlane.authorisations.queries import get_authorisations
 from dealerlane.authorisations.schemas import AuthorisationOutput
 from dealerlane.catalog.models import Authorisation, Product, ProductLine
 from dealerlane.catalog.validity import build_expiring_filter
@@ -65,14 +65,16 @@ class ExpiryPage(Page[ExpiryOutput]):
 
 def select_expiries(user: Principal, search: str = "") -> Subquery:
     """Select the `kind`, `id` and `valid_to` of each. A renewed price no longer counts."""
-    authorisations = AUTHORISATIONS.with_only_columns(
+    authorisations = select(
         literal(ExpiryKind.AUTHORISATION.value).label("kind"),
         col(Authorisation.id),
         col(Authorisation.valid_to),
     ).where(
-        get_scope_filter(user, Authorisation), build_expiring_filter(col(Authorisation.valid_to))
+        get_scope_filter(user, Authorisation),
+        col(Authorisation.revoked_at).is_(None),
+        build_expiring_filter(col(Authorisation.valid_to)),
     )
-    prices = PRICES.with_only_columns(
+    prices = select(
         literal(ExpiryKind.PRICE.value), col(PriceRequest.id), col(PriceRequest.valid_to)
     ).where(
         build_listed_price_filter(user) if user.has_permission(Permission.PRICE_READ) else false(),
@@ -83,8 +85,16 @@ def select_expiries(user: Principal, search: str = "") -> Subquery:
     if search:
         line_names = [col(Dealer.name), col(ProductLine.name)]
         product_names = [col(Dealer.name), col(Product.name)]
-        authorisations = authorisations.where(build_search_filter(search, line_names))
-        prices = prices.where(build_search_filter(search, product_names, [col(Product.code)]))
+        authorisations = (
+            authorisations.join(Dealer)
+            .join(ProductLine)
+            .where(build_search_filter(search, line_names))
+        )
+        prices = (
+            prices.join(Dealer)
+            .join(Product)
+            .where(build_search_filter(search, product_names, [col(Product.code)]))
+        )
     return union_all(authorisations, prices).subquery()
 
 

@@ -1,18 +1,20 @@
 """The summary on the Workbench."""
 
 from datetime import datetime
-from typing import Any
+from functools import lru_cache
 
-from sqlalchemy import Label, func, select
+from sqlalchemy import bindparam, func, select
 from sqlmodel import col
 
 from dealerlane.access_control.dependencies import SignedInContext
 from dealerlane.access_control.permissions import Permission
-from dealerlane.access_control.principals import Context, Principal
+from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.access_control.templates import get_template, get_template_params
+from dealerlane.catalog.validity import TODAY
 from dealerlane.core.clock import get_business_date, get_day_start
-from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.database import AnySelect, fetch_rows
 from dealerlane.core.routing import create_router
 from dealerlane.core.schemas import ApiModel, Money
 from dealerlane.ledger.credit import CreditOutput, load_credit, select_overdue
@@ -46,36 +48,38 @@ class WorkbenchOutput(ApiModel):
     setup_steps: list[SetupStepOutput] | None
 
 
-def build_figure_columns(user: Principal) -> list[Label[Any]]:
+@lru_cache(maxsize=64)
+def select_figures(user: Principal) -> AnySelect:
+    """`user` is a template."""
     oldest_review = select(func.min(Process.created_at)).where(build_awaiting_filter(user))
-    columns = [oldest_review.label("oldest_pending_review_at")]
+    statement: AnySelect = select(
+        oldest_review.label("oldest_pending_review_at"), *build_badge_columns(user)
+    )
     if user.has_permission(Permission.DEALER_READ):
         outstanding = select(func.coalesce(func.sum(Dealer.outstanding), 0))
-        overdue = select_overdue(get_business_date(), get_scope_filter(user, OpenDebt))
-        columns.append(outstanding.where(get_scope_filter(user, Dealer)).label("outstanding"))
-        columns.append(overdue.label("overdue"))
-    return columns
-
-
-async def summarize_month_orders(context: Context) -> Row:
-    statement = select(
-        func.coalesce(func.sum(Order.total), 0).label("order_total"),
-        func.count().label("order_count"),
-    ).where(
-        get_scope_filter(context.user, Order),
-        col(Order.status).in_(COMMITTED_STATUSES),
-        col(Order.confirmed_at) >= get_day_start(get_business_date().replace(day=1)),
-    )
-    return (await fetch_rows(context.session, statement))[0]
+        statement = statement.add_columns(
+            outstanding.where(get_scope_filter(user, Dealer)).label("outstanding"),
+            select_overdue(TODAY, get_scope_filter(user, OpenDebt)).label("overdue"),
+        )
+    if user.has_permission(Permission.ORDER_READ):
+        month_orders = select(
+            func.coalesce(func.sum(Order.total), 0).label("order_total"),
+            func.count().label("order_count"),
+        ).where(
+            get_scope_filter(user, Order),
+            col(Order.status).in_(COMMITTED_STATUSES),
+            col(Order.confirmed_at) >= bindparam("month_start"),
+        )
+        statement = statement.add_columns(month_orders.subquery())
+    return statement
 
 
 @router.get("/workbench")
 async def get_workbench(context: SignedInContext) -> WorkbenchOutput:
     session, user = context.session, context.user
-    statement = select(*build_figure_columns(user), *build_badge_columns(user))
-    (figures,) = await fetch_rows(session, statement)
-    if user.has_permission(Permission.ORDER_READ):
-        figures |= await summarize_month_orders(context)
+    month_start = get_day_start(get_business_date().replace(day=1))
+    params = {"month_start": month_start, **get_template_params(user)}
+    (figures,) = await fetch_rows(session, select_figures(get_template(user)), params)
     if user.dealer_id and user.has_permission(Permission.ORDER_READ):
         recent_query = OrderQuery(limit=RECENT_ORDER_COUNT, status=list(COMMITTED_STATUSES))
         figures["recent_orders"] = (await list_orders(context, recent_query)).items

@@ -9,6 +9,7 @@ from sqlmodel import Field, SQLModel, col, select
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import declare_scope, get_scope_filter, scope_by_dealer
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 from dealerlane.processes.models import Process
 
@@ -41,6 +42,8 @@ class Return(Record, table=True):
         declare_unique("uq_sales_return_number", "return_number"),
         Index(None, "dealer_id", "id"),
         Index(None, "state", "id"),
+        Index(None, "product_id"),
+        declare_search_index("sales_return", code_columns=["return_number", "order_number"]),
         CheckConstraint("qty BETWEEN 1 AND 999999", name="qty"),
         CheckConstraint("received_qty BETWEEN 1 AND qty", name="received_qty"),
         CheckConstraint("(state = 'credited') = (received_qty IS NOT NULL)", name="credited"),

@@ -8,6 +8,7 @@ from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
 from dealerlane.core.clock import get_current_time
+from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 
 SHIPMENT_NUMBER_SEQUENCE = Sequence("shipment_number_sequence", metadata=SQLModel.metadata)
@@ -33,6 +34,10 @@ class Shipment(Record, table=True):
         declare_unique("uq_shipment_number", "shipment_number"),
         Index(None, "dealer_id", "id"),
         Index(None, "status", "id"),
+        Index(None, "dealer_id", "status", "id"),
+        declare_search_index(
+            "shipment", code_columns=["shipment_number", "order_number", "tracking_number"]
+        ),
         Index(
             "ix_shipment_uninvoiced",
             "dealer_id",

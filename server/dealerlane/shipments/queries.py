@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlmodel import col
 
+from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, load_row
@@ -10,9 +11,9 @@ from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.catalog.models import Product
 from dealerlane.core.database import Row, fetch_rows
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_number_filter
 from dealerlane.core.tables import get_columns
-from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.dealer import Dealer, select_dealer_name
 from dealerlane.master_data.organisation import User
 from dealerlane.orders.fulfilment import can_void_shipment
 from dealerlane.orders.lines import load_lines
@@ -25,12 +26,10 @@ from dealerlane.shipments.schemas import (
     ShipmentRowOutput,
 )
 
-SHIPMENT_ROWS = select(*get_columns(Shipment), col(Dealer.name).label("dealer_name")).join_from(
-    Shipment, Dealer
-)
+SHIPMENT_ROWS = select(*get_columns(Shipment), select_dealer_name(col(Shipment.dealer_id)))
 SHIPMENT_DETAILS = SHIPMENT_ROWS.add_columns(
     col(Order.delivery_address), col(Order.requested_date)
-).join(Order, col(Order.id) == Shipment.order_id)
+).join_from(Shipment, Order, col(Order.id) == Shipment.order_id)
 SHIPMENT_LINES = (
     select(
         *get_columns(ShipmentLine),
@@ -67,8 +66,12 @@ async def list_shipments(context: Context, query: ShipmentQuery) -> Page[Shipmen
     if query.status:
         statement = statement.where(col(Shipment.status) == query.status)
     if query.search:
-        names = [] if context.user.is_dealer else [col(Dealer.name)]
-        statement = statement.where(build_search_filter(query.search, names, SEARCHED_CODES))
+        is_match = build_number_filter(query.search, SEARCHED_CODES)
+        if not context.user.is_dealer:
+            is_match |= await build_dealer_name_filter(
+                context, col(Shipment.dealer_id), query.search
+            )
+        statement = statement.where(is_match)
     sort_keys = [col(Shipment.id)]
     page = await fetch_page(context.session, statement, query, sort_keys, is_descending=True)
     return Page[ShipmentRowOutput].model_validate(page)

@@ -31,7 +31,7 @@ async def list_waiting_orders(context: Context, query: PageQuery) -> Page[Waitin
         get_scope_filter(context.user, Order), IS_WAITING_TO_SHIP
     )
     if query.search:
-        statement = statement.where(build_order_search_filter(context.user, query.search))
+        statement = statement.where(await build_order_search_filter(context, query.search))
     sort_keys = (col(Order.requested_date), col(Order.id))
     page = await fetch_page(context.session, statement, query, sort_keys)
     return Page[WaitingOrderOutput].model_validate(page)

@@ -136,6 +136,18 @@ def upgrade() -> None:
         op.f("ix_product_product_line_id"), "product", ["product_line_id"], unique=False
     )
     op.create_index(
+        "ix_product_search",
+        "product",
+        [
+            sa.literal_column("name").label("key_0"),
+            sa.literal_column("replace(code, '-', '')").label("key_1"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops", "key_1": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
         "uq_product_code",
         "product",
         [sa.literal_column("replace(code, '-', '')")],
@@ -175,8 +187,24 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_app_user")),
     )
+    op.create_index(
+        op.f("ix_app_user_crm_dept_id_dept_id"),
+        "app_user",
+        ["crm_dept_id", "dept_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_app_user_dealer_id"), "app_user", ["dealer_id"], unique=False)
     op.create_index(op.f("ix_app_user_name_id"), "app_user", ["name", "id"], unique=False)
+    op.create_index(
+        "ix_app_user_search",
+        "app_user",
+        [sa.literal_column("name").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_app_user_side"), "app_user", ["side"], unique=False)
     op.create_index(
         "uq_app_user_account",
         "app_user",
@@ -212,6 +240,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_dealer_name_id"), "dealer", ["name", "id"], unique=False)
     op.create_index(op.f("ix_dealer_owner_id"), "dealer", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_dealer_search",
+        "dealer",
+        [
+            sa.literal_column("name").label("key_0"),
+            sa.literal_column("contact_name").label("key_1"),
+            sa.literal_column("replace(tax_id, '-', '')").label("key_2"),
+            sa.literal_column("replace(contact_phone, '-', '')").label("key_3"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={
+            "key_0": "gin_trgm_ops",
+            "key_1": "gin_trgm_ops",
+            "key_2": "gin_trgm_ops",
+            "key_3": "gin_trgm_ops",
+        },
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index("uq_dealer_tax_id", "dealer", ["tax_id"], unique=True, postgresql_where=None)
     op.create_table(
         "message",
@@ -319,6 +366,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_authorisation")),
     )
+    op.create_index(
+        op.f("ix_authorisation_dealer_id_valid_to"),
+        "authorisation",
+        ["dealer_id", "valid_to"],
+        unique=False,
+    )
     op.create_index(op.f("ix_authorisation_valid_to"), "authorisation", ["valid_to"], unique=False)
     op.create_index(
         "uq_authorisation_line",
@@ -346,6 +399,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_customer_dealer_id"), "customer", ["dealer_id"], unique=False)
     op.create_index(op.f("ix_customer_name_id"), "customer", ["name", "id"], unique=False)
     op.create_index(op.f("ix_customer_owner_id"), "customer", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_customer_search",
+        "customer",
+        [
+            sa.literal_column("name").label("key_0"),
+            sa.literal_column("contact").label("key_1"),
+            sa.literal_column("region").label("key_2"),
+            sa.literal_column("replace(tax_id, '-', '')").label("key_3"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={
+            "key_0": "gin_trgm_ops",
+            "key_1": "gin_trgm_ops",
+            "key_2": "gin_trgm_ops",
+            "key_3": "gin_trgm_ops",
+        },
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index(
         "uq_customer_tax_id", "customer", ["tax_id"], unique=True, postgresql_where=None
     )
@@ -402,7 +474,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_ledger_entry_dealer_id_id"), "ledger_entry", ["dealer_id", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_ledger_entry_entry_date_id"), "ledger_entry", ["entry_date", "id"], unique=False
+    )
+    op.create_index(
+        "ix_ledger_entry_search",
+        "ledger_entry",
+        [sa.literal_column("replace(reference_number, '-', '')").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "uq_ledger_entry_reversal",
@@ -436,6 +520,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_process")),
     )
+    op.create_index(
+        op.f("ix_process_current_reviewer_id"), "process", ["current_reviewer_id"], unique=False
+    )
     op.create_index(op.f("ix_process_dealer_id_id"), "process", ["dealer_id", "id"], unique=False)
     op.create_index(
         op.f("ix_process_initiator_id_id"), "process", ["initiator_id", "id"], unique=False
@@ -448,6 +535,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_index(op.f("ix_process_ref_id"), "process", ["ref_id"], unique=False)
+    op.create_index(
+        "ix_process_search",
+        "process",
+        [
+            sa.literal_column("subject").label("key_0"),
+            sa.literal_column("replace(subject, '-', '')").label("key_1"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops", "key_1": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_process_state_id"), "process", ["state", "id"], unique=False)
+    op.create_index(op.f("ix_process_type_id"), "process", ["type", "id"], unique=False)
     op.create_index(
         "uq_process_pending_ref",
         "process",
@@ -530,6 +631,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("process_id", name=op.f("uq_contract_process_id")),
     )
     op.create_index(op.f("ix_contract_dealer_id_id"), "contract", ["dealer_id", "id"], unique=False)
+    op.create_index(
+        "ix_contract_search",
+        "contract",
+        [sa.literal_column("replace(contract_number, '-', '')").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index(op.f("ix_contract_state_id"), "contract", ["state", "id"], unique=False)
     op.create_index(
         "uq_contract_number",
@@ -602,6 +712,15 @@ def upgrade() -> None:
         op.f("ix_invoice_document_date_id"), "invoice", ["document_date", "id"], unique=False
     )
     op.create_index(
+        "ix_invoice_search",
+        "invoice",
+        [sa.literal_column("replace(document_number, '-', '')").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
         "uq_invoice_number",
         "invoice",
         [sa.literal_column("replace(document_number, '-', '')")],
@@ -620,7 +739,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("entry_id", name=op.f("pk_open_debt")),
     )
-    op.create_index(op.f("ix_open_debt_dealer_id"), "open_debt", ["dealer_id"], unique=False)
+    op.create_index(
+        op.f("ix_open_debt_dealer_id_due_date"),
+        "open_debt",
+        ["dealer_id", "due_date"],
+        unique=False,
+        postgresql_include=["amount"],
+    )
     op.create_table(
         "price_request",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -670,9 +795,15 @@ def upgrade() -> None:
         op.f("ix_price_request_dealer_id_id"), "price_request", ["dealer_id", "id"], unique=False
     )
     op.create_index(
-        op.f("ix_price_request_dealer_id_product_id"),
+        op.f("ix_price_request_dealer_id_valid_to"),
         "price_request",
-        ["dealer_id", "product_id"],
+        ["dealer_id", "valid_to"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_price_request_product_id_dealer_id_valid_to"),
+        "price_request",
+        ["product_id", "dealer_id", "valid_to"],
         unique=False,
     )
     op.create_index(
@@ -686,6 +817,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("action", sa.String(32), nullable=False),
         sa.Column("comment", sa.String(), nullable=False),
@@ -699,13 +831,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_process_history")),
     )
     op.create_index(
+        op.f("ix_process_history_dealer_id_id"),
+        "process_history",
+        ["dealer_id", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_process_history_process_id"), "process_history", ["process_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_process_history_user_id_action"),
+        "process_history",
+        ["user_id", "action"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_process_history_user_id_process_id"),
         "process_history",
         ["user_id", "process_id"],
         unique=False,
+        postgresql_include=["action"],
     )
     op.create_table(
         "product_registration",
@@ -746,6 +891,15 @@ def upgrade() -> None:
         "product_registration",
         ["product_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_product_registration_search",
+        "product_registration",
+        [sa.literal_column("project_name").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         op.f("ix_product_registration_state_id"),
@@ -799,6 +953,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_receipt_document_date_id"), "receipt", ["document_date", "id"], unique=False
+    )
+    op.create_index(
+        "ix_receipt_search",
+        "receipt",
+        [sa.literal_column("replace(document_number, '-', '')").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "uq_receipt_number",
@@ -900,6 +1063,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_order")),
     )
     op.create_index(
+        op.f("ix_sales_order_confirmed_at"),
+        "sales_order",
+        ["confirmed_at"],
+        unique=False,
+        postgresql_include=["status", "total"],
+    )
+    op.create_index(
         op.f("ix_sales_order_customer_id"), "sales_order", ["customer_id"], unique=False
     )
     op.create_index(
@@ -907,9 +1077,25 @@ def upgrade() -> None:
         "sales_order",
         ["dealer_id", "confirmed_at"],
         unique=False,
+        postgresql_include=["status", "total", "id"],
     )
     op.create_index(
         op.f("ix_sales_order_dealer_id_id"), "sales_order", ["dealer_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sales_order_dealer_id_status_id"),
+        "sales_order",
+        ["dealer_id", "status", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_sales_order_search",
+        "sales_order",
+        [sa.literal_column("replace(order_number, '-', '')").label("key_0")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(op.f("ix_sales_order_status_id"), "sales_order", ["status", "id"], unique=False)
     op.create_index(
@@ -942,6 +1128,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -955,6 +1142,15 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], name=op.f("fk_order_event_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_order_event")),
+    )
+    op.create_index(
+        "ix_order_event_activity",
+        "order_event",
+        ["dealer_id", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(order_event.kind IN ('submitted', 'remainderClosed', 'cancelled') OR order_event.kind = 'confirmed' AND order_event.process_id IS NOT NULL)"
+        ),
     )
     op.create_index(op.f("ix_order_event_order_id"), "order_event", ["order_id"], unique=False)
     op.create_table(
@@ -992,6 +1188,13 @@ def upgrade() -> None:
             ["product_id"], ["product.id"], name=op.f("fk_order_line_product_id")
         ),
         sa.PrimaryKeyConstraint("order_id", "product_id", name=op.f("pk_order_line")),
+    )
+    op.create_index(
+        op.f("ix_order_line_price_request_id"),
+        "order_line",
+        ["price_request_id"],
+        unique=False,
+        postgresql_where=sa.text("price_request_id IS NOT NULL"),
     )
     op.create_table(
         "order_revision",
@@ -1071,6 +1274,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sales_return_order_id"), "sales_return", ["order_id"], unique=False)
     op.create_index(op.f("ix_sales_return_photo_id"), "sales_return", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_sales_return_product_id"), "sales_return", ["product_id"], unique=False
+    )
+    op.create_index(
+        "ix_sales_return_search",
+        "sales_return",
+        [
+            sa.literal_column("replace(return_number, '-', '')").label("key_0"),
+            sa.literal_column("replace(order_number, '-', '')").label("key_1"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops", "key_1": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index(op.f("ix_sales_return_state_id"), "sales_return", ["state", "id"], unique=False)
     op.create_index(
         "uq_sales_return_number",
@@ -1117,7 +1335,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipment")),
     )
     op.create_index(op.f("ix_shipment_dealer_id_id"), "shipment", ["dealer_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_shipment_dealer_id_status_id"),
+        "shipment",
+        ["dealer_id", "status", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_shipment_order_id"), "shipment", ["order_id"], unique=False)
+    op.create_index(
+        "ix_shipment_search",
+        "shipment",
+        [
+            sa.literal_column("replace(shipment_number, '-', '')").label("key_0"),
+            sa.literal_column("replace(order_number, '-', '')").label("key_1"),
+            sa.literal_column("replace(tracking_number, '-', '')").label("key_2"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key_0": "gin_trgm_ops", "key_1": "gin_trgm_ops", "key_2": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index(op.f("ix_shipment_status_id"), "shipment", ["status", "id"], unique=False)
     op.create_index(
         "ix_shipment_uninvoiced",

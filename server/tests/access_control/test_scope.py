@@ -67,3 +67,23 @@ def test_process_is_hidden_from_staff_who_cannot_read_its_record(company, pendin
 def test_table_without_a_declared_scope_cannot_be_filtered():
     with pytest.raises(LookupError, match="OrderLine declares no row scope"):
         get_scope_filter(None, OrderLine)
+
+
+def test_users_with_the_same_role_each_get_their_own_figures(company, dealer, product):
+    submit_order(dealer, product, 1)
+    salespeople = [company.salesperson, company.create_user("salesperson"), company.salesperson]
+
+    assert [user.get("/workbench")["orderCount"] for user in salespeople] == [1, 0, 1]
+
+
+def test_manager_sees_dealers_of_a_department_that_maps_to_theirs(company):
+    crm_department = company.admin.post("/crm-departments", {"code": "EAST", "name": "East"})
+    department = company.admin.post(
+        "/departments", {"name": "A", "crmDeptId": crm_department["id"]}
+    )
+    manager = company.create_user("salesManager", crmDeptId=crm_department["id"])
+    owner = company.create_user("salesperson", deptId=department["id"])
+    dealer = company.create_dealer(ownerId=owner.id)
+    company.create_dealer()
+
+    assert [row["id"] for row in manager.list_items("/dealers")] == [dealer.dealer_id]

@@ -124,3 +124,12 @@ def test_transfer_targets_start_with_the_superior(company, order):
     targets = company.salesperson.list_items(f"/processes/{order['processId']}/reviewers")
 
     assert [target["id"] for target in targets] == [company.manager.id, company.admin.id]
+
+
+def test_process_stays_related_to_an_outsider_who_passed_it_on(company, order):
+    outsider = company.create_user("salesperson")
+    transfer_process(company.salesperson, order, outsider)
+
+    transfer_process(outsider, order, company.manager)
+
+    assert list_process_ids(outsider, "related") == [order["processId"]]
