@@ -12,7 +12,7 @@ import {
   useSearch,
   useValidatedForm,
 } from '../../src/design-system';
-import { moneyRule, textRule } from '../../src/utils';
+import { createMoneyRule, createTextRule } from '../../src/utils';
 import { fillField } from './actions';
 
 export const partSource = {
@@ -38,7 +38,7 @@ export function PartList({ onCreate }) {
   );
 }
 
-const partSchema = yup.object({ name: textRule(), price: moneyRule() });
+const partSchema = yup.object({ name: createTextRule(), price: createMoneyRule() });
 
 export function PartForm() {
   const navigation = useNavigation();

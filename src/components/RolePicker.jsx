@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { http } from '../api';
 import { RecordField } from '../design-system';
-import { joinParts, listRule } from '../utils';
+import { createListRule, joinParts } from '../utils';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
@@ -15,7 +15,7 @@ export const ROLE_SOURCE = {
   fetchPage: (params) => http.get('/roles', params),
 };
 
-export const rolesRule = ({ min = 1 } = {}) => listRule({ min, max: 20 });
+export const createRolesRule = ({ min = 1 } = {}) => createListRule({ min, max: 20 });
 
 export const hasAllPermissions = (role) => role.permissions.includes(ALL_PERMISSIONS);
 

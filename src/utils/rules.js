@@ -53,7 +53,7 @@ const createMinLengthTest = (min) => ({
 });
 
 /** Trimmed text. A blank optional text gives ''. */
-export function textRule({ min = 1, max = 100, isOptional = false } = {}) {
+export function createTextRule({ min = 1, max = 100, isOptional = false } = {}) {
   const schema = yup
     .string()
     .ensure()
@@ -64,37 +64,37 @@ export function textRule({ min = 1, max = 100, isOptional = false } = {}) {
 }
 
 /** The reason or comment that goes with a request or a decision. */
-export const reasonRule = (options) => textRule({ min: 2, max: 500, ...options });
+export const createReasonRule = (options) => createTextRule({ min: 2, max: 500, ...options });
 
 /** An optional remark of any length up to that of a reason. */
-export const noteRule = () => reasonRule({ min: 1, isOptional: true });
+export const createNoteRule = () => createReasonRule({ min: 1, isOptional: true });
 
 /** Gives a string with 2 decimals. `min` and `max` are decimal strings. */
-export function moneyRule({ min = '0.01', max = MAX_MONEY, isOptional } = {}) {
+export function createMoneyRule({ min = '0.01', max = MAX_MONEY, isOptional } = {}) {
   const findRangeError = createRangeCheck(min, max, compareMoney);
   return createParsedRule({ parse: parseMoneyInput, isOptional, findRangeError });
 }
 
 /** Gives a number. The default range is that of a quantity. */
-export function integerRule({ min = 1, max = MAX_QUANTITY, isOptional } = {}) {
+export function createIntegerRule({ min = 1, max = MAX_QUANTITY, isOptional } = {}) {
   const findRangeError = createRangeCheck(min, max, (left, right) => left - right);
   return createParsedRule({ parse: parseIntegerInput, isOptional, findRangeError });
 }
 
-export const mobileRule = ({ isOptional } = {}) =>
+export const createMobileRule = ({ isOptional } = {}) =>
   createParsedRule({ parse: parseMobileInput, isOptional });
 
-export const taxIdRule = ({ isOptional } = {}) =>
+export const createTaxIdRule = ({ isOptional } = {}) =>
   createParsedRule({ parse: parseTaxIdInput, isOptional });
 
 /** One chosen value: a record's id, an option or a date. A blank optional choice gives null. */
-export function choiceRule({ isOptional } = {}) {
+export function createChoiceRule({ isOptional } = {}) {
   const schema = yup.mixed().transform((value) => (value === '' ? null : value));
   return applyPresence(schema, isOptional);
 }
 
 /** Several chosen values. Use `.of(schema)` for rows. */
-export function listRule({ min = 1, max = 200 } = {}) {
+export function createListRule({ min = 1, max = 200 } = {}) {
   return yup
     .array()
     .ensure()
@@ -103,7 +103,7 @@ export function listRule({ min = 1, max = 200 } = {}) {
 }
 
 /** A password, which is never trimmed or normalized. */
-export function passwordRule({ min = 8, max = 128 } = {}) {
+export function createPasswordRule({ min = 8, max = 128 } = {}) {
   return yup
     .string()
     .required(createRuleMessage('required'))

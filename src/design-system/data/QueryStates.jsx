@@ -80,7 +80,7 @@ export function useRefreshControl(refetch) {
   const isOnline = useIsOnline();
   const [isPulled, setIsPulled] = useState(false);
 
-  async function refresh() {
+  async function handlePull() {
     setIsPulled(true);
     await refetch();
     setIsPulled(false);
@@ -89,7 +89,7 @@ export function useRefreshControl(refetch) {
   return (
     <RefreshControl
       refreshing={isPulled && isOnline}
-      onRefresh={refresh}
+      onRefresh={handlePull}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

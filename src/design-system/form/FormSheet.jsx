@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { resetFormKey } from '../../api/idempotencyKeys';
 import { useLatestRef } from '../../hooks';
-import { reasonRule } from '../../utils';
+import { createReasonRule } from '../../utils';
 import { Button } from '../controls/Button';
 import { Sheet } from '../sheets/Sheet';
 import { OfflineFormBanner } from './FormScreen';
@@ -37,7 +37,7 @@ export function FormSheet({
     resetFormKey(control);
   }, [subject, control, reset, defaultValuesRef]);
 
-  function finish() {
+  function closeAndReset() {
     sheet.close();
     reset(defaultValuesRef.current);
   }
@@ -51,7 +51,7 @@ export function FormSheet({
           label={submitLabel ?? t('actions.save')}
           variant={isDestructive ? 'destructive' : 'primary'}
           write={write}
-          onPress={createSubmitHandler({ form, write, toVariables, onSuccess: finish })}
+          onPress={createSubmitHandler({ form, write, toVariables, onSuccess: closeAndReset })}
         />
       </FormProvider>
     </Sheet>
@@ -72,7 +72,7 @@ export function ReasonSheet({
 }) {
   const { t } = useTranslation();
   const schema = useMemo(
-    () => yup.object({ [name]: reasonRule({ isOptional }) }),
+    () => yup.object({ [name]: createReasonRule({ isOptional }) }),
     [name, isOptional],
   );
   return (

@@ -21,7 +21,7 @@ export function ConfirmSheet({
 }) {
   const { t } = useTranslation();
 
-  function confirm() {
+  function confirmAction() {
     if (write) {
       write.send(variables, { onSuccess: sheet.close });
     } else {
@@ -38,7 +38,7 @@ export function ConfirmSheet({
           label={confirmLabel ?? t('actions.confirm')}
           variant={isDestructive ? 'destructive' : 'primary'}
           write={write}
-          onPress={confirm}
+          onPress={confirmAction}
         />
         <Button
           label={cancelLabel ?? t('actions.cancel')}

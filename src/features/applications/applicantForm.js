@@ -1,12 +1,12 @@
 import * as yup from 'yup';
-import { choiceRule, mobileRule, noteRule, textRule } from '../../utils';
+import { createChoiceRule, createMobileRule, createNoteRule, createTextRule } from '../../utils';
 
 export const applicantSchema = yup.object({
-  name: textRule(),
-  company: textRule(),
-  mobile: mobileRule(),
-  side: choiceRule(),
-  note: noteRule(),
+  name: createTextRule(),
+  company: createTextRule(),
+  mobile: createMobileRule(),
+  side: createChoiceRule(),
+  note: createNoteRule(),
 });
 
 export function toApplicantValues(application = {}) {

@@ -1,4 +1,4 @@
-import { createRuleMessage, listRule } from '../../utils';
+import { createListRule, createRuleMessage } from '../../utils';
 
 export const TONES_BY_AUTHORISATION_STATUS = { expiring: 'warning', expired: 'error' };
 
@@ -9,5 +9,5 @@ export const DEFAULT_MONTH_COUNT = 12;
 // The most that the server authorises or renews in one request.
 export const MAX_LINE_COUNT = 100;
 
-export const lineIdsRule = () =>
-  listRule({ max: MAX_LINE_COUNT }).min(1, createRuleMessage('noLineChosen'));
+export const createLineIdsRule = () =>
+  createListRule({ max: MAX_LINE_COUNT }).min(1, createRuleMessage('noLineChosen'));

@@ -1,28 +1,35 @@
 import * as yup from 'yup';
-import { choiceRule, integerRule, listRule, moneyRule, taxIdRule, textRule } from '../../utils';
+import {
+  createChoiceRule,
+  createIntegerRule,
+  createListRule,
+  createMoneyRule,
+  createTaxIdRule,
+  createTextRule,
+} from '../../utils';
 
 export const MAX_ADDRESS_COUNT = 20;
 
-export const termDaysRule = (options) => integerRule({ min: 0, max: 180, ...options });
-export const creditLimitRule = (options) => moneyRule({ min: '0', ...options });
+export const createTermDaysRule = (options) => createIntegerRule({ min: 0, max: 180, ...options });
+export const createCreditLimitRule = (options) => createMoneyRule({ min: '0', ...options });
 
 export const profileSchema = yup.object({
-  name: textRule(),
-  taxId: taxIdRule(),
-  region: textRule(),
-  contactName: textRule({ isOptional: true }),
-  contactPhone: textRule({ max: 40, isOptional: true }),
-  addresses: listRule({ min: 0, max: MAX_ADDRESS_COUNT }).of(
-    yup.object({ text: textRule({ max: 200, isOptional: true }) }),
+  name: createTextRule(),
+  taxId: createTaxIdRule(),
+  region: createTextRule(),
+  contactName: createTextRule({ isOptional: true }),
+  contactPhone: createTextRule({ max: 40, isOptional: true }),
+  addresses: createListRule({ min: 0, max: MAX_ADDRESS_COUNT }).of(
+    yup.object({ text: createTextRule({ max: 200, isOptional: true }) }),
   ),
 });
 
 export const newDealerSchema = profileSchema.shape({
-  ownerId: choiceRule(),
-  creditLimit: creditLimitRule({ isOptional: true }),
-  termDays: termDaysRule({ isOptional: true }),
-  openingBalance: moneyRule({ min: '-9999999999.99', isOptional: true }),
-  openingDate: choiceRule({ isOptional: true }),
+  ownerId: createChoiceRule(),
+  creditLimit: createCreditLimitRule({ isOptional: true }),
+  termDays: createTermDaysRule({ isOptional: true }),
+  openingBalance: createMoneyRule({ min: '-9999999999.99', isOptional: true }),
+  openingDate: createChoiceRule({ isOptional: true }),
 });
 
 /** The form's values for `dealer`, or for a new one. Addresses are objects for useFieldArray. */

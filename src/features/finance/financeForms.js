@@ -1,20 +1,26 @@
 import * as yup from 'yup';
-import { choiceRule, listRule, moneyRule, reasonRule, textRule } from '../../utils';
+import {
+  createChoiceRule,
+  createListRule,
+  createMoneyRule,
+  createReasonRule,
+  createTextRule,
+} from '../../utils';
 
-const entryFields = { dealerId: choiceRule(), date: choiceRule() };
-const documentFields = { ...entryFields, no: textRule({ max: 40 }) };
+const entryFields = { dealerId: createChoiceRule(), date: createChoiceRule() };
+const documentFields = { ...entryFields, no: createTextRule({ max: 40 }) };
 
-export const invoiceSchema = yup.object({ ...documentFields, shipmentIds: listRule() });
+export const invoiceSchema = yup.object({ ...documentFields, shipmentIds: createListRule() });
 
 export const receiptSchema = yup.object({
   ...documentFields,
-  amount: moneyRule(),
-  method: choiceRule(),
+  amount: createMoneyRule(),
+  method: createChoiceRule(),
 });
 
 export const adjustmentSchema = yup.object({
   ...entryFields,
-  direction: choiceRule(),
-  amount: moneyRule(),
-  reason: reasonRule(),
+  direction: createChoiceRule(),
+  amount: createMoneyRule(),
+  reason: createReasonRule(),
 });

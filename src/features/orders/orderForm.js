@@ -1,12 +1,12 @@
 import * as yup from 'yup';
-import { createRuleMessage, integerRule, listRule } from '../../utils';
+import { createIntegerRule, createListRule, createRuleMessage } from '../../utils';
 
 export const MAX_LINE_COUNT = 200;
 
 /** Its output holds only what the API takes: `{productId, qty}`. */
-export const linesRule = listRule({ max: MAX_LINE_COUNT })
+export const linesRule = createListRule({ max: MAX_LINE_COUNT })
   .min(1, createRuleMessage('noLines'))
-  .of(yup.object({ productId: yup.string(), qty: integerRule() }).noUnknown());
+  .of(yup.object({ productId: yup.string(), qty: createIntegerRule() }).noUnknown());
 
 /** A form's line keeps its name and last known price, to show until the quote arrives. */
 export function toFormLine({ productId, productName, unitPrice, priceSource, qty }) {

@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 
 const RETRY_DELAY_MS = 100;
-const CENTRED = 0.5;
+const CENTER_VIEW_POSITION = 0.5;
 
 /**
- * Returns the FlatList props that bring the first line at fault into view, since it may not be
+ * Returns the FlatList props that bring the first invalid line into view, since it may not be
  * mounted: after a failed submit of `name`, and when the quote refuses the line at `refusedIndex`.
  */
 export function useInvalidLineScroll(name, refusedIndex) {
@@ -20,21 +20,21 @@ export function useInvalidLineScroll(name, refusedIndex) {
     );
     const index = invalidIndex >= 0 ? invalidIndex : refusedIndex;
     if (index >= 0) {
-      listRef.current.scrollToIndex({ index, viewPosition: CENTRED });
+      listRef.current.scrollToIndex({ index, viewPosition: CENTER_VIEW_POSITION });
     }
     return () => clearTimeout(retryTimerRef.current);
   }, [name, submitCount, refusedIndex, getFieldState, getValues]);
 
   // The list cannot scroll past the lines that it has measured, so it gets there in steps.
-  function approachLine({ index, averageItemLength }) {
+  function scrollTowardsLine({ index, averageItemLength }) {
     const list = listRef.current;
     list.scrollToOffset({ offset: index * averageItemLength, animated: false });
     retryTimerRef.current = setTimeout(() => {
       if (index < getValues(name).length) {
-        list.scrollToIndex({ index, viewPosition: CENTRED });
+        list.scrollToIndex({ index, viewPosition: CENTER_VIEW_POSITION });
       }
     }, RETRY_DELAY_MS);
   }
 
-  return { ref: listRef, onScrollToIndexFailed: approachLine };
+  return { ref: listRef, onScrollToIndexFailed: scrollTowardsLine };
 }

@@ -14,7 +14,7 @@ function useSettledLines({ getValues, subscribe }, name) {
   useEffect(() => {
     let timer;
     let previousText = JSON.stringify(getValues(name));
-    function settle() {
+    function commitLines() {
       setLines(parseLines(getValues(name)));
       setIsEditing(false);
     }
@@ -24,7 +24,7 @@ function useSettledLines({ getValues, subscribe }, name) {
         previousText = text;
         setIsEditing(true);
         clearTimeout(timer);
-        timer = setTimeout(settle, QUOTE_DELAY_MS);
+        timer = setTimeout(commitLines, QUOTE_DELAY_MS);
       }
     }
     const unsubscribe = subscribe({ formState: { values: true }, callback: handleChange });

@@ -1,6 +1,12 @@
 import * as yup from 'yup';
-import { rolesRule } from '../../components/RolePicker';
-import { choiceRule, listRule, mobileRule, pickChangedFields, textRule } from '../../utils';
+import { createRolesRule } from '../../components/RolePicker';
+import {
+  createChoiceRule,
+  createListRule,
+  createMobileRule,
+  createTextRule,
+  pickChangedFields,
+} from '../../utils';
 
 const FIELDS_BY_SIDE = {
   sales: ['superiorId', 'deptId', 'crmDeptId', 'customerIds'],
@@ -15,16 +21,16 @@ export const hasField = (side, name) => FIELDS_BY_SIDE[side].includes(name);
 /** `user` is the one being edited, if any. The first administrator starts without a mobile. */
 export function createUserSchema(user) {
   return yup.object({
-    account: textRule({ min: 2, max: 64 }),
-    name: textRule(),
-    mobile: mobileRule({ isOptional: user?.mobile === '' }),
-    side: choiceRule(),
-    roleIds: rolesRule({ min: user ? 0 : 1 }),
-    dealerId: choiceRule({ isOptional: true }).when('side', {
+    account: createTextRule({ min: 2, max: 64 }),
+    name: createTextRule(),
+    mobile: createMobileRule({ isOptional: user?.mobile === '' }),
+    side: createChoiceRule(),
+    roleIds: createRolesRule({ min: user ? 0 : 1 }),
+    dealerId: createChoiceRule({ isOptional: true }).when('side', {
       is: 'dealer',
-      then: () => choiceRule(),
+      then: () => createChoiceRule(),
     }),
-    customerIds: listRule({ min: 0 }),
+    customerIds: createListRule({ min: 0 }),
   });
 }
 

@@ -3,22 +3,22 @@ import { compareMoney, formatDate } from '../../utils';
 
 const EXPIRY_NOTICE_DAYS = 30;
 
-const translate = (key, values) => i18n.t(key, { ns: 'prices', ...values });
+const translatePriceKey = (key, values) => i18n.t(key, { ns: 'prices', ...values });
 
 /** '10.64% off', '5.00% above list' or 'Same as list'. */
 export function describeDiscount(discountPercent) {
   const keysBySign = { 1: 'discount.off', 0: 'discount.none', '-1': 'discount.aboveList' };
   const key = keysBySign[compareMoney(discountPercent, '0')];
-  return translate(key, { percent: discountPercent.replace('-', '') });
+  return translatePriceKey(key, { percent: discountPercent.replace('-', '') });
 }
 
 /** '60 of 100 left', 'quota of 100 pcs', 'from 10 pcs', or nothing for a minimum of 1. */
 export function describeQuantity({ kind, status, qty, remainingQty, unit }) {
   if (kind === 'special') {
     const isOpen = status === 'inForce';
-    return translate(isOpen ? 'quotaLeft' : 'quotaOf', { qty, remainingQty, unit });
+    return translatePriceKey(isOpen ? 'quotaLeft' : 'quotaOf', { qty, remainingQty, unit });
   }
-  return qty > 1 ? translate('fromMinimum', { qty, unit }) : undefined;
+  return qty > 1 ? translatePriceKey('fromMinimum', { qty, unit }) : undefined;
 }
 
 export const describePeriod = ({ validFrom, validTo }) =>
@@ -29,8 +29,8 @@ export const isExpiringSoon = (daysLeft) => daysLeft >= 0 && daysLeft <= EXPIRY_
 /** 'Expires in 12 days', 'Valid to 31 Dec 2027' or 'Expired 2 Jan 2027'. */
 export function describeExpiry({ validTo, daysLeft }) {
   if (!isExpiringSoon(daysLeft)) {
-    return translate(daysLeft < 0 ? 'expiry.expired' : 'expiry.validTo', { validTo });
+    return translatePriceKey(daysLeft < 0 ? 'expiry.expired' : 'expiry.validTo', { validTo });
   }
   const key = ['expiry.today', 'expiry.tomorrow'][daysLeft] ?? 'expiry.inDays';
-  return translate(key, { dayCount: daysLeft });
+  return translatePriceKey(key, { dayCount: daysLeft });
 }

@@ -1,11 +1,11 @@
 import * as yup from 'yup';
 import {
-  choiceRule,
+  createChoiceRule,
+  createIntegerRule,
+  createMoneyRule,
+  createReasonRule,
   createRuleMessage,
   getToday,
-  integerRule,
-  moneyRule,
-  reasonRule,
 } from '../../utils';
 import { clampToToday, getPeriodEnd, getRenewalStart } from './periods';
 
@@ -18,18 +18,18 @@ export const DEFAULTS_BY_KIND = {
 };
 
 export const priceSchema = yup.object({
-  kind: choiceRule(),
-  dealerId: choiceRule(),
-  productId: choiceRule(),
-  price: moneyRule(),
-  qty: integerRule(),
-  validFrom: choiceRule(),
-  validTo: choiceRule().test(
+  kind: createChoiceRule(),
+  dealerId: createChoiceRule(),
+  productId: createChoiceRule(),
+  price: createMoneyRule(),
+  qty: createIntegerRule(),
+  validFrom: createChoiceRule(),
+  validTo: createChoiceRule().test(
     'order',
     createRuleMessage('validToBeforeValidFrom'),
     (validTo, { parent }) => !validTo || validTo >= parent.validFrom,
   ),
-  reason: reasonRule(),
+  reason: createReasonRule(),
 });
 
 export function createPriceValues({ kind = 'price', dealerId = null, productId = null }) {

@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { integerRule, isBlank, parseIntegerInput, textRule } from '../../utils';
+import { createIntegerRule, createTextRule, isBlank, parseIntegerInput } from '../../utils';
 
 // The form keys quantities by product id: the request omits the lines that do not ship, and the
 // order's lines can change while the form is open.
@@ -19,11 +19,12 @@ export const countShippedLines = (lines, quantities) =>
   lines.filter((line) => !isZeroQuantity(quantities[line.productId])).length;
 
 export function createShipmentSchema(lines) {
-  const quantityRule = (line) => integerRule({ min: 0, max: line.remainingQty, isOptional: true });
+  const createQuantityRule = (line) =>
+    createIntegerRule({ min: 0, max: line.remainingQty, isOptional: true });
   return yup.object({
-    carrier: textRule(),
-    trackingNo: textRule({ max: 40 }),
-    quantities: yup.object(mapLines(lines, quantityRule)),
+    carrier: createTextRule(),
+    trackingNo: createTextRule({ max: 40 }),
+    quantities: yup.object(mapLines(lines, createQuantityRule)),
   });
 }
 

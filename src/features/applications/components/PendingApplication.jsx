@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
-import { RolesField, rolesRule } from '../../../components/RolePicker';
+import { createRolesRule, RolesField } from '../../../components/RolePicker';
 import {
   ActionBar,
   Button,
@@ -15,13 +15,16 @@ import {
   useSheet,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule } from '../../../utils';
+import { createChoiceRule } from '../../../utils';
 import { useApproveApplication, useRejectApplication } from '../hooks';
 import { ApplicantCard } from './ApplicantCard';
 import { ApplicantDealerField } from './ApplicantDealerField';
 
 const createApprovalSchema = (side) =>
-  yup.object({ roleIds: rolesRule(), dealerId: choiceRule({ isOptional: side !== 'dealer' }) });
+  yup.object({
+    roleIds: createRolesRule(),
+    dealerId: createChoiceRule({ isOptional: side !== 'dealer' }),
+  });
 
 /** The body of a pending application: the applicant, the access to give them, and the decision. */
 export function PendingApplication({ query, onApprove }) {

@@ -12,10 +12,13 @@ import {
   Text,
   useValidatedForm,
 } from '../../../design-system';
-import { describeError, passwordRule, textRule } from '../../../utils';
+import { createPasswordRule, createTextRule, describeError } from '../../../utils';
 import { useSignIn } from '../hooks';
 
-const schema = yup.object({ account: textRule({ max: 64 }), password: passwordRule({ min: 1 }) });
+const schema = yup.object({
+  account: createTextRule({ max: 64 }),
+  password: createPasswordRule({ min: 1 }),
+});
 
 // A refused sign-in is shown in the form. Retrying it unchanged, from a toast, would not help.
 const isRefusedSignIn = (error) => [401, 429].includes(error?.status);

@@ -3,12 +3,12 @@ import * as yup from 'yup';
 import { Callout, Card, FormScreen, PasswordField, useValidatedForm } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { useSessionStore } from '../../../stores/session';
-import { createRuleMessage, passwordRule } from '../../../utils';
+import { createPasswordRule, createRuleMessage } from '../../../utils';
 import { useChangePassword, useSignOut } from '../hooks';
 
 const schema = yup.object({
-  currentPassword: passwordRule({ min: 1 }),
-  newPassword: passwordRule(),
+  currentPassword: createPasswordRule({ min: 1 }),
+  newPassword: createPasswordRule(),
   repeatedPassword: yup
     .string()
     .oneOf([yup.ref('newPassword')], createRuleMessage('passwordMismatch')),

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { FormSheet, TextField } from '../../../design-system';
-import { textRule } from '../../../utils';
+import { createTextRule } from '../../../utils';
 import { useSaveProductLine } from '../hooks';
 
-const schema = yup.object({ name: textRule() });
+const schema = yup.object({ name: createTextRule() });
 
 /** Adds a product line, or renames the one in `sheet.value`. */
 export function ProductLineSheet({ sheet, onSaved }) {

@@ -18,16 +18,21 @@ import {
   useSheet,
   useValidatedForm,
 } from '../../../design-system';
-import { changeFieldValue, choiceRule, moneyRule, textRule } from '../../../utils';
+import {
+  changeFieldValue,
+  createChoiceRule,
+  createMoneyRule,
+  createTextRule,
+} from '../../../utils';
 import { ProductLineSheet } from '../components/ProductLineSheet';
 import { useProductQuery, useSaveProduct } from '../hooks';
 
 const schema = yup.object({
-  name: textRule(),
-  code: textRule({ max: 40 }),
-  productLineId: choiceRule(),
-  listPrice: moneyRule(),
-  unit: textRule({ max: 12 }),
+  name: createTextRule(),
+  code: createTextRule({ max: 40 }),
+  productLineId: createChoiceRule(),
+  listPrice: createMoneyRule(),
+  unit: createTextRule({ max: 12 }),
 });
 
 function ArchiveButton({ product }) {

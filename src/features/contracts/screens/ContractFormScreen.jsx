@@ -16,13 +16,13 @@ import {
 } from '../../../design-system';
 import { Route } from '../../../routes';
 import {
-  choiceRule,
+  createChoiceRule,
+  createListRule,
+  createMoneyRule,
+  createNoteRule,
+  createReasonRule,
+  createTextRule,
   joinNames,
-  listRule,
-  moneyRule,
-  noteRule,
-  reasonRule,
-  textRule,
 } from '../../../utils';
 import { AmountField } from '../components/AmountField';
 import { LinkedOrdersField } from '../components/LinkedOrdersField';
@@ -31,12 +31,12 @@ import { useContractFormQuery, useContractQuoteQuery, useSubmitContract } from '
 const EMPTY_FORM_DATA = { dealer: null, source: null, orders: [], unavailableOrderNumbers: [] };
 
 const schema = yup.object({
-  dealerId: choiceRule(),
-  orderIds: listRule({ max: 100 }),
-  no: textRule({ max: 40 }),
-  amount: moneyRule(),
-  paymentClause: reasonRule(),
-  note: noteRule(),
+  dealerId: createChoiceRule(),
+  orderIds: createListRule({ max: 100 }),
+  no: createTextRule({ max: 40 }),
+  amount: createMoneyRule(),
+  paymentClause: createReasonRule(),
+  note: createNoteRule(),
 });
 
 function ContractForm({ formData, onSaved }) {

@@ -4,17 +4,17 @@ import * as yup from 'yup';
 import { DealerField } from '../../../components/DealerPicker';
 import { OwnerField } from '../../../components/OwnerPicker';
 import { ChoiceField, FormSheet } from '../../../design-system';
-import { choiceRule } from '../../../utils';
+import { createChoiceRule } from '../../../utils';
 import { useReassignCustomer } from '../hooks';
 
 // `holderField` names the one field that the request sends.
 const createHolderRule = (name) =>
   yup
     .mixed()
-    .when('holderField', ([holderField]) => choiceRule({ isOptional: holderField !== name }));
+    .when('holderField', ([holderField]) => createChoiceRule({ isOptional: holderField !== name }));
 
 const schema = yup.object({
-  holderField: choiceRule(),
+  holderField: createChoiceRule(),
   ownerId: createHolderRule('ownerId'),
   dealerId: createHolderRule('dealerId'),
 });

@@ -11,18 +11,26 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, integerRule, noteRule, textRule } from '../../../utils';
+import {
+  createChoiceRule,
+  createIntegerRule,
+  createNoteRule,
+  createTextRule,
+} from '../../../utils';
 import { useSaveRegistration } from '../hooks';
 import { CustomerProductFields, PredecessorField } from './RegistrationSubjectFields';
 import { ReviewerFields } from './RequestFields';
 
 const projectSchema = yup.object({
-  projectName: textRule(),
-  qtyPerYear: integerRule(),
-  comment: noteRule(),
+  projectName: createTextRule(),
+  qtyPerYear: createIntegerRule(),
+  comment: createNoteRule(),
 });
-const productSchema = projectSchema.shape({ customerId: choiceRule(), productId: choiceRule() });
-const predecessorSchema = projectSchema.shape({ predecessorId: choiceRule() });
+const productSchema = projectSchema.shape({
+  customerId: createChoiceRule(),
+  productId: createChoiceRule(),
+});
+const predecessorSchema = projectSchema.shape({ predecessorId: createChoiceRule() });
 
 /**
  * @param {object} props

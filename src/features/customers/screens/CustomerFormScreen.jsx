@@ -11,20 +11,20 @@ import {
 } from '../../../design-system';
 import { useIsDealerUser, usePermission } from '../../../hooks';
 import { Route } from '../../../routes';
-import { choiceRule, noteRule, taxIdRule, textRule } from '../../../utils';
+import { createChoiceRule, createNoteRule, createTaxIdRule, createTextRule } from '../../../utils';
 import { FormUnavailable } from '../components/FormUnavailable';
 import { RequestFields } from '../components/RequestFields';
 import { useCustomerQuery, useSaveCustomer } from '../hooks';
 import { PROCESS_TYPES_BY_ACTION } from '../processTypes';
 
 const schema = yup.object({
-  name: textRule(),
-  taxId: taxIdRule(),
-  region: textRule(),
-  industry: textRule({ isOptional: true }),
-  contact: textRule({ isOptional: true }),
-  processType: choiceRule({ isOptional: true }),
-  comment: noteRule(),
+  name: createTextRule(),
+  taxId: createTaxIdRule(),
+  region: createTextRule(),
+  industry: createTextRule({ isOptional: true }),
+  contact: createTextRule({ isOptional: true }),
+  processType: createChoiceRule({ isOptional: true }),
+  comment: createNoteRule(),
 });
 
 /** The reviews that the form can start for `customer`, or for a new customer. */

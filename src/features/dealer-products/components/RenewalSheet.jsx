@@ -11,15 +11,19 @@ import {
   Stack,
   useField,
 } from '../../../design-system';
-import { choiceRule, getToday, joinParts, toggleItem } from '../../../utils';
+import { createChoiceRule, getToday, joinParts, toggleItem } from '../../../utils';
 import { describeExpiry, EndDateField, getPeriodEnd, getRenewalStart } from '../../prices';
-import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT, lineIdsRule } from '../authorisations';
+import {
+  AUTHORISATION_MONTH_COUNTS,
+  createLineIdsRule,
+  DEFAULT_MONTH_COUNT,
+} from '../authorisations';
 import { useRenewLines } from '../hooks';
 
 // A longer checklist starts closed, so that the button stays in view.
 const MAX_OPEN_LINE_COUNT = 4;
 
-const schema = yup.object({ authorisationIds: lineIdsRule(), validTo: choiceRule() });
+const schema = yup.object({ authorisationIds: createLineIdsRule(), validTo: createChoiceRule() });
 
 /** The first day that none of `authorisations` covers. */
 function getSharedStart(authorisations) {

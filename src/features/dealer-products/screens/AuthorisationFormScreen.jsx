@@ -11,16 +11,20 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { changeFieldValue, choiceRule, getToday, textRule } from '../../../utils';
+import { changeFieldValue, createChoiceRule, createTextRule, getToday } from '../../../utils';
 import { EndDateField, getPeriodEnd } from '../../prices';
-import { AUTHORISATION_MONTH_COUNTS, DEFAULT_MONTH_COUNT, lineIdsRule } from '../authorisations';
+import {
+  AUTHORISATION_MONTH_COUNTS,
+  createLineIdsRule,
+  DEFAULT_MONTH_COUNT,
+} from '../authorisations';
 import { ProductLineChecklist } from '../components/ProductLineChecklist';
 import { useAuthorisationList, useAuthoriseLines } from '../hooks';
 
 const schema = yup.object({
-  productLineIds: lineIdsRule(),
-  region: textRule(),
-  validTo: choiceRule(),
+  productLineIds: createLineIdsRule(),
+  region: createTextRule(),
+  validTo: createChoiceRule(),
 });
 
 function AuthorisationForm({ dealer, authorisations }) {

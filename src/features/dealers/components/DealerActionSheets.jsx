@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { OwnerField } from '../../../components/OwnerPicker';
 import { FormSheet, MultilineField, ReasonSheet } from '../../../design-system';
-import { choiceRule, reasonRule, textRule } from '../../../utils';
+import { createChoiceRule, createReasonRule, createTextRule } from '../../../utils';
 import { useAddNote, useResumeDealer, useSuspendDealer, useTransferDealer } from '../hooks';
 
-const noteSchema = yup.object({ text: textRule({ max: 1000 }) });
-const transferSchema = yup.object({ ownerId: choiceRule(), reason: reasonRule() });
+const noteSchema = yup.object({ text: createTextRule({ max: 1000 }) });
+const transferSchema = yup.object({ ownerId: createChoiceRule(), reason: createReasonRule() });
 
 /** The forms behind the `sheets` of useDealerActions. */
 export function DealerActionSheets({ dealer, sheets }) {

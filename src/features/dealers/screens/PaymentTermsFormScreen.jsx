@@ -17,17 +17,17 @@ import {
 } from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks';
 import { Route } from '../../../routes';
-import { groupDigits, reasonRule } from '../../../utils';
+import { createReasonRule, groupDigits } from '../../../utils';
 import { LimitOutcome } from '../components/LimitOutcome';
-import { creditLimitRule, termDaysRule } from '../dealerForm';
+import { createCreditLimitRule, createTermDaysRule } from '../dealerForm';
 import { useLimitPreviewQuery, useRequestTermChange } from '../hooks';
 
 const COMMON_TERM_DAYS = ['0', '30', '45', '60', '90'];
-const limitRule = creditLimitRule();
+const limitRule = createCreditLimitRule();
 const schema = yup.object({
   creditLimit: limitRule,
-  termDays: termDaysRule(),
-  reason: reasonRule(),
+  termDays: createTermDaysRule(),
+  reason: createReasonRule(),
 });
 
 function TermDaysChips() {

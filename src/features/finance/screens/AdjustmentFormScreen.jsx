@@ -29,7 +29,7 @@ export function AdjustmentFormScreen({ navigation, route }) {
     reason: '',
     date: getToday(),
   });
-  const post = usePostAdjustment({
+  const save = usePostAdjustment({
     successMessage: t('adjustment.posted'),
     onSuccess: () => navigation.goBack(),
   });
@@ -37,7 +37,7 @@ export function AdjustmentFormScreen({ navigation, route }) {
     <FormScreen
       title={t('adjust')}
       form={form}
-      write={post}
+      write={save}
       toVariables={toAdjustmentBody}
       submitLabel={t('adjustment.submit')}
     >

@@ -40,7 +40,7 @@ export function InvoiceFormScreen({ navigation, route }) {
   });
   const dealerId = useWatch({ control: form.control, name: 'dealerId' });
   const account = useAccountQuery(dealerId).data;
-  const record = useRecordInvoice({
+  const save = useRecordInvoice({
     successMessage: t('invoice.recorded'),
     onSuccess: () => navigation.goBack(),
   });
@@ -55,7 +55,7 @@ export function InvoiceFormScreen({ navigation, route }) {
     <FormScreen
       title={t('recordInvoice')}
       form={form}
-      write={record}
+      write={save}
       toVariables={({ no, date, shipmentIds }) => ({ no, date, shipmentIds })}
       submitLabel={t('actions.save')}
       isSubmitDisabled={!dealerId}

@@ -23,17 +23,12 @@ export function ReceiptFormScreen({ navigation, route }) {
     method: 'bankTransfer',
     date: getToday(),
   });
-  const record = useRecordReceipt({
+  const save = useRecordReceipt({
     successMessage: t('receipt.recorded'),
     onSuccess: () => navigation.goBack(),
   });
   return (
-    <FormScreen
-      title={t('recordReceipt')}
-      form={form}
-      write={record}
-      submitLabel={t('actions.save')}
-    >
+    <FormScreen title={t('recordReceipt')} form={form} write={save} submitLabel={t('actions.save')}>
       <AccountCard />
       <Card gap="lg">
         <MoneyField name="amount" label={t('receipt.amount')} />

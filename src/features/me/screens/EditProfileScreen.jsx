@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { Card, FormScreen, MobileField, TextField, useValidatedForm } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
-import { mobileRule, textRule } from '../../../utils';
+import { createMobileRule, createTextRule } from '../../../utils';
 import { useUpdateProfile } from '../../auth';
 
-const schema = yup.object({ name: textRule(), mobile: mobileRule() });
+const schema = yup.object({ name: createTextRule(), mobile: createMobileRule() });
 
 export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation('me');

@@ -37,10 +37,10 @@ function describeTransition(oldText, newText) {
 function ChangedLineRow({ oldLine, newLine, change }) {
   const { t } = useTranslation('orders');
   const { productName, unit } = newLine ?? oldLine;
-  const describe = (format) =>
-    describeTransition(oldLine && format(oldLine), newLine && format(newLine));
-  const quantity = describe((line) => groupDigits(line.qty));
-  const unitPrice = describe((line) => formatMoney(line.unitPrice));
+  const describeField = (formatLine) =>
+    describeTransition(oldLine && formatLine(oldLine), newLine && formatLine(newLine));
+  const quantity = describeField((line) => groupDigits(line.qty));
+  const unitPrice = describeField((line) => formatMoney(line.unitPrice));
   return (
     <ListRow
       title={productName}

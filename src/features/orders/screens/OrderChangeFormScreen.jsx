@@ -12,14 +12,14 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { compareMoney, formatMoney, joinParts, reasonRule } from '../../../utils';
+import { compareMoney, createReasonRule, formatMoney, joinParts } from '../../../utils';
 import { LinesEditor } from '../components/LinesEditor';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { useOrderQuery, useRequestChange } from '../hooks';
 import { linesRule, toFormLine } from '../orderForm';
 import { useQuote } from '../useQuote';
 
-const schema = yup.object({ newLines: linesRule, reason: reasonRule() });
+const schema = yup.object({ newLines: linesRule, reason: createReasonRule() });
 
 function OrderChangeForm({ order, previousChange }) {
   const { t } = useTranslation('orders');

@@ -13,7 +13,14 @@ import {
   useValidatedForm,
 } from '../../../design-system';
 import { Route } from '../../../routes';
-import { choiceRule, getToday, joinNames, noteRule, shiftDate, textRule } from '../../../utils';
+import {
+  createChoiceRule,
+  createNoteRule,
+  createTextRule,
+  getToday,
+  joinNames,
+  shiftDate,
+} from '../../../utils';
 import { DeliveryFields } from '../components/DeliveryFields';
 import { LinesEditor } from '../components/LinesEditor';
 import { OverLimitCallout } from '../components/OverLimitCallout';
@@ -26,10 +33,10 @@ const DEFAULT_LEAD_DAYS = 7;
 
 const schema = yup.object({
   lines: linesRule,
-  deliveryAddress: textRule({ max: 200 }),
-  requestedDate: choiceRule(),
-  customerId: choiceRule({ isOptional: true }),
-  reason: noteRule(),
+  deliveryAddress: createTextRule({ max: 200 }),
+  requestedDate: createChoiceRule(),
+  customerId: createChoiceRule({ isOptional: true }),
+  reason: createNoteRule(),
 });
 
 function toOrderValues({ source, lines, addresses }, { isDraft, product }) {

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { FormSheet, TextField } from '../../../design-system';
-import { choiceRule, textRule } from '../../../utils';
+import { createChoiceRule, createTextRule } from '../../../utils';
 import { useSaveDepartment } from '../hooks';
 import { DepartmentField, toInitialRecords } from './RecordFields';
 
-const schema = yup.object({ name: textRule(), parentId: choiceRule({ isOptional: true }) });
+const schema = yup.object({
+  name: createTextRule(),
+  parentId: createChoiceRule({ isOptional: true }),
+});
 
 /** Open it with a department to edit, or with the `{parentId, parentName}` of a new one. */
 export function DepartmentSheet({ sheet }) {

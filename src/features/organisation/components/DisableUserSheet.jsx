@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { OwnerField } from '../../../components/OwnerPicker';
 import { FormSheet, QueryContent, Text } from '../../../design-system';
-import { choiceRule } from '../../../utils';
+import { createChoiceRule } from '../../../utils';
 import { listHeldKinds, useTransferableKinds } from '../holdings';
 import { useDisableUser } from '../hooks';
 import { Holdings } from './Holdings';
@@ -47,7 +47,7 @@ export function DisableUserSheet({ sheet, user, holdingsQuery }) {
       sheet={sheet}
       title={t(`${mode}.title`, { name })}
       message={t(`${mode}.message`)}
-      schema={yup.object({ ownerId: choiceRule({ isOptional: isActive }) })}
+      schema={yup.object({ ownerId: createChoiceRule({ isOptional: isActive }) })}
       defaultValues={{ ownerId: null }}
       write={disable}
       toVariables={({ ownerId }) => ({ id, ownerId, reason: t('handover.reason', { name }) })}

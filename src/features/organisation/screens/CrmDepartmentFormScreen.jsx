@@ -8,15 +8,15 @@ import {
   TextField,
   useValidatedForm,
 } from '../../../design-system';
-import { choiceRule, textRule } from '../../../utils';
+import { createChoiceRule, createTextRule } from '../../../utils';
 import { CrmDepartmentField, StaffField, toInitialRecords } from '../components/RecordFields';
 import { useCrmDepartmentQuery, useSaveCrmDepartment } from '../hooks';
 
 const schema = yup.object({
-  name: textRule(),
-  code: textRule({ max: 40 }),
-  parentId: choiceRule({ isOptional: true }),
-  managerId: choiceRule({ isOptional: true }),
+  name: createTextRule(),
+  code: createTextRule({ max: 40 }),
+  parentId: createChoiceRule({ isOptional: true }),
+  managerId: createChoiceRule({ isOptional: true }),
 });
 
 function CrmDepartmentForm({ title, department = {}, onSaved }) {

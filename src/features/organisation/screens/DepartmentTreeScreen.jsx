@@ -20,13 +20,13 @@ export function DepartmentTreeScreen() {
   const query = useDepartmentList({ search: search.value });
   const crmOptions = useAllCrmDepartmentsQuery().data?.map(toCrmOption);
   const sheet = useSheet();
-  const map = useSaveDepartment({ successMessage: t('departments.mapped') });
+  const saveMapping = useSaveDepartment({ successMessage: t('departments.mapped') });
 
   // The picker keeps the user's choice until the list has the saved one.
-  const isMapping = map.isPending || (query.isFetching && !map.error);
+  const isMapping = saveMapping.isPending || (query.isFetching && !saveMapping.error);
   const applyChoice = (department) =>
-    isMapping && map.variables?.id === department.id
-      ? { ...department, ...map.variables }
+    isMapping && saveMapping.variables?.id === department.id
+      ? { ...department, ...saveMapping.variables }
       : department;
 
   const renderDepartment = (department) => (
@@ -34,7 +34,7 @@ export function DepartmentTreeScreen() {
       <DepartmentCard
         department={applyChoice(department)}
         crmOptions={crmOptions}
-        onMap={(crmDeptId) => map.send({ id: department.id, crmDeptId })}
+        onMap={(crmDeptId) => saveMapping.send({ id: department.id, crmDeptId })}
         onAddChild={() => sheet.open({ parentId: department.id, parentName: department.name })}
         onEdit={() => sheet.open(department)}
       />

@@ -13,12 +13,15 @@ import {
 } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { listRule, textRule } from '../../../utils';
+import { createListRule, createTextRule } from '../../../utils';
 import { PermissionChecklist } from '../components/PermissionChecklist';
 import { RolePresets } from '../components/RolePresets';
 import { useDeleteRole, usePermissionCatalogQuery, useRoleQuery, useSaveRole } from '../hooks';
 
-const schema = yup.object({ name: textRule(), permissions: listRule({ min: 0, max: 100 }) });
+const schema = yup.object({
+  name: createTextRule(),
+  permissions: createListRule({ min: 0, max: 100 }),
+});
 
 function RoleHolders({ role: { id, name, userCount } }) {
   const { t } = useTranslation('organisation');

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { FormSheet, MultilineField, RecordField } from '../../../design-system';
-import { choiceRule, reasonRule } from '../../../utils';
+import { createChoiceRule, createReasonRule } from '../../../utils';
 import { createTransferTargetSource, useProcessAction } from '../hooks';
 
-const schema = yup.object({ reviewerId: choiceRule(), comment: reasonRule() });
+const schema = yup.object({ reviewerId: createChoiceRule(), comment: createReasonRule() });
 const describeReviewer = ({ name }) => ({ title: name, avatarName: name });
 
 export function TransferSheet({ sheet, processId }) {

@@ -12,14 +12,14 @@ import {
 } from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
-import { integerRule, reasonRule } from '../../../utils';
+import { createIntegerRule, createReasonRule } from '../../../utils';
 import { useCancelReturn, useReceiveReturn } from '../hooks';
 
 function ReceiveSheet({ sheet, record, write }) {
   const { t } = useTranslation('returns');
   const schema = yup.object({
-    receivedQty: integerRule({ max: record.qty }),
-    note: reasonRule({ isOptional: true }),
+    receivedQty: createIntegerRule({ max: record.qty }),
+    note: createReasonRule({ isOptional: true }),
   });
   return (
     <FormSheet

@@ -15,7 +15,13 @@ import {
 } from '../../../design-system';
 import { useIsDealerUser } from '../../../hooks';
 import { Route } from '../../../routes';
-import { choiceRule, formatDay, integerRule, joinParts, reasonRule } from '../../../utils';
+import {
+  createChoiceRule,
+  createIntegerRule,
+  createReasonRule,
+  formatDay,
+  joinParts,
+} from '../../../utils';
 import { PhotoField } from '../components/PhotoField';
 import { ReturnLineFields } from '../components/ReturnLineFields';
 import { RETURNABLE_ORDER_SOURCE, useRequestReturn, useReturnFormQuery } from '../hooks';
@@ -23,11 +29,11 @@ import { usePhotoUpload } from '../usePhotoUpload';
 
 // The returnable maximum changes with other requests, so the server checks it.
 const schema = yup.object({
-  orderId: choiceRule(),
-  productId: choiceRule(),
-  qty: integerRule(),
-  reason: reasonRule(),
-  photoPath: choiceRule({ isOptional: true }),
+  orderId: createChoiceRule(),
+  productId: createChoiceRule(),
+  qty: createIntegerRule(),
+  reason: createReasonRule(),
+  photoPath: createChoiceRule({ isOptional: true }),
 });
 
 /** `presetQuery` holds the order when the route names one; otherwise the user picks it. */

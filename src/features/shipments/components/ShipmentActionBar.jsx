@@ -9,11 +9,14 @@ import {
   TextField,
   useSheet,
 } from '../../../design-system';
-import { reasonRule, textRule } from '../../../utils';
+import { createReasonRule, createTextRule } from '../../../utils';
 import { useAddLogisticsEvent, useDeliverShipment } from '../hooks';
 
 const COMMON_EVENTS = ['pickedUp', 'atSortingCentre', 'outForDelivery'];
-const eventSchema = yup.object({ text: reasonRule(), place: textRule({ isOptional: true }) });
+const eventSchema = yup.object({
+  text: createReasonRule(),
+  place: createTextRule({ isOptional: true }),
+});
 
 export function ShipmentActionBar({ shipment }) {
   const { t } = useTranslation('shipments');
