@@ -5,7 +5,7 @@ import { TAB_ROUTES } from '../../src/hooks';
 import { i18n } from '../../src/i18n';
 import { Route } from '../../src/routes';
 import { setAppearance, setLanguage } from '../../src/stores/preferences';
-import { startSession } from '../../src/stores/session';
+import { useSessionStore } from '../../src/stores/session';
 import { services } from './services';
 
 function toStackRoute({ name, params }) {
@@ -31,7 +31,7 @@ export function createScreenDriver(root) {
       await erasePersistedCache();
       missingKeys.clear();
       setLanguage('en');
-      startSession({ token, user });
+      useSessionStore.setState({ token, user });
       flushSync(() => root.render(<App services={services} initialRoute={toStackRoute(route)} />));
     },
     setPreferences({ appearance, language }) {

@@ -16,8 +16,10 @@ function lengthenValue(key, value) {
 
 /** Replaces each amount and company name in the API's answers with the longest that must fit. */
 export function interceptWithLongestValues(page) {
-  return page.route(/\/api\/(?!returns\/photos)/, async (route) => {
+  return page.route('**/api/**', async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: JSON.parse(await response.text(), lengthenValue) });
+    const text = await response.text();
+    const isJson = text && response.headers()['content-type'].includes('json');
+    await route.fulfill({ response, json: isJson ? JSON.parse(text, lengthenValue) : undefined });
   });
 }

@@ -9,6 +9,7 @@ export { Row, Stack } from './basics/Layout';
 export { Text } from './basics/Text';
 export { Touchable } from './basics/Touchable';
 
+export { AmountRow } from './content/AmountRow';
 export { Badge, CountBadge } from './content/Badge';
 export { Callout } from './content/Callout';
 export { Card, CardSegment } from './content/Card';

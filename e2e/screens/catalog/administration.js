@@ -25,6 +25,12 @@ export const administrationScreens = [
       params: findSalesperson,
       steps: [pressControl('Disable')],
     },
+    {
+      route: Route.UserDetail,
+      name: 'credentials',
+      params: findParams('/users?search=tang.li'),
+      steps: [pressControl('Reset password'), pressControl('Reset password')],
+    },
     { route: Route.UserForm },
     { route: Route.UserForm, name: 'edit', params: findSalesperson },
     { route: Route.RoleList },

@@ -1,3 +1,5 @@
+import { getTextbox } from '../../support';
+
 /** Resolves to the first row of the list at `path` that `isMatch` accepts. */
 export async function findRow(api, path, isMatch = () => true) {
   const row = (await api.get(path)).items.find(isMatch);
@@ -17,7 +19,14 @@ export function pressControl(name, role = 'button') {
   return (page) => page.getByRole(role, { name, exact: true }).last().click();
 }
 
+export const fillTextbox = (name, text) => (page) => getTextbox(page, name).fill(text);
+
 export const openMenu = pressControl('More actions');
+
+/** An `intercept` that answers the requests matching `url` in place of the server. */
+export function answerWith(url, status, json) {
+  return (page) => page.route(url, (route) => route.fulfill({ status, json }));
+}
 
 /** Gives each of `screens` the properties in `defaults` that it does not set. */
 export function groupScreens(defaults, screens) {

@@ -1,5 +1,12 @@
 import { Route } from '../../../src/routes';
-import { findParams, groupScreens, openMenu, pressControl } from './builders';
+import {
+  answerWith,
+  fillTextbox,
+  findParams,
+  groupScreens,
+  openMenu,
+  pressControl,
+} from './builders';
 
 // The roles that see a process of each type in the sample data.
 const PROCESS_ROLES = {
@@ -25,13 +32,38 @@ function findProcessParams(type) {
   };
 }
 
+/** The sample company has finished its set-up, so the server sends no steps. */
+function addSetupSteps(page) {
+  const setupSteps = ['roles', 'users', 'products', 'dealers'].map((step) => ({
+    step,
+    isDone: step === 'roles',
+  }));
+  return page.route('**/api/workbench', async (route) => {
+    const workbench = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...workbench, setupSteps } });
+  });
+}
+
 export const homeScreens = [
   ...groupScreens({ roles: ['visitor'] }, [
     { route: Route.SignIn },
     { route: Route.SignIn, name: 'invalid', steps: [pressControl('Sign in')] },
     { route: Route.AccountApplication },
+    {
+      route: Route.AccountApplication,
+      name: 'sent',
+      intercept: answerWith('**/api/applications', 201, { mobile: '13900139010' }),
+      steps: [
+        fillTextbox('Name', 'Qian Yu'),
+        fillTextbox('Company', 'Huadong Electric Trading'),
+        fillTextbox('Mobile', '13900139010'),
+        pressControl('Dealer', 'radio'),
+        pressControl('Submit'),
+      ],
+    },
   ]),
   { route: Route.Workbench },
+  { route: Route.Workbench, name: 'setup', roles: ['administrator'], intercept: addSetupSteps },
   { route: Route.Messages },
   { route: Route.Me },
   { route: Route.Me, name: 'language', roles: ['dealer'], steps: [pressControl(/Language/)] },

@@ -53,5 +53,12 @@ export const orderScreens = [
     params: findParams(APPROVED_RETURNS),
     steps: [pressControl('Receive goods')],
   },
+  {
+    route: Route.ReturnDetail,
+    name: 'photo',
+    roles: ['dealer'],
+    params: findParams('/returns?state=pending'),
+    steps: [pressControl('Enlarge photo')],
+  },
   { route: Route.ReturnForm, params: findParams('/returns/orders', 'orderId') },
 ];

@@ -1,11 +1,8 @@
 import { Route } from '../../../src/routes';
-import { findParams, groupScreens, pressControl } from './builders';
+import { answerWith, fillTextbox, findParams, groupScreens, pressControl } from './builders';
 
 const ORDER_REQUESTS = /\/api\/orders/;
 const UNKNOWN_ID = '00000000-0000-7000-8000-000000000000';
-
-const answerWith = (status, json) => (page) =>
-  page.route(ORDER_REQUESTS, (route) => route.fulfill({ status, json }));
 
 const holdRequests = (page) => page.route(/\/api\/(orders|workbench)/, () => {});
 
@@ -19,12 +16,10 @@ async function searchForNothing(page) {
   await page.getByText('No matches').waitFor();
 }
 
-const typeName = (page) => page.getByRole('textbox', { name: 'Company name' }).fill('Acme');
-
 const SHARED_STATES = [
   { name: 'loading', intercept: holdRequests, isLoading: true },
-  { name: 'error', intercept: answerWith(500, { code: 'internalError' }) },
-  { name: 'noPermission', intercept: answerWith(403, { code: 'noPermission' }) },
+  { name: 'error', intercept: answerWith(ORDER_REQUESTS, 500, { code: 'internalError' }) },
+  { name: 'noPermission', intercept: answerWith(ORDER_REQUESTS, 403, { code: 'noPermission' }) },
   { name: 'offline', steps: [disconnect] },
   { name: 'offlineUncached', intercept: holdRequests, isLoading: true, steps: [disconnect] },
 ];
@@ -33,7 +28,7 @@ const SHARED_STATES = [
 export const stateScreens = groupScreens({ roles: ['dealer'] }, [
   ...groupScreens({ route: Route.OrderList }, [
     ...SHARED_STATES,
-    { name: 'empty', intercept: answerWith(200, { items: [], nextCursor: null }) },
+    { name: 'empty', intercept: answerWith(ORDER_REQUESTS, 200, { items: [], nextCursor: null }) },
     { name: 'noMatches', steps: [searchForNothing] },
   ]),
   ...groupScreens({ route: Route.OrderDetail, params: findParams('/orders?status=confirmed') }, [
@@ -42,7 +37,7 @@ export const stateScreens = groupScreens({ roles: ['dealer'] }, [
   ]),
   ...groupScreens({ route: Route.CustomerForm }, [
     { name: 'invalid', steps: [pressControl(/^Save/)] },
-    { name: 'discard', steps: [typeName, pressControl('Back')] },
+    { name: 'discard', steps: [fillTextbox('Company name', 'Acme'), pressControl('Back')] },
     { name: 'offline', steps: [disconnect] },
   ]),
   { route: Route.Workbench, name: 'loading', intercept: holdRequests, isLoading: true },

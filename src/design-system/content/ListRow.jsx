@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '../basics/Icon';
-import { Row, Stack } from '../basics/Layout';
+import { Row } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { OptionalTouchable } from '../basics/Touchable';
 import { spacing } from '../theme/tokens';
+import { AmountRow } from './AmountRow';
 import { Avatar, IconChip } from './IconChip';
 
 export function LeadingChip({ icon, avatarName, tone }) {
@@ -38,7 +39,7 @@ export function ListRow({
     <Row>
       <OptionalTouchable onPress={onPress} style={styles.row} {...touchableProps}>
         <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
-        <Stack gap="xxs" grow>
+        <AmountRow amount={amount} tone={amountTone} grow>
           <Text variant="bodyStrong" tone={titleTone}>
             {title}
           </Text>
@@ -48,12 +49,7 @@ export function ListRow({
             </Text>
           ) : null}
           {children}
-        </Stack>
-        {amount ? (
-          <Text variant="amount" tone={amountTone}>
-            {amount}
-          </Text>
-        ) : null}
+        </AmountRow>
         {value ? (
           <Text tone="secondary" align="right" style={styles.value}>
             {value}

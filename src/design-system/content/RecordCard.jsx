@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { spacing } from '../theme/tokens';
+import { AmountRow } from './AmountRow';
 import { Card } from './Card';
 import { LeadingChip } from './ListRow';
 
@@ -53,16 +54,11 @@ export function RecordCard({
             </Text>
           ) : null}
           {hasFooter && (
-            <Row align="flex-end" style={styles.footer}>
-              <Text variant="bodySmall" tone={detailTone} grow>
+            <AmountRow amount={amount} tone={amountTone} align="flex-end" style={styles.footer}>
+              <Text variant="bodySmall" tone={detailTone}>
                 {detail}
               </Text>
-              {amount ? (
-                <Text variant="amount" tone={amountTone}>
-                  {amount}
-                </Text>
-              ) : null}
-            </Row>
+            </AmountRow>
           )}
         </Stack>
       </Row>

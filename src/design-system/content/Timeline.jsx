@@ -6,6 +6,7 @@ import { Text } from '../basics/Text';
 import { OptionalTouchable } from '../basics/Touchable';
 import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { AmountRow } from './AmountRow';
 
 const NODE_RADIUS = 12;
 const NODE_SIZE = NODE_RADIUS * 2;
@@ -48,12 +49,11 @@ function TimelineStep({ step, isLast }) {
         {!isLast && <Connector color={colors.outline} />}
       </View>
       <OptionalTouchable onPress={step.onPress} style={[styles.body, !isLast && styles.spaced]}>
-        <Row align="flex-start">
-          <Text variant="bodyStrong" tone={titleTone ?? nodeTone} grow>
+        <AmountRow amount={step.amount} align="flex-start">
+          <Text variant="bodyStrong" tone={titleTone ?? nodeTone}>
             {step.title}
           </Text>
-          {step.amount ? <Text variant="amount">{step.amount}</Text> : null}
-        </Row>
+        </AmountRow>
         {step.subtitle ? (
           <Text variant="caption" tone="secondary">
             {step.subtitle}

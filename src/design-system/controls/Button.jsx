@@ -52,7 +52,7 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.small,
-        grow && { flex: Number(grow) },
+        grow && { flex: Number(grow), paddingHorizontal: spacing.sm },
         { backgroundColor: colors[background] },
         style,
       ]}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PriceSourceBadge } from '../../../components/PriceSourceBadge';
-import { Meter, Row, spacing, Stack, Text, TruncatedRows } from '../../../design-system';
+import { AmountRow, Meter, Row, spacing, Stack, Text, TruncatedRows } from '../../../design-system';
 import { formatMoney, groupDigits, joinParts } from '../../../utils';
 
 function ShippingProgress({ line }) {
@@ -25,12 +25,9 @@ function OrderLineRow({ line, showsShipping }) {
   const quantity = `${groupDigits(line.qty)} ${line.unit} × ${formatMoney(line.unitPrice)}`;
   return (
     <Stack gap="xxs" style={styles.row}>
-      <Row align="flex-start">
-        <Text variant="bodyStrong" grow>
-          {line.productName}
-        </Text>
-        <Text variant="amount">{formatMoney(line.amount)}</Text>
-      </Row>
+      <AmountRow amount={formatMoney(line.amount)} align="flex-start">
+        <Text variant="bodyStrong">{line.productName}</Text>
+      </AmountRow>
       <Row justify="space-between" rowGap="xs" wrap>
         <Text variant="caption" tone="secondary" style={styles.shrink}>
           {joinParts(line.productCode, quantity)}
