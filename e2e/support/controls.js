@@ -43,3 +43,16 @@ export async function chooseRecord(page, label, recordName) {
 /** The query cache as the preview has stored it, or '' before the first save. */
 export const readStoredCache = (page) =>
   page.evaluate(() => window.localStorage.getItem('dealerlane.cache') ?? '');
+
+/** Fills in text fields, given as `{label: text}`. A key may be only the start of its label. */
+export async function fillFields(page, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await getTextbox(page, new RegExp(`^${label}`)).fill(text);
+  }
+}
+
+export async function expectTexts(page, ...texts) {
+  for (const text of texts) {
+    await expect(getVisibleText(page, text).first()).toBeVisible();
+  }
+}

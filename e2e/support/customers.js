@@ -10,11 +10,12 @@ export function createCustomer(user, fields) {
   });
 }
 
-export function submitRegistration(user, customer, product) {
+export function submitRegistration(user, customer, product, fields) {
   return user.api.post('/product-registrations', {
     customerId: customer.id,
     productId: product.id,
     projectName: 'Carton sealer',
     qtyPerYear: 120,
+    ...fields,
   });
 }

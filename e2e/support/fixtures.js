@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createSession } from './apiClient';
 import { createErrorCollector } from './browserErrors';
 import { createCompany } from './factories';
-import { ADMINISTRATOR, startApi, startPreview } from './servers';
+import { ADMINISTRATOR, createDatabase, startApi, startPreview } from './servers';
 import { EXTERNAL_PREVIEW_URL, getServerSettings } from './settings';
 import { signInUser } from './signIn';
 
@@ -20,6 +20,7 @@ export const test = baseTest.extend({
   servers: [
     async ({ hasSampleData }, use) => {
       const settings = { ...getServerSettings(), hasSampleData };
+      createDatabase(settings);
       let api = await startApi(settings);
       let preview;
       try {
@@ -31,7 +32,12 @@ export const test = baseTest.extend({
           previewUrl: EXTERNAL_PREVIEW_URL ?? preview.url,
           async resetDatabase() {
             await api.stop();
+            createDatabase(settings);
             api = await startApi(settings);
+          },
+          async restartApi(clockTime) {
+            await api.stop();
+            api = await startApi({ ...settings, clockTime });
           },
         });
       } finally {
@@ -71,17 +77,39 @@ export const test = baseTest.extend({
     await use(context);
   },
 
-  /** `openSignedInPage(user)` resolves to a page in a new context, as on that user's own phone. */
-  openSignedInPage: async ({ browser, browserErrors }, use) => {
+  /**
+   * `setClock(time, pages)` moves the clocks of the API and of `pages` to an ISO 8601 instant. The
+   * pages leave the app first, because the API restarts. Afterwards the test's records are erased.
+   */
+  setClock: [
+    async ({ servers }, use) => {
+      await use(async (time, pages) => {
+        await Promise.all(pages.map((page) => page.goto('about:blank')));
+        await servers.restartApi(time);
+        await Promise.all(pages.map((page) => page.clock.setSystemTime(time)));
+      });
+      await servers.resetDatabase();
+    },
+    { timeout: SERVER_TIMEOUT_MS },
+  ],
+
+  /** `openPage()` resolves to a page in a new context, as on another phone. */
+  openPage: async ({ browser, browserErrors }, use) => {
     const contexts = [];
-    await use(async (user) => {
+    await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       browserErrors.watch(context);
-      const page = await context.newPage();
-      await signInUser(page, user);
-      return page;
+      return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+
+  /** `openSignedInPage(user)` resolves to such a page, with `user` signed in. */
+  openSignedInPage: ({ openPage }, use) =>
+    use(async (user) => {
+      const page = await openPage();
+      await signInUser(page, user);
+      return page;
+    }),
 });

@@ -8,6 +8,7 @@ export * from './dealers';
 export * from './factories';
 export * from './finance';
 export * from './fixtures';
+export * from './navigation';
 export * from './orders';
 export * from './prices';
 export * from './shipments';

@@ -47,8 +47,8 @@ async function startServer({ command, commandArguments, cwd, env, port, settingN
   return { url, stop };
 }
 
-/** Replaces the database with one that holds the sample data or only ADMINISTRATOR. Starts the API. */
-export function startApi({ databaseUrl, apiPort, hasSampleData }) {
+/** Replaces the database with one that holds the sample data or only ADMINISTRATOR. */
+export function createDatabase({ databaseUrl, hasSampleData }) {
   const env = { DATABASE_URL: databaseUrl };
   runPythonModule(['dev.create_database', '--replace'], { env });
   runPythonModule(['dealerlane.cli', 'migrate'], { env });
@@ -59,11 +59,16 @@ export function startApi({ databaseUrl, apiPort, hasSampleData }) {
       env: { ...env, ADMIN_PASSWORD: ADMINISTRATOR.password },
     });
   }
+}
+
+/** With `clockTime`, an ISO 8601 instant, the API's clock starts there. */
+export function startApi({ databaseUrl, apiPort, clockTime }) {
+  const appPath = clockTime ? 'dev.moved_clock:app' : 'dealerlane.main:app';
   return startServer({
     command: PYTHON,
-    commandArguments: ['-m', 'uvicorn', 'dealerlane.main:app'],
+    commandArguments: ['-m', 'uvicorn', appPath, '--app-dir', ROOT_DIRECTORY],
     cwd: SERVER_DIRECTORY,
-    env,
+    env: { DATABASE_URL: databaseUrl, CLOCK_TIME: clockTime },
     port: apiPort,
     settingName: 'E2E_API_PORT',
     readyPath: '/health',

@@ -1,0 +1,47 @@
+import {
+  expectTexts,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openMessage,
+  openTab,
+  submitSignIn,
+} from '../support';
+import { DEALER, PASSWORD } from './story';
+
+/** From any screen, opens the Workbench tile called `label`. */
+export async function openModule(page, label) {
+  await openTab(page, 'Workbench');
+  await getButton(page, new RegExp(`^${label}(, \\d+)?$`)).click();
+}
+
+export const openRow = (page, name) => page.getByRole('button', { name }).click();
+
+export async function openDealerOverview(page) {
+  await openModule(page, 'Dealers');
+  await openRow(page, DEALER.name);
+}
+
+/** Reads the password off Sign-in details, and closes that screen. */
+export async function readTemporaryPassword(page) {
+  await expectTexts(page, 'Temporary password');
+  const password = await getVisibleText(page, /^[a-z2-9]{12}$/).textContent();
+  await getButton(page, 'Done').click();
+  return password;
+}
+
+export async function replaceTemporaryPassword(page, { account, name }, temporaryPassword) {
+  await submitSignIn(page, { account, password: temporaryPassword });
+  await getTextbox(page, 'New password').fill(PASSWORD);
+  await getTextbox(page, 'Repeat new password').fill(PASSWORD);
+  await getButton(page, 'Save password').click();
+  await expectTexts(page, `Hello, ${name}`);
+}
+
+/** Opens the review from its message, checks that it shows `texts`, and approves it. */
+export async function approveReview(page, type, ...texts) {
+  await openMessage(page, `${type} to review`);
+  await expectTexts(page, ...texts);
+  await getButton(page, 'Approve').click();
+  await expectTexts(page, 'Approved');
+}
