@@ -48,6 +48,7 @@ function PositionFields({ user }) {
         <CrmDepartmentField
           name="crmDeptId"
           label={t('crm.department')}
+          hint={t('users.crmHint')}
           placeholder={t('users.crmFromDepartment')}
           initialRecords={toInitialRecords(user?.crmDeptId, user?.crmDeptName)}
         />
