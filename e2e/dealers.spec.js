@@ -95,3 +95,14 @@ test('an edited contact shows on the detail', async ({ page, company }) => {
 
   await expect(getVisibleText(page, '13900001234')).toBeVisible();
 });
+
+test("an administrator adds a dealer's first user from its Overview", async ({ page, admin }) => {
+  const dealer = await createDealer(admin, admin, { contactName: 'Han Xue' });
+  await signInUser(page, admin);
+  await openDealer(page, dealer);
+
+  await getButton(page, /^Nobody can sign in yet/).click();
+
+  await expect(getTextbox(page, 'Name')).toHaveValue('Han Xue');
+  await expect(getButton(page, `Linked dealer, ${dealer.name}`)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import describe_error, get_field_error_code
+from tests.support.dealers import suspend_dealer
 from tests.support.orders import build_change_body, reload_order, request_change, submit_order
 from tests.support.processes import (
     approve_process,
@@ -113,3 +114,21 @@ def test_change_that_changes_nothing_is_refused(dealer, product, order):
     response = dealer.request("POST", "/order-changes", build_change_body(order, (product, 60)))
 
     assert get_field_error_code(response, "newLines") == "noChange"
+
+
+def test_increase_cannot_be_approved_after_the_dealer_is_suspended(company, dealer, product, order):
+    change = request_change(dealer, order, (product, 90))
+    suspend_dealer(company.salesperson, dealer)
+
+    response = request_decision(company.salesperson, change, "approve")
+
+    assert describe_error(response) == (409, "dealerSuspended")
+
+
+def test_reduction_can_be_approved_after_the_dealer_is_suspended(company, dealer, product, order):
+    change = request_change(dealer, order, (product, 30))
+    suspend_dealer(company.salesperson, dealer)
+
+    approve_process(company.salesperson, change)
+
+    assert describe_order(dealer, order) == ("confirmed", [30])

@@ -120,6 +120,15 @@ def test_transfer_to_a_user_who_cannot_review_is_refused(company, order):
     assert get_field_error_code(response, "reviewerId") == "invalidReviewer"
 
 
+def test_transfer_to_the_initiator_is_refused(company, dealer):
+    terms = request_terms(company.salesperson, dealer)
+    body = {"reviewerId": company.salesperson.id, "comment": "Yours"}
+
+    response = request_decision(company.manager, terms, "transfer", **body)
+
+    assert get_field_error_code(response, "reviewerId") == "invalidReviewer"
+
+
 def test_transfer_targets_start_with_the_superior(company, order):
     targets = company.salesperson.list_items(f"/processes/{order['processId']}/reviewers")
 

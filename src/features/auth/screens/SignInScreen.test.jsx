@@ -33,6 +33,23 @@ it('sends the password exactly as typed', async () => {
   expect(requests[0].body.password).toBe(' Ｐass word ');
 });
 
+it('replaces a temporary password without asking for it again', async () => {
+  mockApi('post', '/auth/login', {
+    token: 'token',
+    user: createUser({ mustChangePassword: true }),
+  });
+  const requests = mockApi('post', '/auth/password', createUser());
+  await renderSignIn();
+  await submitSignIn('chen.wei', 'uw4b4h4dpv38');
+
+  await fillField('New password', 'my own password');
+  await fillField('Repeat new password', 'my own password');
+  await pressButton('Save password');
+
+  await screen.findByText('Hello, Chen Wei');
+  expect(requests[0].body.currentPassword).toBe('uw4b4h4dpv38');
+});
+
 it('says in the form that the password is wrong', async () => {
   mockApi('post', '/auth/login', failWith(401, 'invalidCredentials'));
   await renderSignIn();
