@@ -49,6 +49,19 @@ it('shows cached rows under the banner after an offline start', async () => {
   expect(screen.getByText('Offline')).toBeVisible();
 });
 
+it('shows cached rows before the server answers', async () => {
+  await cacheValve();
+  let sendPage;
+  const page = new Promise((resolve) => (sendPage = resolve));
+  mockApi('get', '/parts', () => page);
+
+  await renderWithProviders(<PartList />);
+
+  expect(await screen.findByText('Valve')).toBeVisible();
+  sendPage(createPage([{ id: 'p2', name: 'Pump' }]));
+  await screen.findByText('Pump');
+});
+
 it("never restores another user's rows", async () => {
   await cacheValve();
   await setConnected(false);
@@ -112,6 +125,19 @@ it('starts with a corrupt cache', async () => {
   await renderWithProviders(<PartList />);
 
   expect(await screen.findByText('Valve')).toBeVisible();
+});
+
+it('keeps its rows when the cache cannot be written', async () => {
+  mockApi('get', '/parts', createPage([{ id: 'p1', name: 'Valve' }]));
+  jest.spyOn(console, 'warn').mockImplementation();
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await renderWithProviders(<PartList />);
+
+  await waitFor(() =>
+    expect(setItem).toHaveBeenCalledWith(CACHE_STORAGE_KEY, expect.stringContaining('Valve')),
+  );
+  expect(screen.getByText('Valve')).toBeVisible();
 });
 
 it('signs in although the storage is full', async () => {

@@ -19,7 +19,7 @@ import {
   DEFAULT_MONTH_COUNT,
 } from '../authorisations';
 import { ProductLineChecklist } from '../components/ProductLineChecklist';
-import { useAuthorisationList, useAuthoriseLines } from '../hooks';
+import { useAuthorisationList, useAuthoriseLines, useProductLineList } from '../hooks';
 
 const schema = yup.object({
   productLineIds: createLineIdsRule(),
@@ -78,8 +78,13 @@ export function AuthorisationFormScreen({ route }) {
   const { dealerId } = route.params;
   const dealerQuery = useDealerQuery(dealerId);
   const authorisationQuery = useAuthorisationList({ dealerId });
+  // The checklist reads the same query, which then needs no round trip of its own.
+  const productLineQuery = useProductLineList();
   return (
-    <FormLoader title={t('authorise.title')} queries={[dealerQuery, authorisationQuery]}>
+    <FormLoader
+      title={t('authorise.title')}
+      queries={[dealerQuery, authorisationQuery, productLineQuery]}
+    >
       {(dealer) => <AuthorisationForm dealer={dealer} authorisations={authorisationQuery.items} />}
     </FormLoader>
   );
