@@ -73,7 +73,8 @@ test("a dealer's list holds no other dealer's order", async ({ page, admin, comp
   await expect(page.getByRole('button', { name: /^SO-/ })).toHaveText([new RegExp(ownOrder.no)]);
 });
 
-test('Retry after a lost response makes no second order', async ({ page, company }) => {
+/** Submits an order that the server saves, and whose response never arrives. */
+async function submitOrderAndLoseResponse(page, company) {
   await signInUser(page, company.dealerUser);
   await fillOrderForm(page, company.product, 30);
   const loseResponse = async (route) => {
@@ -81,8 +82,24 @@ test('Retry after a lost response makes no second order', async ({ page, company
     await route.abort();
   };
   await page.route('**/api/orders', loseResponse, { times: 1 });
-
   await getButton(page, 'Submit order').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+}
+
+test('an edit after a lost response makes no second order', async ({ page, company }) => {
+  await submitOrderAndLoseResponse(page, company);
+
+  await getQuantityInput(page, company.product).fill('5');
+  await getButton(page, 'Submit order').click();
+  await getButton(page, 'View').click();
+
+  await expect(getVisibleText(page, 'Waiting to ship')).toBeVisible();
+  expect(await listOrders(company)).toHaveLength(1);
+});
+
+test('Retry after a lost response makes no second order', async ({ page, company }) => {
+  await submitOrderAndLoseResponse(page, company);
+
   await getButton(page, 'Retry').click();
 
   await expect(getVisibleText(page, 'Waiting to ship')).toBeVisible();

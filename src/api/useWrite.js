@@ -10,6 +10,9 @@ import { acquireKey } from './idempotencyKeys';
 // After these refusals, what the screen shows is probably out of date.
 const STALE_DATA_STATUSES = [403, 404, 409];
 
+const mayFollowCommit = (error) =>
+  Boolean(error) && (!error.isRefusal || error.code === 'idempotencyKeyReused');
+
 function describeWriteError(error) {
   const [fieldError] = Object.values(error.fieldErrors);
   return error.code === 'invalidInput' && fieldError
@@ -29,8 +32,9 @@ function describeWriteError(error) {
  * @param {string | Function} [options.successMessage] text, or `(result, variables) => text`
  * @param {Function} [options.onSuccess] `(result, variables)`
  * @param {Function} [options.onError] `(error, variables)`; returns true when it showed the error
- * @returns {{send: Function, isPending: boolean, error: ?ApiError, variables: *}}
- *   `send(variables, {form, onSuccess})` resolves when the write has settled, also on an ApiError
+ * @returns {{send: Function, isPending: boolean, mayBeSaved: boolean, error: ?ApiError, variables: *}}
+ *   `send(variables, {form, onSuccess})` resolves when the write has settled, also on an ApiError.
+ *   `mayBeSaved` holds while the server may have committed a write that has not succeeded here
  */
 export function useWrite(request, options = {}) {
   const queryClient = useQueryClient();
@@ -125,6 +129,7 @@ export function useWrite(request, options = {}) {
   return {
     send,
     isPending: mutation.isPending,
+    mayBeSaved: mutation.isPending || mayFollowCommit(mutation.error),
     error: mutation.error,
     variables: mutation.variables?.variables,
   };

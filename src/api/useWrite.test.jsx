@@ -112,6 +112,14 @@ it('withdraws Retry when the form is discarded', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
+it('warns on leaving that a lost write may have been saved', async () => {
+  await submitFailingForm(dropConnection);
+
+  await pressButton('Back');
+
+  expect(screen.getByText(/Your last attempt may have been saved/)).toBeVisible();
+});
+
 it('refuses a POST that has no idempotency key', () => {
   expect(() => http.post('/parts', {})).toThrow('options.idempotencyKey');
 });

@@ -81,7 +81,7 @@ export function FormScreen({
           </ScrollBody>
         )}
       </Screen>
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} write={write} />
     </FormProvider>
   );
 }

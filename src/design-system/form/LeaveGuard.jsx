@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { useSheet } from '../sheets/useSheet';
 
-/** Asks before the user leaves a screen whose `form` has unsaved changes. */
-export function LeaveGuard({ form }) {
+/** Asks before the user leaves a screen whose `form` has changes that `write` has not saved. */
+export function LeaveGuard({ form, write }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -30,7 +30,7 @@ export function LeaveGuard({ form }) {
     <ConfirmSheet
       sheet={sheet}
       title={t('form.discardTitle')}
-      message={t('form.discardMessage')}
+      message={t(write.mayBeSaved ? 'form.discardSentMessage' : 'form.discardMessage')}
       confirmLabel={t('form.discard')}
       cancelLabel={t('form.keepEditing')}
       onConfirm={() => navigation.dispatch(sheet.value)}

@@ -45,12 +45,11 @@ export function useQuote({ form, name, orderId, write }) {
   const { lines, isEditing } = useSettledLines(form, name);
   // An unanswered submit may have used special-price quota. A fresh quote would then change the
   // request's body, and the server would refuse the repeat instead of returning the order.
-  const isOutcomeUnknown = write.isPending || (Boolean(write.error) && !write.error.isRefusal);
   const query = useScreenQuery({
     queryKey: ['orders', 'quote', orderId, lines],
     queryFn: () => (orderId ? quoteChange(orderId, lines) : quoteOrder(lines)),
     enabled: Boolean(lines),
-    staleTime: isOutcomeUnknown ? 'static' : 0,
+    staleTime: write.mayBeSaved ? 'static' : 0,
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { isPersisted: false },
