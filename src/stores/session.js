@@ -30,6 +30,8 @@ export const endSession = () => useSessionStore.setState(SIGNED_OUT_STATE);
 /** Stores a newer profile. One that arrives after its user signed out is ignored. */
 export function updateSessionUser(user) {
   if (useSessionStore.getState().user?.id === user.id) {
-    useSessionStore.setState({ user });
+    useSessionStore.setState(
+      user.mustChangePassword ? { user } : { user, temporaryPassword: null },
+    );
   }
 }
