@@ -22,16 +22,10 @@ function inlineApiUrl({ types }, { apiUrl }) {
   };
 }
 
-// Paper's plugin leaves its unused components out of the bundle.
-const getReleasePlugins = () => [
-  [inlineApiUrl, { apiUrl: getReleaseApiUrl() }],
-  'react-native-paper/babel',
-];
-
 module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ...(api.env('production') ? getReleasePlugins() : []),
+    ...(api.env('production') ? [[inlineApiUrl, { apiUrl: getReleaseApiUrl() }]] : []),
     // The worklets plugin must stay last.
     'react-native-worklets/plugin',
   ],
