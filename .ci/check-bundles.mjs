@@ -24,7 +24,9 @@ function createBundle(platform) {
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
   };
-  execFileSync('node_modules/.bin/react-native', ['bundle', ...Object.entries(options).flat()], {
+  // Metro's cache outlives a change to babel.config.js, so the native builds reset it too.
+  const commandArguments = ['bundle', '--reset-cache', ...Object.entries(options).flat()];
+  execFileSync('node_modules/.bin/react-native', commandArguments, {
     env: { ...process.env, DEALERLANE_API_URL: apiUrl },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
