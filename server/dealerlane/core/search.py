@@ -59,20 +59,16 @@ def build_number_filter(
     term: str, number_columns: Sequence[SQLColumnExpression[Any]]
 ) -> ColumnElement[bool]:
     """Match document numbers: codes in upper case, with an index from `declare_search_index`."""
-    code_term = compact_code(term)
+    code_term = compact_code(term) or term
     # One or two Chinese characters are part of a name, and the index could not rule them out.
     if len(code_term) < TRIGRAM_LENGTH and not code_term.isascii():
         return false()
+    numbers = map(remove_hyphens, number_columns)
     if len(code_term) < WHOLE_NUMBER_LENGTH:
-        return build_search_filter(term, [], number_columns)
-    # Most numbers start alike, so the index looks up only the end of the term.
-    suffix_pattern = build_like_pattern(code_term[-NUMBER_SUFFIX_LENGTH:])
-    return or_(
-        *(
-            number.like(suffix_pattern) & (func.strpos(number, code_term) > 0)
-            for number in map(remove_hyphens, number_columns)
-        )
-    )
+        return or_(*(number.like(build_like_pattern(code_term)) for number in numbers))
+    # Most numbers start alike, so the index looks up only the end of a whole one.
+    pattern = build_like_pattern(code_term[-NUMBER_SUFFIX_LENGTH:])
+    return or_(*(number.like(pattern) & (func.strpos(number, code_term) > 0) for number in numbers))
 
 
 async def build_reference_filter(

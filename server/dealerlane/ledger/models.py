@@ -26,7 +26,14 @@ class LedgerEntry(Record, table=True):
 
     __tablename__ = "ledger_entry"
     __table_args__ = (
-        Index(None, "dealer_id", "entry_date", "id"),
+        # Each posting rebuilds the dealer's open debts, from this index alone.
+        Index(
+            None,
+            "dealer_id",
+            "entry_date",
+            "id",
+            postgresql_include=["kind", "amount", "due_date", "reversed_entry_id"],
+        ),
         Index(None, "entry_date", "id"),
         Index(None, "dealer_id", "id"),
         declare_search_index("ledger_entry", code_columns=["reference_number"]),

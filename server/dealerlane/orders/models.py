@@ -133,8 +133,9 @@ class OrderLine(SQLModel, table=True):
     returned_qty: int = 0
 
 
+@scope_by_dealer
 class OrderEvent(Record, table=True):
-    """A step of the order's timeline. Read only through its order."""
+    """A step of the order's timeline."""
 
     __tablename__ = "order_event"
     __table_args__ = (

@@ -68,12 +68,15 @@ class ActivityOutput(ApiModel):
 
 
 def select_activity(
-    source: ActivitySource, model: type[Record], **columns: SQLColumnExpression[Any]
+    source: ActivitySource,
+    model: type[DealerEvent | OrderEvent | ProcessHistory | LedgerEntry],
+    **columns: SQLColumnExpression[Any],
 ) -> AnySelect:
     """Give every source the same columns. `amount`, `record_id` and `params` are optional."""
     return select(
         col(model.id),
         col(model.created_at),
+        col(model.dealer_id),
         literal(source).label("source"),
         cast(columns["kind"], String).label("kind"),
         *(columns[name].label(name) for name in ("user_id", "subject", "comment")),
@@ -104,26 +107,21 @@ ORDER_EVENTS = (
         record_id=col(Order.id),
     )
     .join_from(OrderEvent, Order)
-    .where(col(OrderEvent.dealer_id) == Order.dealer_id)
     .where(IS_DEALER_ACTIVITY, col(Order.confirmed_at).is_not(None))
 )
-REVIEW_STEPS = (
-    select_activity(
-        "process",
-        ProcessHistory,
-        kind=col(ProcessHistory.action),
-        user_id=col(ProcessHistory.user_id),
-        subject=col(Process.subject),
-        comment=col(ProcessHistory.comment),
-        amount=col(Process.amount),
-        record_id=col(Process.id),
-        params=col(ProcessHistory.params).op("||")(
-            func.jsonb_build_object("processType", Process.type)
-        ),
-    )
-    .join_from(ProcessHistory, Process)
-    .where(col(ProcessHistory.dealer_id) == Process.dealer_id)
-)
+REVIEW_STEPS = select_activity(
+    "process",
+    ProcessHistory,
+    kind=col(ProcessHistory.action),
+    user_id=col(ProcessHistory.user_id),
+    subject=col(Process.subject),
+    comment=col(ProcessHistory.comment),
+    amount=col(Process.amount),
+    record_id=col(Process.id),
+    params=col(ProcessHistory.params).op("||")(
+        func.jsonb_build_object("processType", Process.type)
+    ),
+).join_from(ProcessHistory, Process)
 LEDGER_ENTRIES = select_activity(
     "ledger",
     LedgerEntry,
@@ -139,8 +137,8 @@ IS_NOTE = col(DealerEvent.kind) == DealerEventKind.NOTE
 
 class CategoryRows(NamedTuple):
     statement: AnySelect
-    # The table that has the `dealer_id` and the row scope.
-    model: type[DealerEvent | Process | Order | LedgerEntry]
+    # The table that has the row scope.
+    model: type[Record]
     permission: Permission = Permission.DEALER_READ
 
 
@@ -148,7 +146,7 @@ CATEGORIES = {
     ActivityCategory.NOTES: CategoryRows(DEALER_EVENTS.where(IS_NOTE), DealerEvent),
     ActivityCategory.CHANGES: CategoryRows(DEALER_EVENTS.where(~IS_NOTE), DealerEvent),
     ActivityCategory.REVIEWS: CategoryRows(REVIEW_STEPS, Process),
-    ActivityCategory.ORDERS: CategoryRows(ORDER_EVENTS, Order, Permission.ORDER_READ),
+    ActivityCategory.ORDERS: CategoryRows(ORDER_EVENTS, OrderEvent, Permission.ORDER_READ),
     ActivityCategory.PAYMENTS: CategoryRows(LEDGER_ENTRIES, LedgerEntry, Permission.FINANCE_READ),
 }
 
@@ -159,7 +157,9 @@ def select_category_page(
     """Limit each category by itself, because PostgreSQL pushes no LIMIT into a UNION."""
     statement, model, _ = CATEGORIES[category]
     columns = statement.selected_columns
-    statement = statement.where(get_scope_filter(user, model), col(model.dealer_id) == dealer_id)
+    # IS TRUE keeps the planner from starting with all that the user may see, instead of one dealer.
+    is_in_scope = get_scope_filter(user, model).is_(True)
+    statement = statement.where(is_in_scope, columns.dealer_id == dealer_id)
     if query.cursor:
         (last_id,) = decode_cursor(query.cursor, [Uuid()])
         statement = statement.where(columns.id < last_id)
