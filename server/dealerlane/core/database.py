@@ -1,17 +1,25 @@
+import json
 from collections.abc import Mapping, Sequence
+from decimal import Decimal
 from typing import Any
 
 import asyncpg
 from sqlalchemy import (
     ColumnElement,
     CursorResult,
+    Dialect,
     Executable,
+    Label,
     Select,
     SQLColumnExpression,
+    Text,
+    TypeDecorator,
     any_,
+    cast,
     func,
     insert,
     orm,
+    select,
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -129,6 +137,24 @@ async def fetch_row(
 ) -> Row | None:
     rows = await fetch_rows(session, statement, params)
     return rows[0] if rows else None
+
+
+class JsonRows(TypeDecorator[list[Row]]):
+    impl = Text
+    cache_ok = True
+
+    def process_result_value(self, value: str | None, _dialect: Dialect) -> list[Row]:
+        rows: list[Row] = json.loads(value or "[]", parse_float=Decimal)
+        return rows
+
+
+def select_nested_rows(statement: AnySelect, name: str) -> Label[list[Row]]:
+    """Return the rows of `statement` as one column, which spares a round trip.
+
+    Amounts stay exact. Ids and times arrive as text, for an output schema to parse.
+    """
+    rows = func.json_agg(statement.subquery().table_valued())
+    return select(cast(rows, JsonRows)).label(name)
 
 
 async def save_records(session: Session, *records: SQLModel) -> None:

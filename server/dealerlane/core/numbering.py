@@ -1,17 +1,22 @@
 import re
 from datetime import date
+from functools import cache
 
-from sqlalchemy import Sequence
-from sqlmodel import select
+from sqlalchemy import Sequence, select
 
 from dealerlane.core.clock import add_months, get_business_date
-from dealerlane.core.database import Session, execute_statement
+from dealerlane.core.database import AnySelect, Session, execute_statement
 from dealerlane.core.normalization import compact_code
+
+
+@cache
+def select_next_serial(sequence: Sequence) -> AnySelect:
+    return select(sequence.next_value())
 
 
 async def generate_document_number(session: Session, prefix: str, sequence: Sequence) -> str:
     """Return a number such as SO-202701-0148. A rolled-back transaction leaves a gap."""
-    serial = (await execute_statement(session, select(sequence.next_value()))).scalar_one()
+    serial = (await execute_statement(session, select_next_serial(sequence))).scalar_one()
     return f"{prefix}-{get_business_date():%Y%m}-{serial:04d}"
 
 

@@ -4,6 +4,7 @@ from typing import Any
 
 from sqlalchemy import (
     ARRAY,
+    BindParameter,
     ColumnElement,
     Index,
     Label,
@@ -40,19 +41,34 @@ def remove_hyphens(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
     return func.replace(column, literal_column("'-'"), literal_column("''"))
 
 
+def list_search_patterns(term: str) -> list[str]:
+    """Return the pattern for codes, followed by those for text."""
+    folded_term = unicodedata.normalize("NFKC", term)
+    text_terms = sorted({term, folded_term, folded_term.translate(FULL_WIDTH_BRACKETS)})
+    code_term = find_mobile(term) or compact_code(term) or term
+    return [build_like_pattern(text) for text in (code_term, *text_terms)]
+
+
+def build_pattern_filter(
+    patterns: Sequence[str | BindParameter[str]],
+    text_columns: Sequence[SQLColumnExpression[Any]],
+    code_columns: Sequence[SQLColumnExpression[Any]],
+) -> ColumnElement[bool]:
+    """`patterns` are from `list_search_patterns`, or are the parameters that will take them."""
+    code_pattern, *text_patterns = patterns
+    return or_(
+        *(column.ilike(pattern) for column in text_columns for pattern in text_patterns),
+        *(remove_hyphens(column).ilike(code_pattern) for column in code_columns),
+    )
+
+
 def build_search_filter(
     term: str,
     text_columns: Sequence[SQLColumnExpression[Any]],
     code_columns: Sequence[SQLColumnExpression[Any]] = (),
 ) -> ColumnElement[bool]:
     """Match `term` in any column, ignoring case; in `code_columns` also spaces and hyphens."""
-    folded_term = unicodedata.normalize("NFKC", term)
-    text_terms = sorted({term, folded_term, folded_term.translate(FULL_WIDTH_BRACKETS)})
-    code_term = find_mobile(term) or compact_code(term) or term
-    return or_(
-        *(column.ilike(build_like_pattern(text)) for column in text_columns for text in text_terms),
-        *(remove_hyphens(column).ilike(build_like_pattern(code_term)) for column in code_columns),
-    )
+    return build_pattern_filter(list_search_patterns(term), text_columns, code_columns)
 
 
 def build_number_filter(

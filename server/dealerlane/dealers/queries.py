@@ -1,18 +1,21 @@
+from collections.abc import Collection
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, String, bindparam, func, select
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row
 from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.access_control.templates import get_template, get_template_params
 from dealerlane.catalog.models import Authorisation
 from dealerlane.core.database import Row, fetch_rows
-from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.paging import Page, PageStatement, fetch_selected_page, select_page
+from dealerlane.core.search import build_pattern_filter, list_search_patterns
 from dealerlane.core.tables import get_columns
 from dealerlane.dealers.attention import (
     ATTENTION_FILTERS,
@@ -71,18 +74,42 @@ SORT_KEYS: dict[DealerSort, SQLColumnExpression[Any]] = {
 }
 
 
-async def build_dealer_filters(
-    context: Context, query: DealerCountQuery
-) -> list[ColumnElement[bool]]:
-    filters = [get_scope_filter(context.user, Dealer)]
+async def load_filter_params(context: Context, query: DealerCountQuery) -> Row:
+    patterns = list_search_patterns(query.search) if query.search else []
+    params: Row = {f"pattern_{index}": pattern for index, pattern in enumerate(patterns)}
     if query.owner_id:
         await load_record(context, User, query.owner_id)
-        filters.append(col(Dealer.owner_id) == query.owner_id)
-    if query.search:
+        params["owner_id"] = query.owner_id
+    return params
+
+
+def build_dealer_filters(
+    user: Principal, param_names: Collection[str]
+) -> list[ColumnElement[bool]]:
+    """`param_names` are the keys from `load_filter_params`."""
+    filters = [get_scope_filter(user, Dealer)]
+    if "owner_id" in param_names:
+        filters.append(col(Dealer.owner_id) == bindparam("owner_id"))
+    if patterns := [bindparam(name, type_=String) for name in param_names if name != "owner_id"]:
         names = [col(Dealer.name), col(Dealer.contact_name)]
         codes = [col(Dealer.tax_id), col(Dealer.contact_phone)]
-        filters.append(build_search_filter(query.search, names, codes))
+        filters.append(build_pattern_filter(patterns, names, codes))
     return filters
+
+
+@lru_cache(maxsize=128)
+def select_dealer_page(
+    template: Principal,
+    param_names: tuple[str, ...],
+    attention_filter: DealerFilter | None,
+    sort: DealerSort,
+    has_cursor: bool,
+) -> PageStatement:
+    statement = DEALER_ROWS.where(*build_dealer_filters(template, param_names))
+    if attention_filter:
+        statement = statement.where(ATTENTION_FILTERS[attention_filter])
+    sort_keys, is_descending = [SORT_KEYS[sort], col(Dealer.id)], sort is not DealerSort.NAME
+    return select_page(statement, sort_keys, is_descending=is_descending, has_cursor=has_cursor)
 
 
 def complete_summary(user: Principal, dealer: Row) -> None:
@@ -94,25 +121,21 @@ def complete_summary(user: Principal, dealer: Row) -> None:
 
 
 async def list_dealers(context: Context, query: DealerQuery) -> Page[DealerRowOutput]:
-    statement = DEALER_ROWS.where(*await build_dealer_filters(context, query))
-    if query.filter:
-        statement = statement.where(ATTENTION_FILTERS[query.filter])
-    page = await fetch_page(
-        context.session,
-        statement,
-        query,
-        [SORT_KEYS[query.sort], col(Dealer.id)],
-        is_descending=query.sort is not DealerSort.NAME,
-        is_small_table=True,
+    params = await load_filter_params(context, query)
+    statement = select_dealer_page(
+        get_template(context.user), tuple(params), query.filter, query.sort, bool(query.cursor)
     )
+    params |= get_template_params(context.user)
+    page = await fetch_selected_page(context.session, statement, query, params)
     for dealer in page["items"]:
         complete_summary(context.user, dealer)
     return Page[DealerRowOutput].model_validate(page)
 
 
 async def count_dealers(context: Context, query: DealerCountQuery) -> DealerCountsOutput:
-    statement = DEALER_COUNTS.where(*await build_dealer_filters(context, query))
-    (counts,) = await fetch_rows(context.session, statement)
+    params = await load_filter_params(context, query)
+    statement = DEALER_COUNTS.where(*build_dealer_filters(context.user, params))
+    (counts,) = await fetch_rows(context.session, statement, params)
     return DealerCountsOutput.model_validate(counts)
 
 

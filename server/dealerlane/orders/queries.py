@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, exists, select
@@ -7,11 +8,13 @@ from sqlmodel import col
 from dealerlane.access_control.dealer_search import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
-from dealerlane.access_control.records import load_record, load_row
+from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
+from dealerlane.access_control.templates import get_template, get_template_params
 from dealerlane.catalog.search import build_product_filter
 from dealerlane.core.clock import get_day_start, get_month_range
-from dealerlane.core.database import Row, fetch_rows
+from dealerlane.core.database import AnySelect, Row, fetch_row, select_nested_rows
+from dealerlane.core.errors import NotFoundError
 from dealerlane.core.numbering import find_number_period
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_number_filter
@@ -19,7 +22,7 @@ from dealerlane.core.tables import get_columns, get_first_id_at
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer, select_dealer_name
 from dealerlane.master_data.organisation import User
-from dealerlane.orders.lines import load_lines
+from dealerlane.orders.lines import ORDER_LINES
 from dealerlane.orders.models import ORDER_NUMBER_PREFIX, Order, OrderEvent, OrderLine, OrderStatus
 from dealerlane.orders.schemas import OrderAction, OrderOutput, OrderQuery, OrderRowOutput
 
@@ -104,11 +107,19 @@ def list_allowed_actions(user: Principal, order: Row) -> list[OrderAction]:
     return user.filter_actions(rules)
 
 
+@lru_cache(maxsize=64)
+def select_order(template: Principal) -> AnySelect:
+    return ORDER_DETAILS.add_columns(
+        select_nested_rows(ORDER_LINES, "lines"), select_nested_rows(TIMELINE, "timeline")
+    ).where(col(Order.id) == bindparam("order_id"), get_scope_filter(template, Order))
+
+
 async def get_order(context: Context, order_id: UUID) -> OrderOutput:
-    order = await load_row(context, ORDER_DETAILS, Order, order_id)
+    params = {"order_id": order_id, **get_template_params(context.user)}
+    order = await fetch_row(context.session, select_order(get_template(context.user)), params)
+    if order is None:
+        raise NotFoundError(Order, order_id)
     order["allowed_actions"] = list_allowed_actions(context.user, order)
-    order["lines"] = await load_lines(context.session, order_id)
-    order["timeline"] = await fetch_rows(context.session, TIMELINE, {"order_id": order_id})
     if not context.user.has_permission(Permission.CONTRACT_READ):
         order["contract_id"] = None
     return OrderOutput.model_validate(order)

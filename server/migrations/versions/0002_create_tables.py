@@ -472,6 +472,7 @@ def upgrade() -> None:
         "ledger_entry",
         ["dealer_id", "entry_date", "id"],
         unique=False,
+        postgresql_include=["kind", "amount", "due_date", "reversed_entry_id"],
     )
     op.create_index(
         op.f("ix_ledger_entry_dealer_id_id"), "ledger_entry", ["dealer_id", "id"], unique=False
