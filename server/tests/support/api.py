@@ -3,9 +3,9 @@ from datetime import datetime
 from threading import Barrier
 
 from sqlalchemy import text
-from sqlmodel import SQLModel
 
 from dealerlane.core.clock import set_current_time
+from tests.support.tables import build_clear_statements
 
 
 class Api:
@@ -60,8 +60,16 @@ class Api:
 
         return self.run_in_transaction(execute)
 
+    def execute_statements(self, statements):
+        async def execute(session):
+            connection = await session.connection()
+            for statement in statements:
+                await connection.exec_driver_sql(statement)
+
+        self.run_in_transaction(execute)
+
     def clear_database(self):
-        self.execute_sql(f"TRUNCATE {', '.join(SQLModel.metadata.tables)}")
+        self.execute_statements(build_clear_statements())
 
 
 def describe_error(response):

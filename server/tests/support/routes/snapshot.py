@@ -2,18 +2,14 @@
 
 from sqlmodel import SQLModel
 
+from tests.support.tables import build_clear_statements, join_statements
+
 # Counters commit apart from their request, so they are cleared rather than compared.
 TABLE_NAMES = [name for name in SQLModel.metadata.tables if name != "rate_limit_counter"]
 TABLE_TEXTS = " UNION ALL ".join(
     f"SELECT '{name}', string_agg(t::text, ' ' ORDER BY t::text) FROM {name} AS t"
     for name in TABLE_NAMES
 )
-
-
-def join_statements(template):
-    """Make one statement, so that foreign keys are checked only after every table is written."""
-    parts = (f"{name}_rows AS ({template.format(name=name)})" for name in TABLE_NAMES)
-    return f"WITH {', '.join(parts)} SELECT"
 
 
 def dump_tables(api):
@@ -35,20 +31,8 @@ class Snapshot:
 
     def restore_tables(self):
         """Return the names of the tables that had changed."""
-        # DELETE is many times quicker than TRUNCATE here, but the ledger's trigger refuses it.
-        statements = [
-            "ALTER TABLE ledger_entry DISABLE TRIGGER USER",
-            join_statements("DELETE FROM {name}"),
-            "ALTER TABLE ledger_entry ENABLE TRIGGER USER",
-            join_statements("INSERT INTO {name} TABLE snapshot.{name}"),
-        ]
-
-        async def execute_statements(session):
-            connection = await session.connection()
-            for statement in statements:
-                await connection.exec_driver_sql(statement)
-
         changed_tables = self.list_changed_tables()
         if changed_tables:
-            self.api.run_in_transaction(execute_statements)
+            restore = join_statements("INSERT INTO {name} TABLE snapshot.{name}", TABLE_NAMES)
+            self.api.execute_statements([*build_clear_statements(), restore])
         return changed_tables
