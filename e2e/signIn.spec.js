@@ -15,7 +15,7 @@ test('refuses a wrong password and keeps the account', async ({ page, admin }) =
   await submitSignIn(page, { account, password: 'not the password' });
 
   await expect(page.getByText('The account or password is incorrect.')).toBeVisible();
-  await expect(page.getByLabel('Account')).toHaveValue(account);
+  await expect(getTextbox(page, 'Account')).toHaveValue(account);
 });
 
 test('makes a new user replace their temporary password', async ({ page, admin }) => {

@@ -55,7 +55,12 @@ export async function renderWithProviders(subject, options = {}) {
     ...featureRegistry,
     screens: { ...featureRegistry.screens, [SUBJECT_ROUTE]: () => subject, ...screens },
   };
-  useSessionStore.setState({ token: user && `token-${user.id}`, user });
+  // Starts from the initial state, so that nothing of the previous test's session remains.
+  useSessionStore.setState({
+    ...useSessionStore.getInitialState(),
+    token: user && `token-${user.id}`,
+    user,
+  });
   usePreferenceStore.setState({ language, appearance: 'light' });
 
   await render(
