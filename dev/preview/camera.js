@@ -7,7 +7,8 @@ function chooseFile() {
     input.oncancel = () => resolve({ status: 'cancelled' });
     input.onchange = () => {
       const [file] = input.files;
-      const photo = { uri: URL.createObjectURL(file), name: file.name, type: file.type, file };
+      const { name, type, size: byteCount } = file;
+      const photo = { uri: URL.createObjectURL(file), name, type, file, byteCount };
       resolve({ status: 'picked', photo });
     };
     input.click();

@@ -15,8 +15,8 @@ const STATUSES_BY_ERROR_CODE = { permission: 'denied', camera_unavailable: 'unav
 /**
  * @typedef {object} PhotoResult
  * @property {'picked' | 'cancelled' | 'denied' | 'unavailable' | 'failed'} status
- * @property {{uri: string, name: string, type: string, file: object}} [photo] Present when
- *   `status` is `picked`. `file` is the value to append to a FormData.
+ * @property {{uri: string, name: string, type: string, file: object, byteCount?: number}} [photo]
+ *   Present when `status` is `picked`. `file` is the value to append to a FormData.
  */
 
 /** @returns {Promise<PhotoResult>} */
@@ -34,7 +34,7 @@ async function pickPhoto(launchPicker) {
     name: asset.fileName ?? 'photo.jpg',
     type: asset.type ?? 'image/jpeg',
   };
-  return { status: 'picked', photo: { ...file, file } };
+  return { status: 'picked', photo: { ...file, file, byteCount: asset.fileSize } };
 }
 
 // Android needs no runtime permission as long as AndroidManifest.xml does not declare CAMERA.

@@ -4,6 +4,9 @@ import { useServices } from '../../services/context';
 import { changeFieldValue, describeError } from '../../utils';
 import { useUploadPhoto } from './hooks';
 
+// The server's limit. It refuses a larger body mid-upload, which can look like a lost connection.
+const MAX_PHOTO_BYTE_COUNT = 10 * 1024 * 1024;
+
 /**
  * Takes or chooses a photo, uploads it at once, and puts its path in `photoPath` of `form`.
  * `notice` is `{tone, message}`; it never blocks the form, because the photo is optional.
@@ -30,7 +33,9 @@ export function usePhotoUpload(form) {
   async function uploadFrom(pickPhoto) {
     setNotice(null);
     const { status, photo } = await pickPhoto();
-    if (status === 'picked') {
+    if (photo?.byteCount > MAX_PHOTO_BYTE_COUNT) {
+      setNotice({ tone: 'error', message: t('photoTooLarge') });
+    } else if (status === 'picked') {
       await write.send(photo);
     } else if (status !== 'cancelled') {
       setNotice({ tone: 'warning', message: t(`cameraProblems.${status}`) });

@@ -89,3 +89,14 @@ it('reopens prefilled from a rejected request', async () => {
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Arrived damaged');
 });
+
+it('refuses a photo over 10 MB without uploading it', async () => {
+  const uploads = mockApi('post', '/returns/photos');
+  const photo = { file: {}, byteCount: 10 * 1024 * 1024 + 1 };
+  await renderForm({ camera: { takePhoto: async () => ({ status: 'picked', photo }) } });
+
+  await pressButton('Camera');
+
+  expect(await screen.findByText(/This photo is over 10 MB/)).toBeVisible();
+  expect(uploads).toEqual([]);
+});
