@@ -25,6 +25,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dealerlane.core.fair_pool import FairPool
 from dealerlane.core.settings import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -69,6 +70,7 @@ def create_engine(pool_size: int, **server_settings: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=lambda: connect_database(**server_settings),
+        poolclass=FairPool,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -30,7 +30,6 @@ from dealerlane.core.errors import NoPermissionError
 from dealerlane.core.paging import Page, PageQuery, decode_cursor, fetch_page
 from dealerlane.core.schemas import ApiModel, Money
 from dealerlane.core.search import build_search_filter
-from dealerlane.core.tables import Record
 from dealerlane.dealers.events import DealerEvent, DealerEventKind
 from dealerlane.ledger.models import LedgerEntry
 from dealerlane.master_data.dealer import Dealer
@@ -138,7 +137,7 @@ IS_NOTE = col(DealerEvent.kind) == DealerEventKind.NOTE
 class CategoryRows(NamedTuple):
     statement: AnySelect
     # The table that has the row scope.
-    model: type[Record]
+    model: type[DealerEvent | Process | OrderEvent | LedgerEntry]
     permission: Permission = Permission.DEALER_READ
 
 
@@ -157,13 +156,15 @@ def select_category_page(
     """Limit each category by itself, because PostgreSQL pushes no LIMIT into a UNION."""
     statement, model, _ = CATEGORIES[category]
     columns = statement.selected_columns
-    # IS TRUE keeps the planner from starting with all that the user may see, instead of one dealer.
-    is_in_scope = get_scope_filter(user, model).is_(True)
+    # COALESCE hides the scope from the planner, which must start from the one dealer's index.
+    is_in_scope = func.coalesce(get_scope_filter(user, model), False)
     statement = statement.where(is_in_scope, columns.dealer_id == dealer_id)
     if query.cursor:
         (last_id,) = decode_cursor(query.cursor, [Uuid()])
         statement = statement.where(columns.id < last_id)
     if query.search:
+        # A search may read to the end, so it must not join the processes of all dealers.
+        statement = statement.where(col(model.dealer_id) == dealer_id)
         texts = [columns.subject, columns.comment]
         statement = statement.where(build_search_filter(query.search, texts, [columns.subject]))
     return statement.order_by(columns.id.desc()).limit(query.limit + 1)
