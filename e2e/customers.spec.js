@@ -10,6 +10,7 @@ import {
   getTextbox,
   getVisibleText,
   openPendingReview,
+  searchList,
   signInUser,
   test,
 } from './support';
@@ -126,7 +127,7 @@ test('lets an administrator reassign a customer', async ({ page, admin, company 
   const customer = await createCustomer(company.salesperson);
   await signInUser(page, admin);
   await openCustomerList(page);
-  await page.getByPlaceholder('Name, tax ID or contact').fill(customer.name);
+  await searchList(page.getByPlaceholder('Name, tax ID or contact'), customer.name);
   await page.getByRole('button', { name: customer.name }).click();
 
   await chooseMenuAction(page, /^Transfer customer/);

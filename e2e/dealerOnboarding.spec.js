@@ -9,6 +9,7 @@ import {
   getButton,
   getTextbox,
   getVisibleText,
+  searchList,
   signInUser,
   test,
 } from './support';
@@ -28,7 +29,7 @@ async function enterDealer(page, name) {
 
 async function authoriseLine(page, productLine) {
   await page.getByRole('button', { name: /^No product line authorised/ }).click();
-  await page.getByPlaceholder('Product line name').fill(productLine.name);
+  await searchList(page.getByPlaceholder('Product line name'), productLine.name);
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: productLine.name }).check();
   await getButton(page, 'Authorise 1 line').click();

@@ -11,6 +11,7 @@ import {
   getTextbox,
   openDealer,
   openTile,
+  searchList,
   signInUser,
   test,
 } from './support';
@@ -49,7 +50,7 @@ test('authorises two lines at once', async ({ page, admin, company }) => {
 
   await getButton(page, 'Authorise a product line').click();
   for (const { name } of lines) {
-    await page.getByPlaceholder('Product line name').fill(name);
+    await searchList(page.getByPlaceholder('Product line name'), name);
     await expect(page.getByRole('checkbox')).toHaveCount(1);
     await page.getByRole('checkbox', { name }).click();
   }

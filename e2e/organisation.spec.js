@@ -6,6 +6,7 @@ import {
   expect,
   getButton,
   getTextbox,
+  searchList,
   signInUser,
   test,
 } from './support';
@@ -13,7 +14,7 @@ import {
 async function openUser(page, admin, user) {
   await signInUser(page, admin);
   await getButton(page, 'Users').click();
-  await page.getByPlaceholder('Name, account or mobile').fill(user.account);
+  await searchList(page.getByPlaceholder('Name, account or mobile'), user.account);
   await page.getByRole('button', { name: user.name }).click();
 }
 
@@ -73,7 +74,7 @@ test('a duplicate account is explained beside its field', async ({ page, admin }
   await getTextbox(page, 'Account').fill(account);
   await getTextbox(page, 'Mobile').fill(createMobile());
   await page.getByRole('button', { name: 'Roles' }).click();
-  await page.getByPlaceholder('Role name').fill(roleNames[0]);
+  await searchList(page.getByPlaceholder('Role name'), roleNames[0]);
   await page.getByRole('checkbox', { name: roleNames[0] }).check();
   await getButton(page, 'Done').click();
 

@@ -10,6 +10,7 @@ import {
   openListRow,
   openOrder,
   openTile,
+  searchList,
   signInUser,
   test,
 } from './support';
@@ -18,7 +19,7 @@ async function openAsWarehouse(page, admin, tileLabel, orderNumber) {
   await signInUser(page, await createUser(admin, 'warehouse'));
   await openTile(page, tileLabel);
   // The warehouse also sees the orders of other tests.
-  await page.getByPlaceholder(/order/).fill(orderNumber);
+  await searchList(page.getByPlaceholder(/order/), orderNumber);
   await expect(page.getByRole('button', { name: /SO-\d/ })).toHaveCount(1);
   await page.getByRole('button', { name: orderNumber }).click();
 }

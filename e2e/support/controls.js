@@ -30,11 +30,17 @@ export async function chooseMenuAction(page, name) {
   await getButton(page.getByRole('dialog'), name).click();
 }
 
+/** Types into a search field and waits for the results, which replace the rows in view. */
+export async function searchList(searchField, text) {
+  const isSearch = (response) => new URL(response.url()).searchParams.get('search') === text;
+  await Promise.all([searchField.page().waitForResponse(isSearch), searchField.fill(text)]);
+}
+
 /** Opens the picker called `label`, searches for `recordName` and chooses its one result. */
 export async function chooseRecord(page, label, recordName) {
   await getButton(page, new RegExp(`^${label}(,|$)`)).click();
   const sheet = page.getByRole('dialog', { name: label, exact: true });
-  await sheet.getByRole('searchbox').fill(recordName);
+  await searchList(sheet.getByRole('searchbox'), recordName);
   await expect(sheet.getByRole('radio')).toHaveCount(1);
   await sheet.getByRole('radio', { name: recordName }).click();
   await expect(sheet).toBeHidden();

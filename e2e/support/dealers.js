@@ -1,8 +1,8 @@
-import { getButton } from './controls';
+import { getButton, searchList } from './controls';
 
 /** From Workbench, opens `dealer` on its Overview tab. */
 export async function openDealer(page, dealer) {
   await getButton(page, 'Dealers').click();
-  await page.getByRole('searchbox').fill(dealer.name);
+  await searchList(page.getByRole('searchbox'), dealer.name);
   await page.getByRole('button', { name: dealer.name }).click();
 }
