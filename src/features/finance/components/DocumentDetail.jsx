@@ -10,9 +10,9 @@ import {
 } from '../../../design-system';
 import { formatDateTime, joinParts } from '../../../utils';
 
-export function RecordedBy({ document }) {
+export function RecordedBy({ record }) {
   const { t } = useTranslation('finance');
-  const value = joinParts(document.createdByName, formatDateTime(document.createdAt));
+  const value = joinParts(record.createdByName, formatDateTime(record.createdAt));
   return <KeyValue label={t('recordedBy')} value={value} />;
 }
 
@@ -44,20 +44,20 @@ export function DocumentDetail({ kind, query, voidWrite, children }) {
         query={query}
         footer={renderFooter}
       >
-        {(document) => (
+        {(record) => (
           <>
-            {document.voidedAt ? (
+            {record.voidedAt ? (
               <Callout
                 tone="warning"
                 icon="cancel"
                 title={t('voidedBy', {
-                  name: document.voidedByName,
-                  time: formatDateTime(document.voidedAt),
+                  name: record.voidedByName,
+                  time: formatDateTime(record.voidedAt),
                 })}
-                message={document.voidReason}
+                message={record.voidReason}
               />
             ) : null}
-            {children(document)}
+            {children(record)}
           </>
         )}
       </DetailScreen>

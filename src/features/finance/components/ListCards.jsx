@@ -6,18 +6,18 @@ import { formatMoney, formatMonth, formatShortDate, joinParts } from '../../../u
 import { describeEntry, getEntryTarget, STYLES_BY_ENTRY_KIND } from '../entryContent';
 import { PaymentBadge, StatementBadge, TONES_BY_STATEMENT_STATE } from './StateBadges';
 
-function DocumentCard({ document, kind, route, extraDetail, ...cardProps }) {
+function DocumentCard({ record, kind, route, extraDetail, ...cardProps }) {
   const linkTo = useRouteLink();
-  const isVoided = Boolean(document.voidedAt);
+  const isVoided = Boolean(record.voidedAt);
   return (
     <RecordCard
       icon={STYLES_BY_ENTRY_KIND[kind].icon}
       tone={isVoided ? 'neutral' : STYLES_BY_ENTRY_KIND[kind].tone}
-      title={document.no}
-      detail={joinParts(formatShortDate(document.date), extraDetail)}
-      amount={formatMoney(document.amount)}
+      title={record.no}
+      detail={joinParts(formatShortDate(record.date), extraDetail)}
+      amount={formatMoney(record.amount)}
       amountTone={isVoided ? 'secondary' : undefined}
-      onPress={linkTo(route, { id: document.id })}
+      onPress={linkTo(route, { id: record.id })}
       {...cardProps}
     />
   );
@@ -28,7 +28,7 @@ export function InvoiceCard({ record: invoice, dealerName }) {
   const isOpen = ['unpaid', 'partlyPaid'].includes(invoice.paymentState);
   return (
     <DocumentCard
-      document={invoice}
+      record={invoice}
       kind="invoice"
       route={Route.InvoiceDetail}
       subtitle={dealerName}
@@ -42,7 +42,7 @@ export function ReceiptCard({ record: receipt, dealerName }) {
   const { t } = useTranslation('finance');
   return (
     <DocumentCard
-      document={receipt}
+      record={receipt}
       kind="receipt"
       route={Route.ReceiptDetail}
       subtitle={dealerName}

@@ -52,7 +52,7 @@ export function InvoiceDetailScreen({ route }) {
             <DealerKeyValue record={invoice} />
             <KeyValue label={t('invoice.date')} value={formatDate(invoice.date)} />
             <KeyValue label={t('invoice.dueDate')} value={formatDate(invoice.dueDate)} />
-            <RecordedBy document={invoice} />
+            <RecordedBy record={invoice} />
           </Card>
           <Section title={t('shipmentCount', { count: invoice.shipments.length })}>
             <Card isDivided>

@@ -28,7 +28,7 @@ export function ReceiptDetailScreen({ route }) {
             <DealerKeyValue record={receipt} />
             <KeyValue label={t('receipt.date')} value={formatDate(receipt.date)} />
             <KeyValue label={t('receipt.method')} value={t(`methods.${receipt.method}`)} />
-            <RecordedBy document={receipt} />
+            <RecordedBy record={receipt} />
           </Card>
           {receipt.voidedAt ? null : <Callout message={t('receipt.settlesOldest')} />}
         </>
