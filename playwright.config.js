@@ -8,6 +8,8 @@ export default defineConfig({
   // Vite runs one preview server for a project, and a test may reset the database behind it.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
