@@ -12,6 +12,7 @@ import {
   searchList,
   signInUser,
   test,
+  tickCheckbox,
 } from './support';
 
 const ADDRESS = '7 Canal Street, Wuxi';
@@ -31,7 +32,7 @@ async function authoriseLine(page, productLine) {
   await page.getByRole('button', { name: /^No product line authorised/ }).click();
   await searchList(page.getByPlaceholder('Product line name'), productLine.name);
   await expect(page.getByRole('checkbox')).toHaveCount(1);
-  await page.getByRole('checkbox', { name: productLine.name }).check();
+  await tickCheckbox(page, productLine.name);
   await getButton(page, 'Authorise 1 line').click();
 }
 

@@ -9,6 +9,7 @@ import {
   searchList,
   signInUser,
   test,
+  tickCheckbox,
 } from './support';
 
 async function openUser(page, admin, user) {
@@ -75,7 +76,7 @@ test('a duplicate account is explained beside its field', async ({ page, admin }
   await getTextbox(page, 'Mobile').fill(createMobile());
   await page.getByRole('button', { name: 'Roles' }).click();
   await searchList(page.getByPlaceholder('Role name'), roleNames[0]);
-  await page.getByRole('checkbox', { name: roleNames[0] }).check();
+  await tickCheckbox(page, roleNames[0]);
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Save').click();

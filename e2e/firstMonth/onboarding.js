@@ -1,4 +1,4 @@
-import { expect, expectTexts, fillFields, getButton, openMessage } from '../support';
+import { expect, expectTexts, fillFields, getButton, openMessage, tickCheckbox } from '../support';
 import {
   approveReview,
   openDealerOverview,
@@ -38,7 +38,7 @@ export async function approveApplicantAsNewDealer({ salesperson, dealer }) {
 export async function authoriseLine({ salesperson }) {
   await openDealerOverview(salesperson);
   await openRow(salesperson, /^No product line authorised/);
-  await salesperson.getByRole('checkbox', { name: PRODUCT.line }).check();
+  await tickCheckbox(salesperson, PRODUCT.line);
   await getButton(salesperson, 'Authorise 1 line').click();
   await expectTexts(salesperson, 'Available credit');
 }

@@ -1,4 +1,12 @@
-import { chooseRecord, createMobile, expect, expectTexts, fillFields, getButton } from '../support';
+import {
+  chooseRecord,
+  createMobile,
+  expect,
+  expectTexts,
+  fillFields,
+  getButton,
+  tickCheckbox,
+} from '../support';
 import { openModule, readTemporaryPassword, replaceTemporaryPassword } from './steps';
 import { DEPARTMENT, PRODUCT, USERS } from './story';
 
@@ -38,7 +46,7 @@ export async function addUser(pages, key) {
   await fillFields(admin, { Name: user.name, Account: user.account, Mobile: createMobile() });
   await admin.getByRole('radio', { name: user.side }).click();
   await admin.getByRole('button', { name: /^Roles/ }).click();
-  await admin.getByRole('checkbox', { name: user.role }).check();
+  await tickCheckbox(admin, user.role);
   await getButton(admin, 'Done').click();
   await expect(admin.getByRole('dialog')).toBeHidden();
   if (user.superiorName) {

@@ -36,6 +36,15 @@ export async function searchList(searchField, text) {
   await Promise.all([searchField.page().waitForResponse(isSearch), searchField.fill(text)]);
 }
 
+/** Like `check()`, but waits: a sheet renders through a portal, a moment after the click. */
+export async function tickCheckbox(scope, name) {
+  const checkbox = scope.getByRole('checkbox', { name });
+  if (!(await checkbox.isChecked())) {
+    await checkbox.click();
+  }
+  await expect(checkbox).toBeChecked();
+}
+
 /** Opens the picker called `label`, searches for `recordName` and chooses its one result. */
 export async function chooseRecord(page, label, recordName) {
   await getButton(page, new RegExp(`^${label}(,|$)`)).click();
