@@ -91,7 +91,8 @@ def build_customer_scope(user: Principal) -> ColumnElement[bool]:
     if user.side is not Side.SALES:
         return build_dealer_filter(user, col(Customer.dealer_id))
     linked_ids = select(UserCustomer.customer_id).where(UserCustomer.user_id == user.id)
-    return or_(build_owner_filter(user, col(Customer.owner_id)), col(Customer.id).in_(linked_ids))
+    is_linked = build_array_filter(col(Customer.id), linked_ids)
+    return build_owner_filter(user, col(Customer.owner_id)) | is_linked
 
 
 def build_user_scope(user: Principal) -> ColumnElement[bool]:

@@ -7,6 +7,9 @@ from sqlmodel import Field
 
 from dealerlane.access_control.scope import scope_by_dealer, scope_to_everyone
 from dealerlane.core.search import declare_search_index
+from dealerlane.core.search_text import (
+    declare_search_text,
+)
 from dealerlane.core.tables import Record, declare_money, declare_unique
 
 
@@ -24,7 +27,7 @@ class Product(Record, table=True):
     __table_args__ = (
         declare_unique("uq_product_code", text("replace(code, '-', '')"), field="code"),
         Index(None, "name", "id"),
-        declare_search_index("product", ["name"], ["code"]),
+        declare_search_index("product", ["search_text"]),
         CheckConstraint("list_price > 0", name="list_price"),
     )
 
@@ -34,6 +37,7 @@ class Product(Record, table=True):
     list_price: Decimal = declare_money()
     unit: str
     is_archived: bool = False
+    search_text: str = declare_search_text("name", "code")
 
 
 @scope_by_dealer
@@ -47,7 +51,7 @@ class Authorisation(Record, table=True):
             code="lineAlreadyAuthorised",
             where="revoked_at IS NULL",
         ),
-        Index(None, "valid_to"),
+        Index(None, "valid_to", "id"),
         Index(None, "dealer_id", "valid_to"),
     )
 

@@ -14,6 +14,9 @@ from dealerlane.catalog.schemas import (
 )
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_reference_filter, build_search_filter
+from dealerlane.core.search_text import (
+    build_text_filter,
+)
 from dealerlane.core.tables import get_columns
 
 PRODUCT_LINES = select(
@@ -49,7 +52,7 @@ async def list_products(context: Context, query: ProductQuery) -> Page[ProductOu
         is_line = build_search_filter(query.search, [col(ProductLine.name)])
         line_id = col(Product.product_line_id)
         statement = statement.where(
-            build_search_filter(query.search, [col(Product.name)], [col(Product.code)])
+            build_text_filter(query.search, col(Product.search_text))
             | await build_reference_filter(context.session, line_id, ProductLine, is_line)
         )
     page = await fetch_page(context.session, statement, query, [col(Product.name), col(Product.id)])

@@ -15,7 +15,9 @@ from dealerlane.core.database import Row, fetch_rows
 from dealerlane.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dealerlane.core.money import ZERO
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search_text import (
+    build_owned_text_filter,
+)
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.orders.models import Order, OrderLine, OrderStatus
 from dealerlane.orders.queries import ORDER_ROWS
@@ -65,9 +67,9 @@ async def list_linkable_orders(
     context: Context, query: LinkableOrderQuery
 ) -> Page[ValuedOrderOutput]:
     dealer = await load_record(context, Dealer, query.dealer_id)
-    statement = VALUED_ORDERS.where(col(Order.dealer_id) == dealer.id, IS_LINKABLE)
+    is_match = col(Order.dealer_id) == dealer.id
     if query.search:
-        names, numbers = [col(Order.first_product_name)], [col(Order.order_number)]
-        statement = statement.where(build_search_filter(query.search, names, numbers))
+        is_match = build_owned_text_filter(query.search, Order, is_match)
+    statement = VALUED_ORDERS.where(is_match, IS_LINKABLE)
     page = await fetch_page(context.session, statement, query, [col(Order.id)], is_descending=True)
     return Page[ValuedOrderOutput].model_validate(page)

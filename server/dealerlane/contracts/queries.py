@@ -3,11 +3,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlmodel import col
 
-from dealerlane.access_control.dealer_search import build_dealer_name_filter
+from dealerlane.access_control.dealer_filters import build_dealer_name_filter, build_list_scope
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, load_row
-from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.contracts.linked_orders import (
     ORDER_VALUE,
     VALUED_ORDERS,
@@ -60,12 +59,9 @@ LINKED_ORDERS = (
 
 
 async def list_contracts(context: Context, query: ContractQuery) -> Page[ContractRowOutput]:
-    statement = CONTRACTS.where(get_scope_filter(context.user, Contract))
+    statement = CONTRACTS.where(await build_list_scope(context, Contract, query.dealer_id))
     if query.state:
         statement = statement.where(col(Contract.state) == query.state)
-    if query.dealer_id:
-        await load_record(context, Dealer, query.dealer_id)
-        statement = statement.where(col(Contract.dealer_id) == query.dealer_id)
     if query.search:
         statement = statement.where(
             build_number_filter(query.search, [col(Contract.contract_number)])

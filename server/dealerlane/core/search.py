@@ -1,6 +1,7 @@
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -31,9 +32,12 @@ WHOLE_NUMBER_LENGTH = 12
 NUMBER_SUFFIX_LENGTH = 6
 
 
+def escape_like(term: str) -> str:
+    return term.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
+
+
 def build_like_pattern(term: str) -> str:
-    escaped = term.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
-    return f"%{escaped}%"
+    return f"%{escape_like(term)}%"
 
 
 def remove_hyphens(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
@@ -41,12 +45,16 @@ def remove_hyphens(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
     return func.replace(column, literal_column("'-'"), literal_column("''"))
 
 
-def list_search_patterns(term: str) -> list[str]:
-    """Return the pattern for codes, followed by those for text."""
+def list_term_forms(term: str) -> list[str]:
+    """Return `term` as a code, followed by its forms as text."""
     folded_term = unicodedata.normalize("NFKC", term)
     text_terms = sorted({term, folded_term, folded_term.translate(FULL_WIDTH_BRACKETS)})
     code_term = find_mobile(term) or compact_code(term) or term
-    return [build_like_pattern(text) for text in (code_term, *text_terms)]
+    return [code_term, *text_terms]
+
+
+def list_search_patterns(term: str) -> list[str]:
+    return [build_like_pattern(form) for form in list_term_forms(term)]
 
 
 def build_pattern_filter(
@@ -71,20 +79,42 @@ def build_search_filter(
     return build_pattern_filter(list_search_patterns(term), text_columns, code_columns)
 
 
+def build_indexed_match(
+    text: SQLColumnExpression[Any], term: str, to_sql: Callable[[str], Any] = literal
+) -> ColumnElement[bool]:
+    """Match `term` anywhere in `text`, which has a trigram index. `to_sql` can fold its case."""
+    has_term = func.strpos(text, to_sql(term)) > 0
+    if len(term) < TRIGRAM_LENGTH:
+        # For LIKE, PostgreSQL would read the whole index before the whole table.
+        return has_term
+    suffix = term[-NUMBER_SUFFIX_LENGTH:]
+    if len(term) < WHOLE_NUMBER_LENGTH or not suffix.isalnum():
+        return text.like(to_sql(build_like_pattern(term)))
+    # Most numbers start alike, so the index looks up only the end of a whole one.
+    return text.like(to_sql(build_like_pattern(suffix))) & has_term
+
+
 def build_number_filter(
     term: str, number_columns: Sequence[SQLColumnExpression[Any]]
 ) -> ColumnElement[bool]:
     """Match document numbers: codes in upper case, with an index from `declare_search_index`."""
     code_term = compact_code(term) or term
-    # One or two Chinese characters are part of a name, and the index could not rule them out.
-    if len(code_term) < TRIGRAM_LENGTH and not code_term.isascii():
-        return false()
     numbers = map(remove_hyphens, number_columns)
-    if len(code_term) < WHOLE_NUMBER_LENGTH:
-        return or_(*(number.like(build_like_pattern(code_term)) for number in numbers))
-    # Most numbers start alike, so the index looks up only the end of a whole one.
-    pattern = build_like_pattern(code_term[-NUMBER_SUFFIX_LENGTH:])
-    return or_(*(number.like(pattern) & (func.strpos(number, code_term) > 0) for number in numbers))
+    # Without a trigram, the index finds only the start of a number. Digits need no index,
+    # since any one or two of them are in enough numbers to fill a page at once.
+    if len(code_term) < TRIGRAM_LENGTH and not code_term.isdecimal():
+        return or_(*(number.like(f"{escape_like(code_term)}%") for number in numbers))
+    return or_(*(build_indexed_match(number, code_term) for number in numbers))
+
+
+async def find_ids(
+    session: Session, model: type[Record], *filters: ColumnElement[bool]
+) -> list[UUID]:
+    return await session.scalar(select(func.array_agg(model.id)).where(*filters)) or []
+
+
+def build_id_filter(reference: SQLColumnExpression[Any], ids: list[UUID]) -> ColumnElement[bool]:
+    return reference == any_(literal(ids, ARRAY(Uuid))) if ids else false()
 
 
 async def build_reference_filter(
@@ -98,8 +128,7 @@ async def build_reference_filter(
     The ids are fetched first: an OR across a join can use no index, and the ids tell the planner
     whether few or many rows match.
     """
-    ids = await session.scalar(select(func.array_agg(model.id)).where(*filters))
-    return reference == any_(literal(ids, ARRAY(Uuid))) if ids else false()
+    return build_id_filter(reference, await find_ids(session, model, *filters))
 
 
 def declare_search_index(

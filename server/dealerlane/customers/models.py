@@ -2,12 +2,16 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, any_, func
+from sqlalchemy import CheckConstraint, ColumnElement, Index
 from sqlmodel import Field, SQLModel, col, select
 
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import declare_scope, get_scope_filter
+from dealerlane.core.database import build_array_filter
 from dealerlane.core.search import declare_search_index
+from dealerlane.core.search_text import (
+    declare_search_text,
+)
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_unique
 from dealerlane.master_data.customer import Customer, CustomerState
 from dealerlane.master_data.organisation import Side
@@ -33,7 +37,7 @@ class ProductRegistration(Record, table=True):
             where="kind = 'first' AND state <> 'rejected'",
         ),
         Index(None, "customer_id", "id"),
-        declare_search_index("product_registration", ["project_name"]),
+        declare_search_index("product_registration", ["search_text"]),
         Index(None, "state", "id"),
         CheckConstraint("qty_per_year BETWEEN 1 AND 999999", name="qty_per_year"),
     )
@@ -47,6 +51,7 @@ class ProductRegistration(Record, table=True):
     state: CustomerState = declare_enum(CustomerState, default=CustomerState.DRAFT)
     # The latest review.
     process_id: UUID | None = Field(default=None, foreign_key="process.id")
+    search_text: str = declare_search_text("project_name")
 
 
 class CustomerSnapshot(SQLModel, table=True):
@@ -71,7 +76,7 @@ def build_registration_scope(user: Principal) -> ColumnElement[bool]:
     customer_ids = select(Customer.id).where(get_scope_filter(user, Customer)).correlate(None)
     if user.side is Side.SALES:
         # With IN, PostgreSQL expects half of all customers to match and scans every registration.
-        return customer_id == any_(func.array(customer_ids.scalar_subquery()))
+        return build_array_filter(customer_id, customer_ids)
     return customer_id.in_(customer_ids)
 
 

@@ -3,13 +3,16 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlmodel import col
 
+from dealerlane.access_control.dealer_filters import build_list_scope
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
-from dealerlane.access_control.records import load_record, load_row
+from dealerlane.access_control.records import load_row
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import Row, fetch_rows
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search_text import (
+    build_text_filter,
+)
 from dealerlane.core.tables import get_columns
 from dealerlane.customers.access import can_delete_customer, can_edit_customer, can_request_reviews
 from dealerlane.customers.models import UNCLAIMED_STATES, CustomerSnapshot
@@ -58,21 +61,15 @@ REVIEWS = (
 
 
 async def list_customers(context: Context, query: CustomerQuery) -> Page[CustomerRowOutput]:
-    statement = CUSTOMERS.where(get_scope_filter(context.user, Customer))
+    statement = CUSTOMERS.where(await build_list_scope(context, Customer, query.dealer_id))
     if query.state:
         statement = statement.where(col(Customer.state) == query.state)
     if query.has_pending_review:
         statement = statement.where(HAS_PENDING_REVIEW)
     if query.is_second_tier is not None:
         statement = statement.where(col(Customer.dealer_id).is_not(None) == query.is_second_tier)
-    if query.dealer_id:
-        await load_record(context, Dealer, query.dealer_id)
-        statement = statement.where(col(Customer.dealer_id) == query.dealer_id)
     if query.search:
-        texts = [col(Customer.name), col(Customer.contact), col(Customer.region)]
-        statement = statement.where(
-            build_search_filter(query.search, texts, [col(Customer.tax_id)])
-        )
+        statement = statement.where(build_text_filter(query.search, col(Customer.search_text)))
     sort_keys = [col(Customer.name), col(Customer.id)]
     page = await fetch_page(context.session, statement, query, sort_keys)
     return Page[CustomerRowOutput].model_validate(page)

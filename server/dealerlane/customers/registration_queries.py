@@ -13,6 +13,9 @@ from dealerlane.catalog.search import build_product_filter
 from dealerlane.core.database import AnySelect, Row, Session
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_reference_filter, build_search_filter
+from dealerlane.core.search_text import (
+    build_text_filter,
+)
 from dealerlane.core.tables import get_columns
 from dealerlane.customers.access import can_request_reviews
 from dealerlane.customers.models import UNCLAIMED_STATES, ProductRegistration
@@ -79,9 +82,11 @@ def build_output(user: Principal, row: Row) -> RegistrationOutput:
 
 async def build_registration_search_filter(session: Session, term: str) -> ColumnElement[bool]:
     customer_id = col(ProductRegistration.customer_id)
-    is_customer = build_search_filter(term, [col(Customer.name)])
+    # The search text has the index, but holds more than the name.
+    is_customer = build_text_filter(term, col(Customer.search_text))
+    is_customer &= build_search_filter(term, [col(Customer.name)])
     return or_(
-        build_search_filter(term, [col(ProductRegistration.project_name)]),
+        build_text_filter(term, col(ProductRegistration.search_text)),
         await build_reference_filter(session, customer_id, Customer, is_customer),
         await build_product_filter(session, col(ProductRegistration.product_id), term),
     )

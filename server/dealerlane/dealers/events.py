@@ -10,6 +10,7 @@ from sqlmodel import Field
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.scope import scope_to_dealer_staff
 from dealerlane.core.database import save_records
+from dealerlane.core.search_text import declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_json
 
 
@@ -40,6 +41,7 @@ class DealerEvent(Record, table=True):
     # A note's text, or the reason for the action.
     comment: str = ""
     params: dict[str, Any] = declare_json(default_factory=dict)
+    search_text: str = declare_search_text("subject", "comment")
 
 
 async def record_dealer_event(

@@ -8,6 +8,7 @@ from sqlmodel import col
 
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, load_row, lock_record
+from dealerlane.core.history_paging import fetch_history_page
 from dealerlane.core.paging import Page, PageQuery, fetch_page
 from dealerlane.core.tables import get_columns
 from dealerlane.finance.filters import build_list_filters, build_month_filter
@@ -49,10 +50,14 @@ async def list_entries(
     filters = await build_list_filters(context, LedgerEntry, query, numbers)
     if query.month:
         filters.append(build_month_filter(col(LedgerEntry.entry_date), query.month))
+    statement = ENTRY_ROWS.where(*filters)
     sort_keys = (col(LedgerEntry.entry_date), col(LedgerEntry.id))
-    page = await fetch_page(
-        context.session, ENTRY_ROWS.where(*filters), query, sort_keys, is_descending=is_newest_first
-    )
+    if is_newest_first:
+        page = await fetch_history_page(
+            context.session, statement, query, sort_keys, has_period=bool(query.month)
+        )
+    else:
+        page = await fetch_page(context.session, statement, query, sort_keys)
     return Page[LedgerEntryOutput].model_validate(page)
 
 

@@ -6,14 +6,11 @@ from typing import Any
 from sqlalchemy import ColumnElement, SQLColumnExpression
 from sqlmodel import SQLModel
 
-from dealerlane.access_control.dealer_search import build_dealer_name_filter
+from dealerlane.access_control.dealer_filters import build_dealer_name_filter, build_list_scope
 from dealerlane.access_control.principals import Context
-from dealerlane.access_control.records import load_record
-from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.clock import get_month_range
 from dealerlane.core.search import build_number_filter
 from dealerlane.finance.schemas import FinanceQuery
-from dealerlane.master_data.dealer import Dealer
 
 
 def build_month_filter(date_column: SQLColumnExpression[Any], month: str) -> ColumnElement[bool]:
@@ -29,10 +26,9 @@ async def build_list_filters(
 ) -> list[ColumnElement[bool]]:
     """Apply scope, `dealer_id` and `search` to a statement on `model`."""
     dealer_id = vars(model)["dealer_id"]
-    filters = [get_scope_filter(context.user, model)]
-    if query.dealer_id:
-        await load_record(context, Dealer, query.dealer_id)
-        filters.append(dealer_id == query.dealer_id)
+    filters = [
+        await build_list_scope(context, model, query.dealer_id, is_search=bool(query.search))
+    ]
     if query.search:
         is_match = await build_dealer_name_filter(context, dealer_id, query.search)
         if number_columns:

@@ -23,22 +23,24 @@ from dealerlane.ledger.models import OpenDebt
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.shipments.models import Shipment
 
-INVOICE_ROWS = (
-    select_documents(Invoice)
-    .add_columns(func.coalesce(OpenDebt.amount, 0).label("open_amount"))
-    .outerjoin(OpenDebt, col(OpenDebt.entry_id) == Invoice.ledger_entry_id)
+OPEN_AMOUNT = select(col(OpenDebt.amount)).where(col(OpenDebt.entry_id) == Invoice.ledger_entry_id)
+INVOICE_ROWS = select_documents(Invoice).add_columns(
+    func.coalesce(OPEN_AMOUNT.correlate(Invoice).scalar_subquery(), 0).label("open_amount")
 )
+UNPAID_INVOICE_ROWS = INVOICE_ROWS.join(OpenDebt, col(OpenDebt.reference_id) == Invoice.id)
 SHIPMENT_ROWS = select(*get_columns(Shipment))
 IS_UNINVOICED = col(Shipment.invoice_id).is_(None) & col(Shipment.voided_at).is_(None)
 
 
 async def list_invoices(context: Context, query: InvoiceQuery) -> Page[InvoiceRowOutput]:
-    statement = INVOICE_ROWS
     if query.is_unpaid:
-        statement = statement.where(
-            col(OpenDebt.amount) > 0, get_scope_filter(context.user, OpenDebt)
-        )
-    page = await fetch_document_page(context, statement, Invoice, query)
+        sort_keys = (col(OpenDebt.entry_date), col(OpenDebt.reference_id))
+        statement = UNPAID_INVOICE_ROWS
+        if dealer_id := query.dealer_id or context.user.dealer_id:
+            statement = statement.where(col(OpenDebt.dealer_id) == dealer_id)
+        page = await fetch_document_page(context, statement, Invoice, query, sort_keys)
+    else:
+        page = await fetch_document_page(context, INVOICE_ROWS, Invoice, query)
     return Page[InvoiceRowOutput].model_validate(page)
 
 
@@ -58,16 +60,15 @@ async def get_invoice(context: Context, invoice_id: UUID) -> InvoiceOutput:
 async def list_uninvoiced_dealers(
     context: Context, query: PageQuery
 ) -> Page[UninvoicedDealerOutput]:
+    shipments = (
+        select(func.count().label("shipment_count"), func.sum(Shipment.amount).label("amount"))
+        .where(col(Shipment.dealer_id) == Dealer.id, IS_UNINVOICED)
+        .lateral()
+    )
     statement = (
-        select(
-            col(Dealer.id),
-            col(Dealer.name),
-            func.count().label("shipment_count"),
-            func.sum(Shipment.amount).label("amount"),
-        )
-        .join_from(Dealer, Shipment)
-        .where(IS_UNINVOICED, get_scope_filter(context.user, Dealer))
-        .group_by(col(Dealer.id))
+        select(col(Dealer.id), col(Dealer.name), shipments)
+        .join_from(Dealer, shipments, shipments.c.shipment_count > 0)
+        .where(get_scope_filter(context.user, Dealer))
     )
     if query.search:
         statement = statement.where(build_search_filter(query.search, [col(Dealer.name)]))

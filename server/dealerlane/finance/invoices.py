@@ -18,7 +18,7 @@ from dealerlane.core.money import ZERO, round_money
 from dealerlane.core.settings import get_settings
 from dealerlane.core.tables import generate_id
 from dealerlane.dealers.terms.models import TermChange
-from dealerlane.finance.documents import void_document
+from dealerlane.finance.documents import add_to_billing, void_document
 from dealerlane.finance.models import Invoice, InvoiceShipment
 from dealerlane.finance.schemas import InvoiceAmountsOutput, InvoiceInput
 from dealerlane.ledger.models import EntryKind
@@ -116,6 +116,7 @@ async def record_invoice(context: Context, body: InvoiceInput) -> Invoice:
         created_by_id=context.user.id,
     )
     await save_records(context.session, invoice)
+    await add_to_billing(context.session, invoice)
     links = [{"invoice_id": invoice.id, "shipment_id": shipment.id} for shipment in shipments]
     await insert_rows(context.session, InvoiceShipment, links)
     for shipment in shipments:

@@ -1,4 +1,4 @@
-"""Recomputes each dealer's stored credit figures from the records behind them."""
+"""Recomputes each dealer's stored credit figures and totals from the records behind them."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -9,10 +9,11 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlmodel import col
 
 from dealerlane.core.database import AnySelect, Session, fetch_rows
-from dealerlane.finance.models import Invoice, Receipt
+from dealerlane.finance.models import Invoice, MonthlyBilling, Receipt
 from dealerlane.ledger.models import EntryKind, LedgerEntry, OpenDebt
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.orders.models import COMMITTED_STATUSES, Order, OrderLine
+from dealerlane.orders.sales import MonthlyProductSales, MonthlySales
 from dealerlane.returns.models import Return
 from dealerlane.shipments.models import Shipment, ShipmentLine
 
@@ -67,6 +68,12 @@ SUMS = {
     ),
     "entry_total": sum_by_dealer(col(LedgerEntry.dealer_id), col(LedgerEntry.amount)),
     "open_debt_total": sum_by_dealer(col(OpenDebt.dealer_id), col(OpenDebt.amount)),
+    "sales_total": sum_by_dealer(col(MonthlySales.dealer_id), col(MonthlySales.amount)),
+    "product_sales_total": sum_by_dealer(
+        col(MonthlyProductSales.dealer_id), col(MonthlyProductSales.amount)
+    ),
+    "invoice_total": sum_by_dealer(col(MonthlyBilling.dealer_id), col(MonthlyBilling.invoiced)),
+    "receipt_total": sum_by_dealer(col(MonthlyBilling.dealer_id), col(MonthlyBilling.received)),
 }
 
 
@@ -93,6 +100,10 @@ async def find_ledger_differences(session: Session) -> list[Difference]:
             "ledger_balance": balance,
             "entry_total": balance,
             "open_debt_total": max(balance, Decimal(0)),
+            "sales_total": row["ordered"],
+            "product_sales_total": row["ordered"],
+            "invoice_total": row["invoiced"],
+            "receipt_total": row["received"],
         }
         differences += [
             Difference(row["id"], row["name"], name, row[name], expected)

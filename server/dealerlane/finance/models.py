@@ -8,6 +8,7 @@ from sqlalchemy import CheckConstraint, Index, Numeric, text
 from sqlmodel import Field, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
+from dealerlane.core.money import ZERO
 from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_money, declare_unique
 
@@ -70,6 +71,21 @@ class Receipt(Document, table=True):
     __table_args__ = declare_document_constraints("receipt")
 
     method: PaymentMethod = declare_enum(PaymentMethod)
+
+
+@scope_by_dealer
+class MonthlyBilling(SQLModel, table=True):
+    """A dealer's invoices and receipts that are dated in `month` and are not voided."""
+
+    __tablename__ = "monthly_billing"
+
+    month: str = Field(primary_key=True)
+    dealer_id: UUID = Field(foreign_key="dealer.id", primary_key=True)
+    invoice_count: int = 0
+    invoiced: Decimal = declare_money(default=ZERO)
+    tax_amount: Decimal = declare_money(default=ZERO)
+    receipt_count: int = 0
+    received: Decimal = declare_money(default=ZERO)
 
 
 class StatementState(StrEnum):

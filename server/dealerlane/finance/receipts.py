@@ -6,7 +6,12 @@ from dealerlane.access_control.records import lock_record
 from dealerlane.core.database import save_records
 from dealerlane.core.paging import Page
 from dealerlane.core.tables import generate_id
-from dealerlane.finance.documents import fetch_document_page, load_document_row, select_documents
+from dealerlane.finance.documents import (
+    add_to_billing,
+    fetch_document_page,
+    load_document_row,
+    select_documents,
+)
 from dealerlane.finance.models import Receipt
 from dealerlane.finance.schemas import FinanceQuery, ReceiptInput, ReceiptOutput, ReceiptRowOutput
 from dealerlane.ledger.models import EntryKind
@@ -38,6 +43,7 @@ async def record_receipt(context: Context, body: ReceiptInput) -> Receipt:
         created_by_id=context.user.id,
     )
     await save_records(context.session, receipt)
+    await add_to_billing(context.session, receipt)
     await send_message(
         context.session,
         await find_dealer_recipients(context.session, dealer.id, Permission.FINANCE_READ),

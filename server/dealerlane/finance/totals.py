@@ -1,9 +1,8 @@
 """The figures above the finance lists and forms."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Label, SQLColumnExpression, func, select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlmodel import SQLModel, col
 
 from dealerlane.access_control.principals import Context
@@ -11,20 +10,19 @@ from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.clock import add_months, get_business_date
 from dealerlane.core.database import AnySelect, Row, fetch_rows
-from dealerlane.finance.filters import build_month_filter
-from dealerlane.finance.models import Document, Invoice, Receipt, Statement, StatementState
+from dealerlane.core.tables import get_columns
+from dealerlane.core.totals import sum_column
+from dealerlane.finance.models import MonthlyBilling, Statement, StatementState
 from dealerlane.finance.schemas import AccountOutput, FinanceFilter, TotalsOutput
 from dealerlane.ledger.credit import load_credit, select_overdue
 from dealerlane.ledger.models import OpenDebt
 from dealerlane.master_data.dealer import Dealer
 
-
-def sum_column(column: SQLColumnExpression[Any], name: str) -> Label[Any]:
-    return func.coalesce(func.sum(column), 0).label(name)
-
-
-def build_live_filter(model: type[Document], month: str) -> ColumnElement[bool]:
-    return build_month_filter(col(model.document_date), month) & col(model.voided_at).is_(None)
+BILLING_SUMS = [
+    sum_column(column, column.name)
+    for column in get_columns(MonthlyBilling)
+    if not column.primary_key
+]
 
 
 async def get_totals(context: Context, query: FinanceFilter) -> TotalsOutput:
@@ -34,14 +32,7 @@ async def get_totals(context: Context, query: FinanceFilter) -> TotalsOutput:
     month = query.month or f"{today:%Y-%m}"
     statement_month = query.month or f"{add_months(today, -1):%Y-%m}"
 
-    invoices = select(
-        func.count().label("invoice_count"),
-        sum_column(col(Invoice.amount), "invoiced"),
-        sum_column(col(Invoice.tax_amount), "tax_amount"),
-    ).where(build_live_filter(Invoice, month))
-    receipts = select(
-        func.count().label("receipt_count"), sum_column(col(Receipt.amount), "received")
-    ).where(build_live_filter(Receipt, month))
+    billing = select(*BILLING_SUMS).where(col(MonthlyBilling.month) == month)
     statements = select(
         sum_column(col(Statement.closing), "statement_closing"),
         *(
@@ -51,8 +42,7 @@ async def get_totals(context: Context, query: FinanceFilter) -> TotalsOutput:
     ).where(col(Statement.month) == statement_month)
     balances = select(sum_column(col(Dealer.ledger_balance), "ledger_balance"))
     aggregates: list[tuple[AnySelect, type[SQLModel], SQLColumnExpression[UUID]]] = [
-        (invoices, Invoice, col(Invoice.dealer_id)),
-        (receipts, Receipt, col(Receipt.dealer_id)),
+        (billing, MonthlyBilling, col(MonthlyBilling.dealer_id)),
         (statements, Statement, col(Statement.dealer_id)),
         (balances, Dealer, col(Dealer.id)),
         (select_overdue(today), OpenDebt, col(OpenDebt.dealer_id)),

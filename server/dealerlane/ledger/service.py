@@ -112,10 +112,14 @@ async def rebuild_open_debts(session: Session, dealer: Dealer) -> None:
     )
     debits = (
         select(
-            col(LedgerEntry.id),
+            col(LedgerEntry.id).label("entry_id"),
             col(LedgerEntry.dealer_id),
+            col(LedgerEntry.reference_id),
+            col(LedgerEntry.entry_date),
             col(LedgerEntry.due_date),
-            func.least(LedgerEntry.amount, dealer.ledger_balance - newer_debit_total).label("open"),
+            func.least(LedgerEntry.amount, dealer.ledger_balance - newer_debit_total).label(
+                "amount"
+            ),
         )
         .where(
             col(LedgerEntry.dealer_id) == dealer.id,
@@ -127,7 +131,5 @@ async def rebuild_open_debts(session: Session, dealer: Dealer) -> None:
     )
     await session.exec(delete(OpenDebt).where(col(OpenDebt.dealer_id) == dealer.id))
     await session.exec(
-        insert(OpenDebt).from_select(
-            ["entry_id", "dealer_id", "due_date", "amount"], select(debits).where(debits.c.open > 0)
-        )
+        insert(OpenDebt).from_select(debits.c.keys(), select(debits).where(debits.c.amount > 0))
     )

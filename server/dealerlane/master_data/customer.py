@@ -5,6 +5,9 @@ from sqlalchemy import Index
 from sqlmodel import Field
 
 from dealerlane.core.search import declare_search_index
+from dealerlane.core.search_text import (
+    declare_search_text,
+)
 from dealerlane.core.tables import Record, declare_enum, declare_unique
 
 
@@ -25,7 +28,7 @@ class Customer(Record, table=True):
             message="Customer already registered",
         ),
         Index(None, "name", "id"),
-        declare_search_index("customer", ["name", "contact", "region"], ["tax_id"]),
+        declare_search_index("customer", ["search_text"]),
     )
 
     name: str
@@ -37,3 +40,4 @@ class Customer(Record, table=True):
     owner_id: UUID = Field(foreign_key="app_user.id", index=True)
     dealer_id: UUID | None = Field(default=None, foreign_key="dealer.id", index=True)
     state: CustomerState = declare_enum(CustomerState, default=CustomerState.DRAFT)
+    search_text: str = declare_search_text("name", "contact", "region", "tax_id")

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Label, SQLColumnExpression
@@ -45,7 +46,7 @@ def check_not_suspended(dealer: Dealer) -> None:
         raise ConflictError("dealerSuspended", f"dealer_id={dealer.id} is suspended")
 
 
-def select_dealer_name(dealer_id: SQLColumnExpression[UUID]) -> Label[str]:
+def select_dealer_name(dealer_id: SQLColumnExpression[Any]) -> Label[str]:
     """A column for a long list: a join would also run for the rows that the page leaves out."""
     name = select(Dealer.name).where(col(Dealer.id) == dealer_id).correlate_except(Dealer)
     return name.label("dealer_name")

@@ -1,9 +1,17 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, text
-from sqlmodel import Field, SQLModel
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKeyConstraint,
+    Index,
+    Label,
+    SQLColumnExpression,
+    text,
+)
+from sqlmodel import Field, SQLModel, col, select
 
 from dealerlane.core.search import declare_search_index
 from dealerlane.core.tables import Record, declare_enum, declare_text_list, declare_unique
@@ -99,3 +107,8 @@ class UserCustomer(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="app_user.id", primary_key=True)
     customer_id: UUID = Field(foreign_key="customer.id", primary_key=True, ondelete="CASCADE")
+
+
+def select_user_name(user_id: SQLColumnExpression[Any], label: str) -> Label[str]:
+    """A column for a long list, like `select_dealer_name`."""
+    return select(User.name).where(col(User.id) == user_id).correlate_except(User).label(label)

@@ -6,6 +6,7 @@ from sqlalchemy import Index, text
 from sqlmodel import Field, col
 
 from dealerlane.access_control.scope import declare_scope
+from dealerlane.core.search_text import declare_owner_index, declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_json
 
 
@@ -43,7 +44,7 @@ class RecordType(StrEnum):
 
 class Message(Record, table=True):
     __table_args__ = (
-        Index(None, "user_id", "id"),
+        declare_owner_index("user_id"),
         Index("ix_message_unread", "user_id", "id", postgresql_where=text("NOT is_read")),
     )
 
@@ -53,6 +54,9 @@ class Message(Record, table=True):
     record_type: RecordType = declare_enum(RecordType)
     record_id: UUID
     is_read: bool = False
+    search_text: str = declare_search_text(
+        *(f"coalesce(params ->> '{name}', '')" for name in ("subject", "dealerName", "actorName"))
+    )
 
 
 declare_scope(Message, lambda user: col(Message.user_id) == user.id)

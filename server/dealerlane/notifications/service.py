@@ -9,7 +9,9 @@ from dealerlane.access_control.principals import Context, load_principals
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import Session, save_records
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search_text import (
+    build_owned_text_filter,
+)
 from dealerlane.core.tables import get_columns
 from dealerlane.core.user_events import publish_user_events
 from dealerlane.master_data.organisation import User
@@ -17,9 +19,6 @@ from dealerlane.notifications.models import Message, MessageKind, RecordType
 from dealerlane.notifications.schemas import MessageOutput, MessageParams, MessageQuery
 
 MESSAGES = select(*get_columns(Message))
-SEARCHED_PARAMS = [
-    col(Message.params)[name].astext for name in ("subject", "dealerName", "actorName")
-]
 
 
 def build_message(
@@ -71,11 +70,12 @@ async def find_dealer_recipients(
 
 
 async def list_messages(context: Context, query: MessageQuery) -> Page[MessageOutput]:
-    statement = MESSAGES.where(get_scope_filter(context.user, Message))
+    is_own = get_scope_filter(context.user, Message)
+    statement = MESSAGES.where(is_own)
     if query.unread_only:
         statement = statement.where(~col(Message.is_read))
     if query.search:
-        statement = statement.where(build_search_filter(query.search, SEARCHED_PARAMS))
+        statement = statement.where(build_owned_text_filter(query.search, Message, is_own))
     page = await fetch_page(
         context.session, statement, query, [col(Message.id)], is_descending=True
     )

@@ -13,7 +13,6 @@ from dealerlane.core.database import Session, save_records
 from dealerlane.core.errors import ConflictError, InvalidInputError
 from dealerlane.core.tables import generate_id
 from dealerlane.ledger.credit import calculate_excess
-from dealerlane.ledger.service import change_uninvoiced_amount
 from dealerlane.master_data.dealer import Dealer, check_not_suspended
 from dealerlane.orders.lifecycle import advance_order, check_status
 from dealerlane.orders.lines import (
@@ -26,6 +25,7 @@ from dealerlane.orders.lines import (
 )
 from dealerlane.orders.models import Order, OrderEventKind, OrderRevision, OrderStatus
 from dealerlane.orders.revisions import dump_lines, lock_reviewed_order, parse_lines
+from dealerlane.orders.sales import change_committed_lines
 from dealerlane.orders.schemas import ChangeInput, LineInput, PricedLine
 from dealerlane.pricing.quota import release_quota, reserve_quota
 from dealerlane.processes.models import Process, ProcessState, ProcessType
@@ -98,7 +98,9 @@ async def approve_change(
         message = f"The change passes the credit limit by excess={excess}; send acceptOverLimit"
         raise ConflictError("overLimitNotAccepted", message, {"excess": excess})
 
-    change_uninvoiced_amount(dealer, increase)
+    await change_committed_lines(
+        context.session, dealer, order, old_lines=old_lines, new_lines=new_lines
+    )
     await release_quota(context.session, count_quota(old_lines) - count_quota(new_lines))
     await replace_lines(context.session, order, new_lines)
     kind = OrderEventKind.CHANGE_APPROVED

@@ -3,7 +3,7 @@
 Callers hold the locks on the dealer and the order. Quantities are keyed by product id.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import case, update
@@ -12,11 +12,11 @@ from sqlmodel import col
 from dealerlane.access_control.principals import Context
 from dealerlane.core.database import Session
 from dealerlane.core.errors import ConflictError
-from dealerlane.ledger.service import change_uninvoiced_amount
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.orders.lifecycle import advance_order, check_status
-from dealerlane.orders.lines import calculate_total, count_quota, load_lines
+from dealerlane.orders.lines import count_quota, load_lines
 from dealerlane.orders.models import Order, OrderEventKind, OrderLine, OrderStatus
+from dealerlane.orders.sales import change_committed_lines
 from dealerlane.orders.schemas import OrderLineOutput
 from dealerlane.pricing.quota import release_quota
 
@@ -55,6 +55,7 @@ async def apply_shipment(
     context: Context, order: Order, quantities: Quantities, comment: str
 ) -> None:
     await add_to_lines(context.session, order.id, OrderLine.shipped_qty, quantities)
+    order.is_returnable = True
     order.is_partly_shipped = has_remainder(await load_lines(context.session, order.id))
     advance_order(context, order, OrderStatus.SHIPPED, OrderEventKind.SHIPPED, comment)
 
@@ -69,6 +70,7 @@ async def revert_shipment(
     await add_to_lines(context.session, order.id, OrderLine.shipped_qty, negated_quantities)
 
     lines = await load_lines(context.session, order.id)
+    order.is_returnable = any(line.returnable_qty for line in lines)
     order.is_partly_shipped = any(line.shipped_qty or line.closed_qty for line in lines)
     status = OrderStatus.SHIPPED if order.is_partly_shipped else OrderStatus.CONFIRMED
     advance_order(context, order, status, OrderEventKind.SHIPMENT_VOIDED, reason)
@@ -83,23 +85,36 @@ async def change_returned_qty(
     session: Session, order_id: UUID, product_id: UUID, change: int
 ) -> None:
     await add_to_lines(session, order_id, OrderLine.returned_qty, {product_id: change})
+    lines = await load_lines(session, order_id)
+    order = await session.get_one(Order, order_id)
+    order.is_returnable = any(line.returnable_qty for line in lines)
+
+
+def resize_lines(
+    lines: Sequence[OrderLineOutput], get_qty: Callable[[OrderLineOutput], int]
+) -> list[OrderLineOutput]:
+    """Return copies of `lines` with `qty` from `get_qty`, without those for which it is 0."""
+    return [line.model_copy(update={"qty": get_qty(line)}) for line in lines if get_qty(line)]
 
 
 async def close_remainder(context: Context, dealer: Dealer, order: Order, reason: str) -> None:
     """Give up what has not shipped, which releases its credit and its special-price quota."""
     check_status(order, OrderStatus.SHIPPED)
-    remainder = [
-        line.model_copy(update={"qty": line.remaining_qty})
-        for line in await load_lines(context.session, order.id)
-        if line.remaining_qty
-    ]
+    lines = await load_lines(context.session, order.id)
+    remainder = resize_lines(lines, lambda line: line.remaining_qty)
     if not remainder:
         raise ConflictError("nothingToClose", f"order_id={order.id} has no unshipped quantity")
 
     quantities = {line.product_id: line.qty for line in remainder}
     await add_to_lines(context.session, order.id, OrderLine.closed_qty, quantities)
     await release_quota(context.session, count_quota(remainder))
-    change_uninvoiced_amount(dealer, -calculate_total(remainder))
+    await change_committed_lines(
+        context.session,
+        dealer,
+        order,
+        old_lines=resize_lines(lines, lambda line: line.qty - line.closed_qty),
+        new_lines=resize_lines(lines, lambda line: line.shipped_qty),
+    )
     order.is_partly_shipped = False
     advance_order(context, order, OrderStatus.SHIPPED, OrderEventKind.REMAINDER_CLOSED, reason)
     await complete_if_fulfilled(context, order)

@@ -121,7 +121,7 @@ def summarize_lines(lines: Sequence[PricedLine]) -> dict[str, Any]:
 async def insert_lines(session: Session, order: Order, lines: Sequence[PricedLine]) -> None:
     rows = [
         {name: getattr(line, name) for name in STORED_LINE_FIELDS}
-        | {"order_id": order.id, "line_index": index}
+        | {"order_id": order.id, "dealer_id": order.dealer_id, "line_index": index}
         for index, line in enumerate(lines)
     ]
     await insert_rows(session, OrderLine, rows)

@@ -9,6 +9,10 @@ from sqlmodel import Field, Relationship, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
 from dealerlane.core.search import declare_search_index
+from dealerlane.core.search_text import (
+    declare_owner_index,
+    declare_search_text,
+)
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
 from dealerlane.pricing.models import PriceSource
 
@@ -70,12 +74,9 @@ class Order(Record, table=True):
     __tablename__ = "sales_order"
     __table_args__ = (
         declare_unique("uq_sales_order_number", "order_number"),
-        Index(None, "dealer_id", "id"),
+        declare_owner_index("dealer_id"),
         Index(None, "status", "id"),
         Index(None, "dealer_id", "status", "id"),
-        # Sales totals read these two indexes alone.
-        Index(None, "dealer_id", "confirmed_at", postgresql_include=["status", "total", "id"]),
-        Index(None, "confirmed_at", postgresql_include=["status", "total"]),
         declare_search_index("sales_order", code_columns=["order_number"]),
         Index(
             "ix_sales_order_to_ship", "requested_date", "id", postgresql_where=IS_WAITING_TO_SHIP
@@ -93,6 +94,8 @@ class Order(Record, table=True):
     # The dealer's reason for ordering over the limit.
     reason: str = ""
     confirmed_at: datetime | None = None
+    # YYYY-MM of the confirmation. Stored, so that a new business time zone moves no order.
+    sales_month: str | None = None
     # The latest over-limit or change review.
     process_id: UUID | None = Field(default=None, foreign_key="process.id")
     # The pending or approved contract that holds this order.
@@ -102,6 +105,8 @@ class Order(Record, table=True):
     line_count: int
     first_product_name: str
     is_partly_shipped: bool = False
+    is_returnable: bool = False
+    search_text: str = declare_search_text("order_number", "first_product_name")
 
 
 class OrderLine(SQLModel, table=True):
@@ -109,6 +114,7 @@ class OrderLine(SQLModel, table=True):
 
     __tablename__ = "order_line"
     __table_args__ = (
+        Index(None, "dealer_id", "product_id", "order_id"),
         Index(None, "price_request_id", postgresql_where=text("price_request_id IS NOT NULL")),
         CheckConstraint("qty BETWEEN 1 AND 999999", name="qty"),
         CheckConstraint("delivered_qty BETWEEN 0 AND shipped_qty", name="delivered_qty"),
@@ -118,6 +124,8 @@ class OrderLine(SQLModel, table=True):
 
     order_id: UUID = Field(foreign_key="sales_order.id", primary_key=True)
     product_id: UUID = Field(foreign_key="product.id", primary_key=True)
+    # Copied from the order, so that a dealer's orders of one product are in one index.
+    dealer_id: UUID
     line_index: int
     qty: int
     unit_price: Decimal = declare_money()
@@ -139,17 +147,21 @@ class OrderEvent(Record, table=True):
 
     __tablename__ = "order_event"
     __table_args__ = (
-        Index("ix_order_event_activity", "dealer_id", "id", postgresql_where=IS_DEALER_ACTIVITY),
+        declare_owner_index(
+            "dealer_id", "ix_order_event_activity", postgresql_where=IS_DEALER_ACTIVITY
+        ),
     )
 
     order_id: UUID = Field(foreign_key="sales_order.id", index=True)
-    # Copied from the order, so that a dealer's timeline reads one index.
+    # Both are copied from the order, so that a dealer's timeline reads one index.
     dealer_id: UUID
+    order_number: str
     kind: OrderEventKind = declare_enum(OrderEventKind)
     status: OrderStatus = declare_enum(OrderStatus)
     user_id: UUID = Field(foreign_key="app_user.id")
     comment: str = ""
     process_id: UUID | None = Field(default=None, foreign_key="process.id")
+    search_text: str = declare_search_text("order_number", "comment")
 
     # Never read: it makes a flush insert a new order before its events.
     order: Order = Relationship(sa_relationship_kwargs={"lazy": "raise"})

@@ -47,10 +47,10 @@ async def request_over_limit_approval(
 async def approve_over_limit(
     context: Context, process: Process, _: ApprovalInput
 ) -> dict[str, Any]:
-    dealer, order, _revision = await lock_reviewed_order(context.session, process)
+    dealer, order, revision = await lock_reviewed_order(context.session, process)
     check_not_suspended(dealer)
     excess = calculate_excess(dealer, order.total)
-    confirm_order(context, dealer, order, process.id)
+    await confirm_order(context, dealer, order, parse_lines(revision.new_lines), process.id)
     return {"excess": excess} if excess else {}
 
 

@@ -2,10 +2,10 @@ from datetime import date, timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 from sqlmodel import col
 
-from dealerlane.access_control.dealer_search import build_dealer_name_filter
+from dealerlane.access_control.dealer_filters import build_dealer_name_filter, build_list_scope
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record
@@ -15,9 +15,11 @@ from dealerlane.catalog.search import build_product_filter
 from dealerlane.core.clock import get_day_start, get_month_range
 from dealerlane.core.database import AnySelect, Row, fetch_row, select_nested_rows
 from dealerlane.core.errors import NotFoundError
+from dealerlane.core.history_paging import fetch_history_page
+from dealerlane.core.normalization import compact_code
 from dealerlane.core.numbering import find_number_period
-from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search import build_number_filter
+from dealerlane.core.paging import Page, PageQuery
+from dealerlane.core.search import WHOLE_NUMBER_LENGTH, build_number_filter, remove_hyphens
 from dealerlane.core.tables import get_columns, get_first_id_at
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer, select_dealer_name
@@ -54,33 +56,53 @@ def build_period_filter(first_day: date, end_day: date) -> ColumnElement[bool]:
     return (col(Order.id) >= first_id) & (col(Order.id) < end_id)
 
 
+def build_order_number_filter(term: str) -> ColumnElement[bool]:
+    period = find_number_period(term, ORDER_NUMBER_PREFIX)
+    if period is None:
+        return build_number_filter(term, [col(Order.order_number)])
+    # Spares a scan of all newer orders. A number drawn at midnight can be a day early.
+    is_in_period = build_period_filter(period[0], period[1] + timedelta(days=1))
+    if len(compact_code(term)) >= WHOLE_NUMBER_LENGTH:
+        return is_in_period & build_number_filter(term, [col(Order.order_number)])
+    # The trigram index would collect every order of the period before the first is returned.
+    return is_in_period & (
+        func.strpos(remove_hyphens(col(Order.order_number)), compact_code(term)) > 0
+    )
+
+
 async def build_order_search_filter(context: Context, term: str) -> ColumnElement[bool]:
     """Match the order number, and for a dealer a product or for staff the dealer's name."""
-    has_number = build_number_filter(term, [col(Order.order_number)])
-    if period := find_number_period(term, ORDER_NUMBER_PREFIX):
-        # Spares a scan of all newer orders. A number drawn at midnight can be a day early.
-        has_number &= build_period_filter(period[0], period[1] + timedelta(days=1))
+    has_number = build_order_number_filter(term)
     if not context.user.is_dealer:
         return has_number | await build_dealer_name_filter(context, col(Order.dealer_id), term)
     is_product = await build_product_filter(context.session, col(OrderLine.product_id), term)
-    return has_number | exists().where(col(OrderLine.order_id) == Order.id, is_product)
+    is_own_line = col(OrderLine.dealer_id) == context.user.dealer_id
+    return has_number | exists().where(col(OrderLine.order_id) == Order.id, is_own_line, is_product)
+
+
+async def fetch_order_page(
+    context: Context, statement: AnySelect, query: PageQuery, *, has_period: bool = False
+) -> Row:
+    """Search the orders of `statement`, newest first."""
+    if query.search:
+        statement = statement.where(await build_order_search_filter(context, query.search))
+        has_period |= bool(find_number_period(query.search, ORDER_NUMBER_PREFIX))
+    return await fetch_history_page(
+        context.session, statement, query, [col(Order.id)], has_period=has_period
+    )
 
 
 async def list_orders(context: Context, query: OrderQuery) -> Page[OrderRowOutput]:
-    statement = ORDER_ROWS.where(get_scope_filter(context.user, Order))
+    scope = await build_list_scope(context, Order, query.dealer_id, is_search=bool(query.search))
+    statement = ORDER_ROWS.where(scope)
     if query.status:
         statement = statement.where(col(Order.status).in_(query.status))
-    if query.dealer_id:
-        await load_record(context, Dealer, query.dealer_id)
-        statement = statement.where(col(Order.dealer_id) == query.dealer_id)
     if query.customer_id:
         await load_record(context, Customer, query.customer_id)
         statement = statement.where(col(Order.customer_id) == query.customer_id)
     if query.month:
         statement = statement.where(build_period_filter(*get_month_range(query.month)))
-    if query.search:
-        statement = statement.where(await build_order_search_filter(context, query.search))
-    page = await fetch_page(context.session, statement, query, [col(Order.id)], is_descending=True)
+    page = await fetch_order_page(context, statement, query, has_period=bool(query.month))
     return Page[OrderRowOutput].model_validate(page)
 
 

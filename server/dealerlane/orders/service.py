@@ -12,7 +12,6 @@ from dealerlane.core.date_checks import check_not_past
 from dealerlane.core.errors import InvalidInputError
 from dealerlane.core.numbering import generate_document_number
 from dealerlane.ledger.credit import calculate_excess
-from dealerlane.ledger.service import change_uninvoiced_amount
 from dealerlane.master_data.customer import Customer
 from dealerlane.master_data.dealer import Dealer, check_not_suspended
 from dealerlane.notifications.models import MessageKind, RecordType
@@ -37,6 +36,7 @@ from dealerlane.orders.models import (
     OrderStatus,
 )
 from dealerlane.orders.over_limit import request_over_limit_approval
+from dealerlane.orders.sales import change_committed_lines
 from dealerlane.orders.schemas import DraftPatch, OrderInput, PricedLine, SubmitInput
 from dealerlane.pricing.quota import release_quota, reserve_quota
 
@@ -57,7 +57,7 @@ async def submit_priced_order(
         await request_over_limit_approval(context, dealer, order, lines)
     else:
         advance_order(context, order, OrderStatus.SUBMITTED, OrderEventKind.SUBMITTED)
-        confirm_order(context, dealer, order)
+        await confirm_order(context, dealer, order, lines)
 
 
 async def create_order(context: Context, body: OrderInput) -> Order:
@@ -119,8 +119,8 @@ async def cancel_order(context: Context, order_id: UUID, reason: str | None) -> 
         check_status(order, OrderStatus.CONFIRMED)
         if reason is None:
             raise InvalidInputError("required", "reason is required", field="reason")
-        change_uninvoiced_amount(dealer, -order.total)
         lines = await load_lines(context.session, order.id)
+        await change_committed_lines(context.session, dealer, order, old_lines=lines)
         await release_quota(context.session, count_quota(lines))
         await send_message(
             context.session,

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index
+from sqlalchemy import CheckConstraint, ColumnElement, Index, text
 from sqlmodel import Field, col
 
 from dealerlane.access_control.principals import Principal
@@ -33,10 +33,20 @@ class PriceSource(StrEnum):
 class PriceRequest(Record, table=True):
     __tablename__ = "price_request"
     __table_args__ = (
-        Index(None, "product_id", "dealer_id", "valid_to"),
+        # The lookup of a price's successors reads this index alone.
+        Index(
+            None,
+            "product_id",
+            "dealer_id",
+            "valid_to",
+            postgresql_include=["kind", "state", "qty", "valid_from", "approved_at", "id"],
+        ),
         Index(None, "dealer_id", "valid_to"),
         Index(None, "dealer_id", "id"),
-        Index(None, "state", "valid_to"),
+        Index(None, "state", "valid_to", "id"),
+        Index(None, "kind", "id"),
+        Index(None, "valid_from"),
+        Index("ix_price_request_used_up", "id", postgresql_where=text("reserved_qty >= qty")),
         CheckConstraint("price > 0", name="price"),
         CheckConstraint("kind <> 'special' OR price <= list_price", name="special_price"),
         CheckConstraint("valid_to >= valid_from", name="validity"),

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from dealerlane.access_control.dealer_search import build_dealer_name_filter
+from dealerlane.access_control.dealer_filters import build_dealer_name_filter
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_record, load_row

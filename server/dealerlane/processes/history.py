@@ -35,6 +35,7 @@ async def record_step(
     entry = ProcessHistory(
         process_id=process.id,
         dealer_id=process.dealer_id,
+        subject=process.subject,
         user_id=actor.id if actor else None,
         action=action,
         comment=comment,

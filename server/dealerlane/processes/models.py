@@ -8,6 +8,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field
 
 from dealerlane.core.search import declare_search_index
+from dealerlane.core.search_text import declare_owner_index, declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
 
 
@@ -60,7 +61,7 @@ class Process(Record, table=True):
         Index(None, "current_reviewer_id"),
         Index(None, "type", "id"),
         Index(None, "state", "id"),
-        declare_search_index("process", ["subject"], ["subject"]),
+        declare_search_index("process", ["search_text"]),
         CheckConstraint("current_reviewer_id <> initiator_id", name="reviewer"),
     )
 
@@ -78,6 +79,7 @@ class Process(Record, table=True):
     subject: str
     amount: Decimal | None = declare_money(default=None)
     summary: dict[str, Any] = declare_json(default_factory=dict)
+    search_text: str = declare_search_text("subject")
 
 
 class ProcessHistory(Record, table=True):
@@ -85,13 +87,15 @@ class ProcessHistory(Record, table=True):
     __table_args__ = (
         Index(None, "user_id", "process_id", postgresql_include=["action"]),
         Index(None, "user_id", "action"),
-        Index(None, "dealer_id", "id"),
+        declare_owner_index("dealer_id"),
     )
 
     process_id: UUID = Field(foreign_key="process.id", index=True)
-    # Copied from the process, so that a dealer's timeline reads one index.
+    # Both are copied from the process, so that a dealer's timeline reads one index.
     dealer_id: UUID | None = None
+    subject: str
     user_id: UUID | None = Field(default=None, foreign_key="app_user.id")
     action: HistoryAction = declare_enum(HistoryAction)
     comment: str = ""
     params: dict[str, Any] = declare_json(default_factory=dict)
+    search_text: str = declare_search_text("subject", "comment")

@@ -1,18 +1,18 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.records import load_row
 from dealerlane.access_control.scope import build_dealer_filter, get_scope_filter
 from dealerlane.core.database import Session, fetch_rows
-from dealerlane.core.paging import fetch_page
+from dealerlane.core.history_paging import fetch_history_page
 from dealerlane.core.search import build_reference_filter, build_search_filter
+from dealerlane.core.search_text import build_indexed_text_filter
 from dealerlane.core.tables import get_columns
-from dealerlane.master_data.dealer import Dealer
-from dealerlane.master_data.organisation import User
+from dealerlane.master_data.dealer import Dealer, select_dealer_name
+from dealerlane.master_data.organisation import User, select_user_name
 from dealerlane.processes.handlers import ProcessHandlers
 from dealerlane.processes.models import Process, ProcessHistory, ProcessState, ProcessType
 from dealerlane.processes.schemas import (
@@ -29,20 +29,12 @@ from dealerlane.processes.visibility import (
     can_decide_process,
 )
 
-Initiator = aliased(User)
-Reviewer = aliased(User)
-
-PROCESSES = (
-    select(
-        *get_columns(Process),
-        col(Dealer.name).label("dealer_name"),
-        col(Initiator.name).label("initiator_name"),
-        col(Reviewer.name).label("current_reviewer_name"),
-    )
-    .outerjoin_from(Process, Dealer)
-    .outerjoin(Initiator, col(Initiator.id) == Process.initiator_id)
-    .outerjoin(Reviewer, col(Reviewer.id) == Process.current_reviewer_id)
-)
+PROCESSES = select(
+    *get_columns(Process),
+    select_dealer_name(col(Process.dealer_id)),
+    select_user_name(col(Process.initiator_id), "initiator_name"),
+    select_user_name(col(Process.current_reviewer_id), "current_reviewer_name"),
+).select_from(Process)
 HISTORY = (
     select(*get_columns(ProcessHistory), col(User.name).label("user_name"))
     .outerjoin_from(ProcessHistory, User)
@@ -67,7 +59,7 @@ async def build_process_search_filter(session: Session, term: str) -> ColumnElem
     is_dealer = build_search_filter(term, [col(Dealer.name)])
     is_initiator = build_search_filter(term, [col(User.name)])
     return or_(
-        build_search_filter(term, [col(Process.subject)], [col(Process.subject)]),
+        build_indexed_text_filter(term, col(Process.search_text)),
         await build_reference_filter(session, col(Process.dealer_id), Dealer, is_dealer),
         await build_reference_filter(session, col(Process.initiator_id), User, is_initiator),
     )
@@ -95,9 +87,7 @@ async def list_processes(context: Context, query: ProcessQuery) -> ProcessPage:
         statement = statement.where(
             await build_process_search_filter(context.session, query.search)
         )
-    page = await fetch_page(
-        context.session, statement, query, [col(Process.id)], is_descending=True
-    )
+    page = await fetch_history_page(context.session, statement, query, [col(Process.id)])
     if query.tab is ProcessTab.PENDING and not query.cursor:
         page["pending_counts"] = await count_awaiting_by_type(context)
     return ProcessPage.model_validate(page)

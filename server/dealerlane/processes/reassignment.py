@@ -14,7 +14,7 @@ from dealerlane.access_control.principals import (
 )
 from dealerlane.access_control.records import load_record
 from dealerlane.core.database import Session
-from dealerlane.core.errors import InvalidInputError, NoPermissionError, WrongStateError
+from dealerlane.core.errors import InvalidInputError, WrongStateError
 from dealerlane.core.search import build_search_filter
 from dealerlane.master_data.organisation import User
 from dealerlane.processes.history import record_step
@@ -33,7 +33,7 @@ from dealerlane.processes.reviewers import (
 )
 from dealerlane.processes.schemas import TransferInput
 from dealerlane.processes.service import lock_process_dealer, lock_process_for_review
-from dealerlane.processes.visibility import can_decide_process
+from dealerlane.processes.visibility import check_reviewer
 
 
 async def move_process(
@@ -60,10 +60,7 @@ async def find_transfer_targets(
 async def list_transfer_targets(context: Context, process_id: UUID, search: str) -> list[Principal]:
     """Return the possible reviewers by name, with the user's own superior first."""
     process = await load_record(context, Process, process_id)
-    if not can_decide_process(context.user, process):
-        raise NoPermissionError(
-            f"user_id={context.user.id} does not review process_id={process_id}"
-        )
+    check_reviewer(context.user, process)
     name_filter = build_search_filter(search, [col(User.name)])
     targets = await find_transfer_targets(context.session, process, name_filter)
     return sorted(targets, key=lambda user: (user.id != context.user.superior_id, user.name))

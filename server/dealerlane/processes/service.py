@@ -20,7 +20,7 @@ from dealerlane.processes.history import record_step
 from dealerlane.processes.models import HistoryAction, Process, ProcessState, ProcessType
 from dealerlane.processes.reviewers import find_reviewer, lock_organisation, require_reviewer
 from dealerlane.processes.schemas import ApprovalInput
-from dealerlane.processes.visibility import can_decide_process
+from dealerlane.processes.visibility import check_reviewer
 
 OUTCOME_ACTIONS = {
     ProcessState.APPROVED: HistoryAction.APPROVE,
@@ -96,10 +96,7 @@ def check_pending(process: Process) -> None:
 
 async def lock_process_for_review(context: Context, process_id: UUID) -> Process:
     process = await lock_process(context, process_id)
-    if not can_decide_process(context.user, process):
-        raise NoPermissionError(
-            f"user_id={context.user.id} does not review process_id={process_id}"
-        )
+    check_reviewer(context.user, process)
     check_pending(process)
     return process
 

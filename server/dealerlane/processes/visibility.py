@@ -1,12 +1,13 @@
 """Who may see and decide a process."""
 
-from sqlalchemy import ColumnElement, false, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, false, func, or_, select
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import build_dealer_filter, declare_scope
 from dealerlane.core.database import AnySelect, build_array_filter
+from dealerlane.core.errors import NoPermissionError
 from dealerlane.processes.models import (
     HistoryAction,
     Process,
@@ -55,6 +56,14 @@ def build_reviewed_filter(user: Principal) -> ColumnElement[bool]:
     return col(Process.id).in_(select_step_process_ids(user, *REVIEW_ACTIONS))
 
 
+def count_review_steps(user: Principal) -> ScalarSelect[int]:
+    """Read one process's history, where `build_reviewed_filter` can read all of the user's."""
+    steps = select_step_process_ids(user, *REVIEW_ACTIONS).where(
+        col(ProcessHistory.process_id) == Process.id
+    )
+    return steps.with_only_columns(func.count()).correlate(Process).scalar_subquery()
+
+
 def build_related_filter(user: Principal) -> ColumnElement[bool]:
     """Match the processes that `user` took part in or that concern a dealer in their scope."""
     readable_types = [
@@ -74,7 +83,7 @@ def build_related_filter(user: Principal) -> ColumnElement[bool]:
         # Whoever decided a process is still its reviewer, unless it is an application. So most
         # requests need not read the user's whole history.
         build_array_filter(col(Process.id), select_step_process_ids(user, HistoryAction.TRANSFER)),
-        col(Process.current_reviewer_id).is_(None) & build_reviewed_filter(user),
+        col(Process.current_reviewer_id).is_(None) & (count_review_steps(user) > 0),
     )
 
 
@@ -82,6 +91,11 @@ def can_decide_process(user: Principal, process: Process) -> bool:
     if process.type is ProcessType.USER_APP:
         return user.has_permission(Permission.APPLICATION_REVIEW)
     return process.current_reviewer_id == user.id and user.has_permission(Permission.PROCESS_REVIEW)
+
+
+def check_reviewer(user: Principal, process: Process) -> None:
+    if not can_decide_process(user, process):
+        raise NoPermissionError(f"user_id={user.id} does not review process_id={process.id}")
 
 
 declare_scope(Process, lambda user: build_related_filter(user) | build_application_filter(user))

@@ -1,6 +1,6 @@
 """The counts on tabs and tiles: the things that wait for this user."""
 
-from sqlalchemy import ColumnExpressionArgument, Label, func, literal, select
+from sqlalchemy import ColumnExpressionArgument, Label, literal, select, union_all
 from sqlmodel import SQLModel, col
 
 from dealerlane.access_control.permissions import Permission
@@ -8,6 +8,7 @@ from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import AnySelect
 from dealerlane.core.schemas import ApiModel
+from dealerlane.core.totals import select_capped_count
 from dealerlane.finance.invoice_queries import IS_UNINVOICED
 from dealerlane.finance.models import Statement, StatementState
 from dealerlane.notifications.models import Message
@@ -17,9 +18,6 @@ from dealerlane.processes.visibility import build_application_filter, build_awai
 from dealerlane.reports.product_expiry import select_expiries
 from dealerlane.returns.models import Return, ReturnState
 from dealerlane.shipments.models import Shipment, ShipmentStatus
-
-# The app shows "99+" from here, so counting further would be wasted work.
-MAX_BADGE_COUNT = 100
 
 
 class BadgesOutput(ApiModel):
@@ -51,7 +49,7 @@ def select_waiting_rows(user: Principal) -> dict[str, AnySelect]:
         is_pending = col(Process.state) == ProcessState.PENDING
         rows["applications"] = select_rows(Process, is_pending, build_application_filter(user))
     if user.has_permission(Permission.AUTHORISATION_MANAGE):
-        rows["expiring"] = select(select_expiries(user).c.id)
+        rows["expiring"] = select(union_all(*select_expiries(user).values()).subquery())
     if user.has_permission(Permission.ORDER_CREATE):
         rows["orders"] = select_rows(Order, col(Order.status) == OrderStatus.DRAFT)
     if user.is_dealer and user.has_permission(Permission.SHIPMENT_CONFIRM):
@@ -70,7 +68,4 @@ def select_waiting_rows(user: Principal) -> dict[str, AnySelect]:
 
 
 def build_badge_columns(user: Principal) -> list[Label[int]]:
-    return [
-        select(func.count()).select_from(rows.limit(MAX_BADGE_COUNT).subquery()).label(name)
-        for name, rows in select_waiting_rows(user).items()
-    ]
+    return [select_capped_count(rows, name) for name, rows in select_waiting_rows(user).items()]

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import (
+    ColumnExpressionArgument,
     Numeric,
     SQLColumnExpression,
     String,
@@ -16,10 +17,11 @@ from sqlalchemy import (
     literal,
     null,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import col
+from sqlmodel import SQLModel, col
 
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context, Principal
@@ -29,7 +31,7 @@ from dealerlane.core.database import AnySelect
 from dealerlane.core.errors import NoPermissionError
 from dealerlane.core.paging import Page, PageQuery, decode_cursor, fetch_page
 from dealerlane.core.schemas import ApiModel, Money
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search_text import build_owned_text_filter
 from dealerlane.dealers.events import DealerEvent, DealerEventKind
 from dealerlane.ledger.models import LedgerEntry
 from dealerlane.master_data.dealer import Dealer
@@ -38,6 +40,7 @@ from dealerlane.orders.models import IS_DEALER_ACTIVITY, Order, OrderEvent
 from dealerlane.processes.models import Process, ProcessHistory
 
 ActivitySource = Literal["dealer", "order", "process", "ledger"]
+ActivityModel = type[DealerEvent | OrderEvent | ProcessHistory | LedgerEntry]
 
 
 class ActivityCategory(StrEnum):
@@ -68,14 +71,13 @@ class ActivityOutput(ApiModel):
 
 def select_activity(
     source: ActivitySource,
-    model: type[DealerEvent | OrderEvent | ProcessHistory | LedgerEntry],
+    model: ActivityModel,
     **columns: SQLColumnExpression[Any],
 ) -> AnySelect:
     """Give every source the same columns. `amount`, `record_id` and `params` are optional."""
     return select(
         col(model.id),
         col(model.created_at),
-        col(model.dealer_id),
         literal(source).label("source"),
         cast(columns["kind"], String).label("kind"),
         *(columns[name].label(name) for name in ("user_id", "subject", "comment")),
@@ -100,20 +102,20 @@ ORDER_EVENTS = (
         OrderEvent,
         kind=col(OrderEvent.kind),
         user_id=col(OrderEvent.user_id),
-        subject=col(Order.order_number),
+        subject=col(OrderEvent.order_number),
         comment=col(OrderEvent.comment),
         amount=col(Order.total),
         record_id=col(Order.id),
     )
     .join_from(OrderEvent, Order)
-    .where(IS_DEALER_ACTIVITY, col(Order.confirmed_at).is_not(None))
+    .where(col(Order.confirmed_at).is_not(None))
 )
 REVIEW_STEPS = select_activity(
     "process",
     ProcessHistory,
     kind=col(ProcessHistory.action),
     user_id=col(ProcessHistory.user_id),
-    subject=col(Process.subject),
+    subject=col(ProcessHistory.subject),
     comment=col(ProcessHistory.comment),
     amount=col(Process.amount),
     record_id=col(Process.id),
@@ -136,38 +138,46 @@ IS_NOTE = col(DealerEvent.kind) == DealerEventKind.NOTE
 
 class CategoryRows(NamedTuple):
     statement: AnySelect
+    model: ActivityModel
     # The table that has the row scope.
-    model: type[DealerEvent | Process | OrderEvent | LedgerEntry]
+    scoped_model: type[SQLModel]
     permission: Permission = Permission.DEALER_READ
+    # Chooses among the rows of `model`.
+    condition: ColumnExpressionArgument[bool] = true()
 
 
 CATEGORIES = {
-    ActivityCategory.NOTES: CategoryRows(DEALER_EVENTS.where(IS_NOTE), DealerEvent),
-    ActivityCategory.CHANGES: CategoryRows(DEALER_EVENTS.where(~IS_NOTE), DealerEvent),
-    ActivityCategory.REVIEWS: CategoryRows(REVIEW_STEPS, Process),
-    ActivityCategory.ORDERS: CategoryRows(ORDER_EVENTS, OrderEvent, Permission.ORDER_READ),
-    ActivityCategory.PAYMENTS: CategoryRows(LEDGER_ENTRIES, LedgerEntry, Permission.FINANCE_READ),
+    ActivityCategory.NOTES: CategoryRows(
+        DEALER_EVENTS, DealerEvent, DealerEvent, condition=IS_NOTE
+    ),
+    ActivityCategory.CHANGES: CategoryRows(
+        DEALER_EVENTS, DealerEvent, DealerEvent, condition=~IS_NOTE
+    ),
+    ActivityCategory.REVIEWS: CategoryRows(REVIEW_STEPS, ProcessHistory, Process),
+    ActivityCategory.ORDERS: CategoryRows(
+        ORDER_EVENTS, OrderEvent, OrderEvent, Permission.ORDER_READ, IS_DEALER_ACTIVITY
+    ),
+    ActivityCategory.PAYMENTS: CategoryRows(
+        LEDGER_ENTRIES, LedgerEntry, LedgerEntry, Permission.FINANCE_READ
+    ),
 }
 
 
 def select_category_page(
-    user: Principal, dealer_id: UUID, category: ActivityCategory, query: ActivityQuery
+    user: Principal, dealer_id: UUID, rows: CategoryRows, query: ActivityQuery
 ) -> AnySelect:
     """Limit each category by itself, because PostgreSQL pushes no LIMIT into a UNION."""
-    statement, model, _ = CATEGORIES[category]
-    columns = statement.selected_columns
-    # COALESCE hides the scope from the planner, which must start from the one dealer's index.
-    is_in_scope = func.coalesce(get_scope_filter(user, model), False)
-    statement = statement.where(is_in_scope, columns.dealer_id == dealer_id)
+    row_id = col(rows.model.id)
+    filters = [col(rows.model.dealer_id) == dealer_id, rows.condition]
     if query.cursor:
-        (last_id,) = decode_cursor(query.cursor, [Uuid()])
-        statement = statement.where(columns.id < last_id)
+        (last_id,) = decode_cursor(query.cursor, [row_id])
+        filters.append(row_id < last_id)
     if query.search:
-        # A search may read to the end, so it must not join the processes of all dealers.
-        statement = statement.where(col(model.dealer_id) == dealer_id)
-        texts = [columns.subject, columns.comment]
-        statement = statement.where(build_search_filter(query.search, texts, [columns.subject]))
-    return statement.order_by(columns.id.desc()).limit(query.limit + 1)
+        filters = [build_owned_text_filter(query.search, rows.model, *filters)]
+    # COALESCE hides the scope from the planner, which must start from the one dealer's index.
+    is_in_scope = func.coalesce(get_scope_filter(user, rows.scoped_model), False)
+    statement = rows.statement.where(is_in_scope, *filters)
+    return statement.order_by(row_id.desc()).limit(query.limit + 1)
 
 
 async def list_activity(
@@ -181,7 +191,7 @@ async def list_activity(
     await load_record(context, Dealer, dealer_id)
 
     category_pages = [
-        select_category_page(user, dealer_id, category, query)
+        select_category_page(user, dealer_id, rows, query)
         for category, rows in CATEGORIES.items()
         if query.category in (None, category) and user.has_permission(rows.permission)
     ]

@@ -6,15 +6,11 @@ from sqlalchemy import func, select
 from sqlmodel import col
 
 from dealerlane.catalog.models import Product
-from dealerlane.core.clock import get_day_start
-from dealerlane.core.database import Row, Session, fetch_rows
+from dealerlane.core.database import AnySelect, Row, Session, fetch_rows
 from dealerlane.core.money import ZERO
 from dealerlane.core.schemas import ApiModel, Money, NamedReference
-from dealerlane.orders.models import COMMITTED_STATUSES, Order, OrderLine
+from dealerlane.orders.sales import MonthlyProductSales, MonthlySales
 from dealerlane.reports.product_purchases import (
-    PURCHASED_AMOUNT,
-    PURCHASED_QTY,
-    build_order_month,
     list_recent_months,
     select_recent_purchases,
 )
@@ -42,33 +38,25 @@ class SalesOutput(ApiModel):
     top_products: list[TopProductOutput]
 
 
-async def sum_orders_by_month(session: Session, dealer_id: UUID) -> list[MonthSalesOutput]:
-    first_days = list_recent_months()
-    statement = (
-        select(
-            build_order_month(),
-            func.sum(Order.total).label("total"),
-            func.count().label("order_count"),
-        )
-        .where(
-            col(Order.dealer_id) == dealer_id,
-            col(Order.status).in_(COMMITTED_STATUSES),
-            col(Order.confirmed_at) >= get_day_start(first_days[0]),
-        )
-        .group_by("month")
-    )
+async def list_monthly_sales(session: Session, dealer_id: UUID) -> list[MonthSalesOutput]:
+    months = list_recent_months()
+    statement: AnySelect = select(
+        col(MonthlySales.month),
+        col(MonthlySales.amount).label("total"),
+        col(MonthlySales.order_count),
+    ).where(col(MonthlySales.dealer_id) == dealer_id, col(MonthlySales.month).in_(months))
     rows_by_month = {row["month"]: row for row in await fetch_rows(session, statement)}
-    months = [f"{first_day:%Y-%m}" for first_day in first_days]
     return [MonthSalesOutput(**rows_by_month.get(month, {"month": month})) for month in months]
 
 
 async def list_top_products(session: Session, dealer_id: UUID) -> list[Row]:
-    amount = func.sum(PURCHASED_AMOUNT).label("amount")
+    product_id = col(MonthlyProductSales.product_id)
+    qty = func.sum(MonthlyProductSales.qty).label("qty")
+    amount = func.sum(MonthlyProductSales.amount).label("amount")
     purchases = (
-        select_recent_purchases(dealer_id)
-        .with_only_columns(col(OrderLine.product_id), func.sum(PURCHASED_QTY).label("qty"), amount)
-        .group_by(col(OrderLine.product_id))
-        .order_by(amount.desc(), col(OrderLine.product_id))
+        select_recent_purchases(dealer_id, product_id, qty, amount)
+        .group_by(product_id)
+        .order_by(amount.desc(), product_id)
         .limit(TOP_PRODUCT_COUNT)
         .subquery()
     )
@@ -81,7 +69,7 @@ async def list_top_products(session: Session, dealer_id: UUID) -> list[Row]:
 
 
 async def summarize_sales(session: Session, dealer_id: UUID) -> SalesOutput:
-    months = await sum_orders_by_month(session, dealer_id)
+    months = await list_monthly_sales(session, dealer_id)
     return SalesOutput(
         total=sum(month.total for month in months),
         order_count=sum(month.order_count for month in months),

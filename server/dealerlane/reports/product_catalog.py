@@ -20,7 +20,7 @@ from dealerlane.core.schemas import ApiModel
 from dealerlane.core.search import build_search_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.master_data.dealer import Dealer
-from dealerlane.orders.models import OrderLine
+from dealerlane.orders.sales import MonthlyProductSales
 from dealerlane.pricing.models import PriceRequest
 from dealerlane.pricing.status import STATUS_FILTERS, PriceStatus
 from dealerlane.reports.product_figures import (
@@ -66,8 +66,8 @@ def build_catalog_filter(
         case CatalogFilter.IN_REVIEW:
             return col(Product.id).in_(priced_ids.where(STATUS_FILTERS[PriceStatus.IN_REVIEW]))
         case CatalogFilter.PURCHASED:
-            purchases = select_recent_purchases(dealer_id)
-            return col(Product.id).in_(purchases.with_only_columns(col(OrderLine.product_id)))
+            purchased_ids = select_recent_purchases(dealer_id, col(MonthlyProductSales.product_id))
+            return col(Product.id).in_(purchased_ids)
         case CatalogFilter.EXCLUDED:
             return build_excluded_filter(dealer_id)
 

@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Subquery, false, func, literal, select, union_all
+from sqlalchemy import false, select, tuple_, union_all
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
@@ -12,12 +12,14 @@ from dealerlane.access_control.principals import Context, Principal
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.authorisations.queries import get_authorisations
 from dealerlane.authorisations.schemas import AuthorisationOutput
-from dealerlane.catalog.models import Authorisation, Product, ProductLine
+from dealerlane.catalog.models import Authorisation, ProductLine
+from dealerlane.catalog.search import build_product_filter
 from dealerlane.catalog.validity import build_expiring_filter
-from dealerlane.core.database import fetch_rows
-from dealerlane.core.paging import Page, PageQuery, fetch_page
+from dealerlane.core.database import AnySelect, Row, fetch_rows
+from dealerlane.core.paging import Page, PageQuery, decode_cursor, fetch_page
 from dealerlane.core.schemas import ApiModel
-from dealerlane.core.search import build_search_filter
+from dealerlane.core.search import build_id_filter, build_search_filter, find_ids
+from dealerlane.core.totals import select_capped_count
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.pricing.models import PriceRequest, PriceState, build_listed_price_filter
 from dealerlane.pricing.queries import PRICES, add_price_figures
@@ -60,42 +62,49 @@ class ExpiryOutput(ApiModel):
 
 
 class ExpiryPage(Page[ExpiryOutput]):
-    kind_counts: dict[ExpiryKind, int] | None = Field(description="On the first page")
+    kind_counts: dict[ExpiryKind, int] | None = Field(
+        description="On the first page. Each count stops at 100"
+    )
 
 
-def select_expiries(user: Principal, search: str = "") -> Subquery:
-    """Select the `kind`, `id` and `valid_to` of each. A renewed price no longer counts."""
-    authorisations = select(
-        literal(ExpiryKind.AUTHORISATION.value).label("kind"),
-        col(Authorisation.id),
-        col(Authorisation.valid_to),
-    ).where(
+def select_expiries(user: Principal) -> dict[ExpiryKind, AnySelect]:
+    """Select the `valid_to` and `id` of each, by kind. A renewed price no longer counts."""
+    authorisations: AnySelect = select(col(Authorisation.valid_to), col(Authorisation.id)).where(
         get_scope_filter(user, Authorisation),
         col(Authorisation.revoked_at).is_(None),
         build_expiring_filter(col(Authorisation.valid_to)),
     )
-    prices = select(
-        literal(ExpiryKind.PRICE.value), col(PriceRequest.id), col(PriceRequest.valid_to)
-    ).where(
+    prices: AnySelect = select(col(PriceRequest.valid_to), col(PriceRequest.id)).where(
         build_listed_price_filter(user) if user.has_permission(Permission.PRICE_READ) else false(),
         build_expiring_filter(col(PriceRequest.valid_to)),
         STATUS_FILTERS[PriceStatus.IN_FORCE],
         ~IS_RENEWED,
     )
-    if search:
-        line_names = [col(Dealer.name), col(ProductLine.name)]
-        product_names = [col(Dealer.name), col(Product.name)]
-        authorisations = (
-            authorisations.join(Dealer)
-            .join(ProductLine)
-            .where(build_search_filter(search, line_names))
-        )
-        prices = (
-            prices.join(Dealer)
-            .join(Product)
-            .where(build_search_filter(search, product_names, [col(Product.code)]))
-        )
-    return union_all(authorisations, prices).subquery()
+    return {ExpiryKind.AUTHORISATION: authorisations, ExpiryKind.PRICE: prices}
+
+
+async def search_expiries(context: Context, term: str) -> dict[ExpiryKind, AnySelect]:
+    session, expiries = context.session, select_expiries(context.user)
+    if not term:
+        return expiries
+    dealer_ids = await find_ids(session, Dealer, build_search_filter(term, [col(Dealer.name)]))
+    line_ids = select(col(ProductLine.id)).where(build_search_filter(term, [col(ProductLine.name)]))
+    matches = {
+        ExpiryKind.AUTHORISATION: build_id_filter(col(Authorisation.dealer_id), dealer_ids)
+        | col(Authorisation.product_line_id).in_(line_ids),
+        ExpiryKind.PRICE: build_id_filter(col(PriceRequest.dealer_id), dealer_ids)
+        | await build_product_filter(session, col(PriceRequest.product_id), term),
+    }
+    return {kind: rows.where(matches[kind]) for kind, rows in expiries.items()}
+
+
+def select_first_rows(rows: AnySelect, query: ExpiryQuery) -> AnySelect:
+    """Limit each kind by itself, because PostgreSQL pushes no LIMIT into a UNION."""
+    sort_keys = list(rows.selected_columns)
+    if query.cursor:
+        last_values = decode_cursor(query.cursor, sort_keys)
+        rows = rows.where(tuple_(*sort_keys) > last_values)
+    return rows.order_by(*sort_keys).limit(query.limit + 1)
 
 
 async def load_expiring_prices(context: Context, ids: list[UUID]) -> list[ExpiringPriceOutput]:
@@ -104,18 +113,17 @@ async def load_expiring_prices(context: Context, ids: list[UUID]) -> list[Expiri
     return [ExpiringPriceOutput.model_validate(add_price_figures(row)) for row in rows]
 
 
-async def count_by_kind(context: Context, expiries: Subquery) -> dict[ExpiryKind, int]:
-    statement = select(expiries.c.kind, func.count().label("count")).group_by(expiries.c.kind)
-    counts = {row["kind"]: row["count"] for row in await fetch_rows(context.session, statement)}
-    return {kind: counts.get(kind, 0) for kind in ExpiryKind}
+async def count_by_kind(context: Context, expiries: dict[ExpiryKind, AnySelect]) -> Row:
+    columns = [select_capped_count(rows, kind.value) for kind, rows in expiries.items()]
+    (counts,) = await fetch_rows(context.session, select(*columns))
+    return counts
 
 
 async def list_expiries(context: Context, query: ExpiryQuery) -> ExpiryPage:
-    expiries = select_expiries(context.user, query.search)
-    statement = select(expiries.c.id)
-    if query.kind:
-        statement = statement.where(expiries.c.kind == query.kind.value)
-    page = await fetch_page(context.session, statement, query, [expiries.c.valid_to, expiries.c.id])
+    expiries = await search_expiries(context, query.search)
+    kinds = [query.kind] if query.kind else list(ExpiryKind)
+    rows = union_all(*(select_first_rows(expiries[kind], query) for kind in kinds)).subquery()
+    page = await fetch_page(context.session, select(rows.c.id), query, list(rows.c))
 
     ids = [row["id"] for row in page["items"]]
     authorisations = {item.id: item for item in await get_authorisations(context, ids)}

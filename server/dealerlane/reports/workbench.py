@@ -13,15 +13,17 @@ from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.access_control.templates import get_template, get_template_params
 from dealerlane.catalog.validity import TODAY
-from dealerlane.core.clock import get_business_date, get_day_start
+from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import AnySelect, fetch_rows
 from dealerlane.core.routing import create_router
 from dealerlane.core.schemas import ApiModel, Money
+from dealerlane.core.totals import sum_column
 from dealerlane.ledger.credit import CreditOutput, load_credit, select_overdue
 from dealerlane.ledger.models import OpenDebt
 from dealerlane.master_data.dealer import Dealer
-from dealerlane.orders.models import COMMITTED_STATUSES, Order
+from dealerlane.orders.models import COMMITTED_STATUSES
 from dealerlane.orders.queries import list_orders
+from dealerlane.orders.sales import MonthlySales
 from dealerlane.orders.schemas import OrderQuery, OrderRowOutput
 from dealerlane.processes.models import Process
 from dealerlane.processes.visibility import build_awaiting_filter
@@ -63,13 +65,9 @@ def select_figures(user: Principal) -> AnySelect:
         )
     if user.has_permission(Permission.ORDER_READ):
         month_orders = select(
-            func.coalesce(func.sum(Order.total), 0).label("order_total"),
-            func.count().label("order_count"),
-        ).where(
-            get_scope_filter(user, Order),
-            col(Order.status).in_(COMMITTED_STATUSES),
-            col(Order.confirmed_at) >= bindparam("month_start"),
-        )
+            sum_column(col(MonthlySales.amount), "order_total"),
+            sum_column(col(MonthlySales.order_count), "order_count"),
+        ).where(get_scope_filter(user, MonthlySales), col(MonthlySales.month) == bindparam("month"))
         statement = statement.add_columns(month_orders.subquery())
     return statement
 
@@ -77,8 +75,8 @@ def select_figures(user: Principal) -> AnySelect:
 @router.get("/workbench")
 async def get_workbench(context: SignedInContext) -> WorkbenchOutput:
     session, user = context.session, context.user
-    month_start = get_day_start(get_business_date().replace(day=1))
-    params = {"month_start": month_start, **get_template_params(user)}
+    month = f"{get_business_date():%Y-%m}"
+    params = {"month": month, **get_template_params(user)}
     (figures,) = await fetch_rows(session, select_figures(get_template(user)), params)
     if user.dealer_id and user.has_permission(Permission.ORDER_READ):
         recent_query = OrderQuery(limit=RECENT_ORDER_COUNT, status=list(COMMITTED_STATUSES))
@@ -88,7 +86,7 @@ async def get_workbench(context: SignedInContext) -> WorkbenchOutput:
         figures["credit"] = await load_credit(session, dealer)
     return WorkbenchOutput(
         **figures,
-        month=f"{get_business_date():%Y-%m}",
+        month=month,
         badges=BadgesOutput.model_validate(figures),
         setup_steps=await list_setup_steps(context),
     )

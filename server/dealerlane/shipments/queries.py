@@ -3,17 +3,17 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlmodel import col
 
-from dealerlane.access_control.dealer_search import build_dealer_name_filter
+from dealerlane.access_control.dealer_filters import build_dealer_name_filter, build_list_scope
 from dealerlane.access_control.permissions import Permission
 from dealerlane.access_control.principals import Context
 from dealerlane.access_control.records import load_record, load_row
-from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.catalog.models import Product
 from dealerlane.core.database import Row, fetch_rows
-from dealerlane.core.paging import Page, fetch_page
+from dealerlane.core.history_paging import fetch_history_page
+from dealerlane.core.paging import Page
 from dealerlane.core.search import build_number_filter
 from dealerlane.core.tables import get_columns
-from dealerlane.master_data.dealer import Dealer, select_dealer_name
+from dealerlane.master_data.dealer import select_dealer_name
 from dealerlane.master_data.organisation import User
 from dealerlane.orders.fulfilment import can_void_shipment
 from dealerlane.orders.lines import load_lines
@@ -56,13 +56,11 @@ SEARCHED_CODES = [
 
 
 async def list_shipments(context: Context, query: ShipmentQuery) -> Page[ShipmentRowOutput]:
-    statement = SHIPMENT_ROWS.where(get_scope_filter(context.user, Shipment))
+    scope = await build_list_scope(context, Shipment, query.dealer_id, is_search=bool(query.search))
+    statement = SHIPMENT_ROWS.where(scope)
     if query.order_id:
         await load_record(context, Order, query.order_id)
         statement = statement.where(col(Shipment.order_id) == query.order_id)
-    if query.dealer_id:
-        await load_record(context, Dealer, query.dealer_id)
-        statement = statement.where(col(Shipment.dealer_id) == query.dealer_id)
     if query.status:
         statement = statement.where(col(Shipment.status) == query.status)
     if query.search:
@@ -72,8 +70,7 @@ async def list_shipments(context: Context, query: ShipmentQuery) -> Page[Shipmen
                 context, col(Shipment.dealer_id), query.search
             )
         statement = statement.where(is_match)
-    sort_keys = [col(Shipment.id)]
-    page = await fetch_page(context.session, statement, query, sort_keys, is_descending=True)
+    page = await fetch_history_page(context.session, statement, query, [col(Shipment.id)])
     return Page[ShipmentRowOutput].model_validate(page)
 
 

@@ -47,6 +47,10 @@ def test_consistent_records_pass():
         ("UPDATE receipt SET amount = amount + 1", "entry_total: stored=845.00 expected=844.00"),
         ("UPDATE order_line SET closed_qty = 0", "outstanding: stored=1045.00 expected=1445.00"),
         ("DELETE FROM open_debt", "open_debt_total: stored=0.00 expected=845.00"),
+        ("DELETE FROM monthly_sales", " sales_total: stored=0.00 expected=800.00"),
+        ("DELETE FROM monthly_product_sales", "product_sales_total: stored=0.00 expected=800.00"),
+        ("DELETE FROM monthly_billing", "invoice_total: stored=0.00 expected=600.00"),
+        ("DELETE FROM monthly_billing", "receipt_total: stored=0.00 expected=150.00"),
     ],
 )
 def test_difference_is_named_and_fails_the_command(api, sql, expected_text):

@@ -1,5 +1,6 @@
 import pytest
 
+from dealerlane.core import totals
 from tests.support.authorisations import authorise_new_line, request_renewal
 from tests.support.orders import submit_order
 from tests.support.prices import (
@@ -43,6 +44,14 @@ def test_kind_filters_the_rows_and_not_the_counts(company, dealer, expiring_pric
 
     assert [item["id"] for item in page["items"]] == [expiring_price["id"]]
     assert page["kindCounts"] == {"authorisation": 1, "price": 1}
+
+
+def test_count_stops_at_its_maximum(company, dealer, monkeypatch):
+    monkeypatch.setattr(totals, "MAX_COUNT", 1)
+    authorise_new_line(company, dealer, "Sensors", day_count=5)
+    authorise_new_line(company, dealer, "Inverters", day_count=5)
+
+    assert company.salesperson.get("/expiries")["kindCounts"]["authorisation"] == 1
 
 
 def test_next_page_continues_across_kinds(company, dealer, expiring_price):

@@ -1,9 +1,17 @@
 from sqlmodel import SQLModel
 
 
+def list_writable_columns(table_name):
+    columns = SQLModel.metadata.tables[table_name].columns
+    return ", ".join(column.name for column in columns if column.computed is None)
+
+
 def join_statements(template, table_names):
     """Make one statement, so that foreign keys are checked only after every table is written."""
-    parts = (f"{name}_rows AS ({template.format(name=name)})" for name in table_names)
+    parts = (
+        f"{name}_rows AS ({template.format(name=name, columns=list_writable_columns(name))})"
+        for name in table_names
+    )
     return f"WITH {', '.join(parts)} SELECT"
 
 

@@ -21,21 +21,16 @@ from dealerlane.dealers.terms.schemas import (
 )
 from dealerlane.ledger.credit import load_credit
 from dealerlane.master_data.dealer import Dealer
+from dealerlane.master_data.organisation import select_user_name
 from dealerlane.processes.models import Process
-from dealerlane.processes.queries import Initiator, Reviewer
 
-TERM_CHANGES = (
-    select(
-        *get_columns(TermChange),
-        col(Process.state),
-        col(Process.decided_at),
-        col(Initiator.name).label("initiator_name"),
-        col(Reviewer.name).label("current_reviewer_name"),
-    )
-    .join_from(TermChange, Process)
-    .join(Initiator, col(Initiator.id) == Process.initiator_id)
-    .join(Reviewer, col(Reviewer.id) == Process.current_reviewer_id)
-)
+TERM_CHANGES = select(
+    *get_columns(TermChange),
+    col(Process.state),
+    col(Process.decided_at),
+    select_user_name(col(Process.initiator_id), "initiator_name"),
+    select_user_name(col(Process.current_reviewer_id), "current_reviewer_name"),
+).join_from(TermChange, Process)
 
 
 def preview_limit(dealer: Dealer, credit_limit: Decimal) -> LimitPreviewOutput:

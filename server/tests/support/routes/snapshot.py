@@ -33,6 +33,8 @@ class Snapshot:
         """Return the names of the tables that had changed."""
         changed_tables = self.list_changed_tables()
         if changed_tables:
-            restore = join_statements("INSERT INTO {name} TABLE snapshot.{name}", TABLE_NAMES)
+            restore = join_statements(
+                "INSERT INTO {name} ({columns}) SELECT {columns} FROM snapshot.{name}", TABLE_NAMES
+            )
             self.api.execute_statements([*build_clear_statements(), restore])
         return changed_tables
