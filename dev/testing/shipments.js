@@ -1,4 +1,9 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Route } from '../../src/routes';
+import { pressButton } from './actions';
+import { mockApi } from './api';
 import { createOrderLine } from './orders';
+import { renderWithProviders } from './renderWithProviders';
 
 const TIME = '2027-01-11T01:00:00Z';
 
@@ -33,6 +38,32 @@ export const createShipment = (fields) => ({
   allowedActions: [],
   ...fields,
 });
+
+/** Opens the form of an order with `fields`, and fills in its tracking number. */
+export async function renderShipmentForm(fields) {
+  mockApi('get', '/shipments/:id', createShipment());
+  mockApi('get', '/shipments/form', {
+    orderId: 'order-1',
+    orderNo: 'SO-202701-0001',
+    status: 'shipped',
+    dealerName: 'Huadong Electric Trading',
+    deliveryAddress: '88 Shenbin Road',
+    requestedDate: '2027-01-20',
+    lines: [createOrderLine(1, { remainingQty: 4 }), createOrderLine(2, { remainingQty: 10 })],
+    recentCarriers: ['Deppon'],
+    ...fields,
+  });
+  await renderWithProviders(Route.ShipmentForm, { params: { orderId: 'order-1' } });
+  await fireEvent.changeText(await screen.findByLabelText('Tracking number'), 'DPK300');
+}
+
+/** Submits the open shipment form, and resolves to the body of its request. */
+export async function submitShipmentForm() {
+  const requests = mockApi('post', '/shipments', createShipment());
+  await pressButton('Record shipment');
+  await waitFor(() => expect(requests).toHaveLength(1));
+  return requests[0].body;
+}
 
 export const createTrack = (...steps) =>
   steps.map((step) => ({ step, time: TIME, userName: 'Liu Fang', text: '' }));

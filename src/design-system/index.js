@@ -35,7 +35,7 @@ export { Tabs } from './controls/Tabs';
 export { CheckRow, SwitchRow } from './controls/ToggleRows';
 
 export { ActionBar } from './screen/ActionBar';
-export { Screen, ScrollBody, useContentPadding } from './screen/Screen';
+export { Screen, ScrollBody } from './screen/Screen';
 export { ToastHost } from './screen/ToastHost';
 
 export { Detail, DetailScreen, QueryContent } from './data/Detail';
@@ -56,6 +56,7 @@ export { useSheet } from './sheets/useSheet';
 export { ChoiceField, PickerField, SelectField } from './form/ChoiceFields';
 export { DateField } from './form/DateField';
 export { FieldError, FieldFrame } from './form/FieldFrame';
+export { FormList } from './form/FormList';
 export { FormLoader } from './form/FormLoader';
 export { ErrorHint, FormScreen, OfflineFormBanner } from './form/FormScreen';
 export { FormSheet, ReasonSheet } from './form/FormSheet';

@@ -2,7 +2,10 @@ import { describeFieldError } from './errorMessages';
 
 const fieldsByControl = new WeakMap();
 
-/** The mounted fields of a form, in mount order: a Map from name to `{isTextInput}`. */
+/**
+ * The mounted fields of a form, in mount order: a Map of `{isTextInput, getNames}` entries. A single
+ * field has one name, and a virtualised list has the names of all its lines.
+ */
 export function getMountedFields(control) {
   if (!fieldsByControl.has(control)) {
     fieldsByControl.set(control, new Map());
@@ -13,7 +16,8 @@ export function getMountedFields(control) {
 /** Finds the mounted field that shows the error at `path`: 'roleIds' shows that of 'roleIds.0'. */
 export function findMountedField(control, path) {
   const parentPath = path.split('.').slice(0, -1).join('.');
-  if (getMountedFields(control).has(path)) {
+  const fields = [...getMountedFields(control).values()];
+  if (fields.some((field) => field.getNames().includes(path))) {
     return path;
   }
   return parentPath ? findMountedField(control, parentPath) : undefined;

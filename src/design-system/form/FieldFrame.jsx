@@ -8,7 +8,7 @@ import { Touchable } from '../basics/Touchable';
 import { IconButton } from '../controls/IconButton';
 import { useInputBoxStyle } from '../controls/Input';
 import { spacing } from '../theme/tokens';
-import { getErrorMessage, useMountedField } from './useField';
+import { getErrorMessage, useMountedFields } from './useField';
 
 export function ErrorText({ message }) {
   return message ? (
@@ -21,7 +21,7 @@ export function ErrorText({ message }) {
 /** Shows the error of a value that has no control of its own, such as a list of lines. */
 export function FieldError({ name }) {
   const { errors } = useFormState({ name });
-  useMountedField(name);
+  useMountedFields([name]);
   return <ErrorText message={getErrorMessage(get(errors, name))} />;
 }
 

@@ -1,16 +1,19 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLatestRef } from '../../hooks';
 import { getMountedFields } from '../../utils/formState';
 
-/** Records that the error of `name` has a place on screen, so that it does not go to a toast. */
-export function useMountedField(name, isTextInput = false) {
+/** Records that the errors of `names` have a place on screen, so that they do not go to a toast. */
+export function useMountedFields(names, { isTextInput = false } = {}) {
   const { control } = useFormContext();
+  const id = useId();
+  const namesRef = useLatestRef(names);
   useLayoutEffect(() => {
     const fields = getMountedFields(control);
-    fields.set(name, { isTextInput });
-    return () => fields.delete(name);
-  }, [control, name, isTextInput]);
+    fields.set(id, { isTextInput, getNames: () => namesRef.current });
+    return () => fields.delete(id);
+  }, [control, id, isTextInput, namesRef]);
 }
 
 /** The first message in a field's error, which for a list can be that of one of its items. */
@@ -22,14 +25,14 @@ export function getErrorMessage(error) {
 /** Binds a control to `name` in the enclosing form: `{value, onChange, onBlur, ref, error}`. */
 export function useField(name, { isTextInput } = {}) {
   const { field, fieldState } = useController({ name });
-  useMountedField(name, isTextInput);
+  useMountedFields([name], { isTextInput });
   return { ...field, error: getErrorMessage(fieldState.error) };
 }
 
 function findNextTextInput(control, name) {
-  const names = [...getMountedFields(control)]
-    .filter(([, field]) => field.isTextInput)
-    .map(([fieldName]) => fieldName);
+  const textInputs = [...getMountedFields(control).values()].filter((field) => field.isTextInput);
+  // A mounted line of a FormList is registered twice, and the list's entry comes first.
+  const names = [...new Set(textInputs.flatMap((field) => field.getNames()))];
   return names[names.indexOf(name) + 1];
 }
 

@@ -1,35 +1,31 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getOfferedProductPickerProps } from '../../../components/offeredProducts';
 import {
   Card,
   FieldError,
+  FormList,
   ListRow,
-  OfflineFormBanner,
   RecordPickerSheet,
   Section,
   spacing,
   Stack,
-  useContentPadding,
   useSheet,
 } from '../../../design-system';
 import { useCurrentUser } from '../../../hooks';
 import { describeFieldError, showErrorToast } from '../../../utils';
 import { createFormLine, MAX_LINE_COUNT } from '../orderForm';
-import { useInvalidLineScroll } from '../useInvalidLineScroll';
 import { EditableLine } from './EditableLine';
 
 /** The scrolling body of an order form: `header`, the lines in `name`, then `children`. */
 export function LinesEditor({ name, quote, header, children }) {
   const { t } = useTranslation('orders');
   const { dealerId } = useCurrentUser();
-  const padding = useContentPadding();
   const picker = useSheet();
   const { fields, append, remove } = useFieldArray({ name });
   const quotedLines = new Map(quote.data?.lines.map((line) => [line.productId, line]));
   const refusedIndex = fields.findIndex((line) => line.productId === quote.refusedProductId);
-  const scrollProps = useInvalidLineScroll(name, refusedIndex);
 
   function toggleProduct(product, isSelected) {
     if (!isSelected) {
@@ -60,24 +56,19 @@ export function LinesEditor({ name, quote, header, children }) {
 
   return (
     <>
-      {/* FlatList, because recycling a row would move a focused input to another product. */}
-      <FlatList
-        {...scrollProps}
+      <FormList
         data={fields}
+        fieldNames={fields.map((_, index) => `${name}.${index}.qty`)}
+        refusedIndex={refusedIndex}
         renderItem={renderLine}
-        windowSize={3}
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
-        ListHeaderComponent={
-          <Stack style={styles.header}>
-            <OfflineFormBanner />
+        header={
+          <>
             {header}
             <Section
               title={t('products')}
               action={{ icon: 'plus', label: t('addProduct'), onPress: picker.open }}
             />
-          </Stack>
+          </>
         }
         ListEmptyComponent={
           <Card isDivided>
@@ -109,6 +100,5 @@ export function LinesEditor({ name, quote, header, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
 });

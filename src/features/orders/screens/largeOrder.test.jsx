@@ -10,22 +10,12 @@ import {
   renderReorderForm,
   renderWithProviders,
 } from '../../../../dev/testing';
+import { renderedFieldNames } from '../../../../dev/testing/profiledQuantityField';
 import { Route } from '../../../routes';
 
-const mockRenderedFields = new Set();
-
-// A line renders its quantity field whenever it renders itself, so this Profiler sees both.
-jest.mock('../../../design-system/form/QuantityField', () => {
-  const { Profiler } = require('react');
-  const { QuantityField } = jest.requireActual('../../../design-system/form/QuantityField');
-  return {
-    QuantityField: (props) => (
-      <Profiler id={props.name} onRender={(name) => mockRenderedFields.add(name)}>
-        <QuantityField {...props} />
-      </Profiler>
-    ),
-  };
-});
+jest.mock('../../../design-system/form/QuantityField', () =>
+  require('../../../../dev/testing/profiledQuantityField'),
+);
 
 const LINES = Array.from({ length: 200 }, (_, index) => createOrderLine(index + 1));
 
@@ -37,7 +27,7 @@ async function renderLargeForm() {
 }
 
 async function typeThirdQuantity(text) {
-  mockRenderedFields.clear();
+  renderedFieldNames.clear();
   await fireEvent.changeText(screen.getByLabelText('Drive 3 quantity'), text);
 }
 
@@ -63,7 +53,7 @@ it('renders one line for a keystroke and its quote', async () => {
   await typeThirdQuantity('11');
   await screen.findByText('¥1,100.00');
 
-  expect([...mockRenderedFields]).toEqual(['lines.2.qty']);
+  expect([...renderedFieldNames]).toEqual(['lines.2.qty']);
 });
 
 it('renders one line for a keystroke that is validated after a failed submit', async () => {
@@ -75,7 +65,7 @@ it('renders one line for a keystroke that is validated after a failed submit', a
   await typeThirdQuantity('1.5');
   await screen.findByText('Enter a whole number.');
 
-  expect([...mockRenderedFields]).toEqual(['lines.2.qty']);
+  expect([...renderedFieldNames]).toEqual(['lines.2.qty']);
 });
 
 it('scrolls to an invalid line that is not mounted', async () => {

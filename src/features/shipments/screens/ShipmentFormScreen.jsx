@@ -16,7 +16,7 @@ import {
 } from '../../../design-system';
 import { Route } from '../../../routes';
 import { applyFieldErrors } from '../../../utils';
-import { ShipmentLinesField } from '../components/ShipmentLinesField';
+import { ShipmentLinesEditor } from '../components/ShipmentLinesEditor';
 import { useCreateShipment, useShipmentFormQuery } from '../hooks';
 import {
   countShippedLines,
@@ -77,31 +77,33 @@ function ShipmentForm({ order, onRefusal }) {
           </Text>
         )
       }
+      hasOwnScroll
     >
-      {blockingReason ? <Callout tone="warning" message={t(blockingReason)} /> : null}
-      <Card isDivided>
-        <ListRow
-          icon="map-marker-outline"
-          tone="info"
-          title={order.dealerName}
-          subtitle={order.deliveryAddress}
-        >
-          <Text variant="caption" tone="secondary">
-            {t('dueOn', { date: order.requestedDate })}
-          </Text>
-        </ListRow>
-      </Card>
-      <Card gap="lg">
-        <Stack gap="sm">
-          <TextField name="carrier" label={t('carrier')} />
-          <SuggestionChips
-            name="carrier"
-            options={order.recentCarriers.map((value) => ({ value, label: value }))}
-          />
-        </Stack>
-        <CodeField name="trackingNo" label={t('trackingNumber')} autoCapitalize="characters" />
-      </Card>
-      {order.lines.length > 0 && <ShipmentLinesField lines={order.lines} />}
+      <ShipmentLinesEditor lines={order.lines}>
+        {blockingReason ? <Callout tone="warning" message={t(blockingReason)} /> : null}
+        <Card isDivided>
+          <ListRow
+            icon="map-marker-outline"
+            tone="info"
+            title={order.dealerName}
+            subtitle={order.deliveryAddress}
+          >
+            <Text variant="caption" tone="secondary">
+              {t('dueOn', { date: order.requestedDate })}
+            </Text>
+          </ListRow>
+        </Card>
+        <Card gap="lg">
+          <Stack gap="sm">
+            <TextField name="carrier" label={t('carrier')} />
+            <SuggestionChips
+              name="carrier"
+              options={order.recentCarriers.map((value) => ({ value, label: value }))}
+            />
+          </Stack>
+          <CodeField name="trackingNo" label={t('trackingNumber')} autoCapitalize="characters" />
+        </Card>
+      </ShipmentLinesEditor>
     </FormScreen>
   );
 }

@@ -1,48 +1,22 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
-  createOrderLine,
-  createShipment,
   failField,
   mockApi,
   pressButton,
   pressControl,
-  renderWithProviders,
+  renderShipmentForm,
   setConnected,
+  submitShipmentForm,
 } from '../../../../dev/testing';
-import { Route } from '../../../routes';
-
-async function renderForm(fields) {
-  mockApi('get', '/shipments/:id', createShipment());
-  mockApi('get', '/shipments/form', {
-    orderId: 'order-1',
-    orderNo: 'SO-202701-0001',
-    status: 'shipped',
-    dealerName: 'Huadong Electric Trading',
-    deliveryAddress: '88 Shenbin Road',
-    requestedDate: '2027-01-20',
-    lines: [createOrderLine(1, { remainingQty: 4 }), createOrderLine(2, { remainingQty: 10 })],
-    recentCarriers: ['Deppon'],
-    ...fields,
-  });
-  await renderWithProviders(Route.ShipmentForm, { params: { orderId: 'order-1' } });
-  await fireEvent.changeText(await screen.findByLabelText('Tracking number'), 'DPK300');
-}
 
 const getSubmitButton = () => screen.getByRole('button', { name: 'Record shipment' });
 const enterQuantity = (productName, text) =>
   fireEvent.changeText(screen.getByLabelText(`Quantity of ${productName}`), text);
 
-async function submitAndGetBody() {
-  const requests = mockApi('post', '/shipments', createShipment());
-  await userEvent.press(getSubmitButton());
-  await waitFor(() => expect(requests).toHaveLength(1));
-  return requests[0].body;
-}
-
 it('ships what remains, with the sole recent carrier', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
-  expect(await submitAndGetBody()).toEqual({
+  expect(await submitShipmentForm()).toEqual({
     orderId: 'order-1',
     carrier: 'Deppon',
     trackingNo: 'DPK300',
@@ -54,15 +28,15 @@ it('ships what remains, with the sole recent carrier', async () => {
 });
 
 it('leaves out a line whose quantity is 0', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
   await enterQuantity('Drive 1', '0');
 
-  expect((await submitAndGetBody()).lines).toEqual([{ productId: 'product-2', qty: 10 }]);
+  expect((await submitShipmentForm()).lines).toEqual([{ productId: 'product-2', qty: 10 }]);
 });
 
 it('fills the carrier from a suggestion', async () => {
-  await renderForm({ recentCarriers: ['Deppon', 'SF Express'] });
+  await renderShipmentForm({ recentCarriers: ['Deppon', 'SF Express'] });
 
   await pressControl('radio', 'SF Express');
 
@@ -70,7 +44,7 @@ it('fills the carrier from a suggestion', async () => {
 });
 
 it('refuses more than remains', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
   await enterQuantity('Drive 1', '5');
   await userEvent.press(getSubmitButton());
@@ -80,7 +54,7 @@ it('refuses more than remains', async () => {
 
 it("shows the server's refusal on the line that it concerns", async () => {
   mockApi('post', '/shipments', failField(422, 'lines.0.qty', 'exceedsRemaining', { max: 3 }));
-  await renderForm();
+  await renderShipmentForm();
   await enterQuantity('Drive 1', '0');
   await userEvent.press(getSubmitButton());
   const error = await screen.findByText('Only 3 left to ship.');
@@ -91,7 +65,7 @@ it("shows the server's refusal on the line that it concerns", async () => {
 });
 
 it('disables submitting when every quantity is 0', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
   await pressButton('Set all to 0');
 
@@ -100,14 +74,14 @@ it('disables submitting when every quantity is 0', async () => {
 });
 
 it('holds an order whose change is in review', async () => {
-  await renderForm({ status: 'changePending' });
+  await renderShipmentForm({ status: 'changePending' });
 
   expect(screen.getByText(/A change to this order is in review/)).toBeVisible();
   expect(getSubmitButton()).toBeDisabled();
 });
 
 it('disables submitting when offline', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
   await setConnected(false);
 
@@ -115,7 +89,7 @@ it('disables submitting when offline', async () => {
 });
 
 it('reads a quantity in full-width digits as all that remains', async () => {
-  await renderForm();
+  await renderShipmentForm();
 
   await enterQuantity('Drive 1', '４');
 
