@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import { server } from './api';
 import { resetConnection } from './connection';
+import { clearQueryTimeouts, trackQueryTimeouts } from './queryTimers';
 
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,6 +27,8 @@ jest.mock(
 // With a cold cache, Jest compiles React Native's lazily loaded modules inside the first wait.
 configure({ asyncUtilTimeout: 20_000 });
 
+trackQueryTimeouts();
+
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 
 beforeEach(async () => {
@@ -36,6 +39,9 @@ beforeEach(async () => {
 
 // Testing Library's own cleanup, which jest.config.js turns off, yields to the event loop before it
 // unmounts. The timers of navigators and lists would then update state outside act().
-afterEach(cleanup);
+afterEach(async () => {
+  await cleanup();
+  clearQueryTimeouts();
+});
 
 afterAll(() => server.close());
