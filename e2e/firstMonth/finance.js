@@ -1,9 +1,8 @@
-import { expect, expectTexts, fillFields, getButton, openMessage } from '../support';
-import { openModule } from './steps';
+import { expect, expectTexts, fillFields, getButton, openMessage, openTile } from '../support';
 import { DEALER } from './story';
 
 export async function recordInvoice({ accountant }, { amount, taxAmount }) {
-  await openModule(accountant, 'Invoices');
+  await openTile(accountant, 'Invoices');
   await expectTexts(accountant, 'No records yet');
   await getButton(accountant, 'Record invoice').click();
   await expectTexts(accountant, amount, taxAmount);
@@ -13,7 +12,7 @@ export async function recordInvoice({ accountant }, { amount, taxAmount }) {
 }
 
 export async function recordReceipt({ accountant, dealer }, { number, amount }) {
-  await openModule(accountant, 'Receipts');
+  await openTile(accountant, 'Receipts');
   await expectTexts(accountant, /^Received in/);
   await getButton(accountant, 'Record receipt').click();
   await expect(getButton(accountant, `Dealer, ${DEALER.name}`)).toBeVisible();
@@ -26,7 +25,7 @@ export async function recordReceipt({ accountant, dealer }, { number, amount }) 
 }
 
 export async function issueStatement({ accountant, dealer }, { debits, credits, closing }) {
-  await openModule(accountant, 'Statements');
+  await openTile(accountant, 'Statements');
   await expectTexts(accountant, 'No records yet');
   await getButton(accountant, 'Issue statements').click();
   await expectTexts(accountant, '1 dealer will get a statement');

@@ -1,11 +1,19 @@
-import { expect, expectTexts, fillFields, getButton, openMessage } from '../support';
+import {
+  expect,
+  expectTexts,
+  fillFields,
+  getButton,
+  openListRow,
+  openMessage,
+  openTile,
+} from '../support';
 import { openOrderByTotal } from './orders';
-import { approveReview, openModule, openRow } from './steps';
+import { approveReview } from './steps';
 import { PRODUCT } from './story';
 
 /** Ships `qty` of the order that has waited longest. The dealer then confirms the delivery. */
 export async function deliverShipment({ warehouseClerk, dealer }, { qty, trackingNumber }) {
-  await openModule(warehouseClerk, 'To ship');
+  await openTile(warehouseClerk, 'To ship');
   await warehouseClerk.getByRole('button', { name: /SO-\d+-0001/ }).click();
   await fillFields(warehouseClerk, {
     Carrier: 'SF Express',
@@ -44,8 +52,7 @@ export async function requestReturn({ dealer, salesperson }, { orderTotal, qty }
 }
 
 export async function receiveReturn({ warehouseClerk, dealer }, credit) {
-  await openModule(warehouseClerk, 'Returns');
-  await openRow(warehouseClerk, PRODUCT.name);
+  await openListRow(warehouseClerk, 'Returns', PRODUCT.name);
   await getButton(warehouseClerk, 'Receive goods').click();
   await getButton(warehouseClerk, 'Receive and credit').click();
 

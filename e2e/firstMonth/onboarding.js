@@ -1,9 +1,15 @@
-import { expect, expectTexts, fillFields, getButton, openMessage, tickCheckbox } from '../support';
+import {
+  expect,
+  expectTexts,
+  fillFields,
+  getButton,
+  openListRow,
+  openMessage,
+  tickCheckbox,
+} from '../support';
 import {
   approveReview,
   openDealerOverview,
-  openModule,
-  openRow,
   readTemporaryPassword,
   replaceTemporaryPassword,
 } from './steps';
@@ -20,8 +26,7 @@ export async function applyForAccount({ dealer }) {
 }
 
 export async function approveApplicantAsNewDealer({ salesperson, dealer }) {
-  await openModule(salesperson, 'Applications');
-  await openRow(salesperson, USERS.dealer.name);
+  await openListRow(salesperson, 'Applications', USERS.dealer.name);
   await getButton(salesperson, 'Add as a new dealer').click();
   await fillFields(salesperson, {
     'Tax ID': DEALER.taxId,
@@ -37,7 +42,7 @@ export async function approveApplicantAsNewDealer({ salesperson, dealer }) {
 
 export async function authoriseLine({ salesperson }) {
   await openDealerOverview(salesperson);
-  await openRow(salesperson, /^No product line authorised/);
+  await getButton(salesperson, /^No product line authorised/).click();
   await tickCheckbox(salesperson, PRODUCT.line);
   await getButton(salesperson, 'Authorise 1 line').click();
   await expectTexts(salesperson, 'Available credit');
@@ -45,7 +50,7 @@ export async function authoriseLine({ salesperson }) {
 
 export async function grantTerms({ salesperson, manager }, { creditLimit, days }) {
   await openDealerOverview(salesperson);
-  await openRow(salesperson, /^No credit yet/);
+  await getButton(salesperson, /^No credit yet/).click();
   await fillFields(salesperson, { 'Credit limit': creditLimit, Reason: 'First stock order' });
   await salesperson.getByRole('radio', { name: days }).click();
   await getButton(salesperson, 'Submit for review').click();
@@ -67,8 +72,7 @@ export async function grantDealerPrice({ salesperson, manager, dealer }, price) 
 }
 
 export async function grantSpecialPrice({ dealer, salesperson }, { price, quota }) {
-  await openModule(dealer, 'My products');
-  await openRow(dealer, PRODUCT.name);
+  await openListRow(dealer, 'My products', PRODUCT.name);
   await getButton(dealer, 'Special price').click();
   await fillFields(dealer, { 'Unit price': price, 'Total quota': quota, Reason: 'Port tender' });
   await getButton(dealer, 'Submit for review').click();

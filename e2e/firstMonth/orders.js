@@ -4,14 +4,14 @@ import {
   fillOrderForm,
   getButton,
   getQuantityInput,
+  openListRow,
   openTab,
 } from '../support';
-import { approveReview, openModule, openRow } from './steps';
+import { approveReview } from './steps';
 import { PRODUCT, USERS } from './story';
 
 export async function openOrderByTotal(page, total) {
-  await openModule(page, 'Orders');
-  await openRow(page, total);
+  await openListRow(page, 'Orders', total);
 }
 
 export async function placeOrder({ dealer }, { qty, total }) {
@@ -46,7 +46,7 @@ export async function placeOverLimitOrder({ dealer, salesperson }, { qty, excess
 
 export async function signContract({ salesperson, manager }, total) {
   await openOrderByTotal(salesperson, total);
-  await openRow(salesperson, 'Start a contract review');
+  await getButton(salesperson, /^Start a contract review/).click();
   await fillFields(salesperson, { 'Contract number': 'HT-001', 'Payment clause': 'Net 30 days' });
   await getButton(salesperson, 'Submit for review').click();
   await approveReview(manager, 'Contract review', 'Net 30 days', total);

@@ -5,13 +5,14 @@ import {
   expectTexts,
   fillFields,
   getButton,
+  openTile,
   tickCheckbox,
 } from '../support';
-import { openModule, readTemporaryPassword, replaceTemporaryPassword } from './steps';
+import { readTemporaryPassword, replaceTemporaryPassword } from './steps';
 import { DEPARTMENT, PRODUCT, USERS } from './story';
 
 export async function addRoles({ admin }) {
-  await openModule(admin, 'Roles');
+  await openTile(admin, 'Roles');
   for (const { role: name } of Object.values(USERS)) {
     await getButton(admin, 'Add role').click();
     await admin.getByRole('radio', { name, exact: true }).click();
@@ -21,14 +22,14 @@ export async function addRoles({ admin }) {
 }
 
 export async function addDepartments({ admin }) {
-  await openModule(admin, 'CRM departments');
+  await openTile(admin, 'CRM departments');
   await expectTexts(admin, 'No records yet');
   await getButton(admin, 'Add CRM department').click();
   await fillFields(admin, { Name: 'East', Code: 'CN-EAST' });
   await getButton(admin, 'Save').click();
   await expect(admin.getByRole('button', { name: 'CN-EAST' })).toBeVisible();
 
-  await openModule(admin, 'Departments');
+  await openTile(admin, 'Departments');
   await expectTexts(admin, 'No records yet');
   await getButton(admin, 'Add department').click();
   await fillFields(admin, { Name: DEPARTMENT });
@@ -41,7 +42,7 @@ export async function addDepartments({ admin }) {
 export async function addUser(pages, key) {
   const { admin } = pages;
   const user = USERS[key];
-  await openModule(admin, 'Users');
+  await openTile(admin, 'Users');
   await getButton(admin, 'Add user').click();
   await fillFields(admin, { Name: user.name, Account: user.account, Mobile: createMobile() });
   await admin.getByRole('radio', { name: user.side }).click();
@@ -60,7 +61,7 @@ export async function addUser(pages, key) {
 }
 
 export async function addProduct({ admin }, listPrice) {
-  await openModule(admin, 'Products');
+  await openTile(admin, 'Products');
   await expectTexts(admin, 'No records yet');
   await getButton(admin, 'Add product').click();
   await fillFields(admin, { Name: PRODUCT.name, Code: PRODUCT.code, 'List price': listPrice });

@@ -3,24 +3,13 @@ import {
   getButton,
   getTextbox,
   getVisibleText,
+  openListRow,
   openMessage,
-  openTab,
   submitSignIn,
 } from '../support';
 import { DEALER, PASSWORD } from './story';
 
-/** From any screen, opens the Workbench tile called `label`. */
-export async function openModule(page, label) {
-  await openTab(page, 'Workbench');
-  await getButton(page, new RegExp(`^${label}(, \\d+)?$`)).click();
-}
-
-export const openRow = (page, name) => page.getByRole('button', { name }).click();
-
-export async function openDealerOverview(page) {
-  await openModule(page, 'Dealers');
-  await openRow(page, DEALER.name);
-}
+export const openDealerOverview = (page) => openListRow(page, 'Dealers', DEALER.name);
 
 /** Reads the password off Sign-in details, and closes that screen. */
 export async function readTemporaryPassword(page) {

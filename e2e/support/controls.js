@@ -10,15 +10,6 @@ export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, ex
 export const getVisibleText = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
 
-/** Opens the Workbench tile called `label`, whatever count follows it. */
-export const openTile = (page, label) => getButton(page, new RegExp(`^${label}`)).click();
-
-/** From Workbench, opens the list behind `tileLabel` and then the row that holds `rowText`. */
-export async function openListRow(page, tileLabel, rowText) {
-  await openTile(page, tileLabel);
-  await page.getByRole('button', { name: rowText }).click();
-}
-
 /** From Workbench, opens the newest pending review whose row matches `name`. */
 export async function openPendingReview(page, name) {
   await page.getByRole('button', { name: /waiting for you/ }).click();

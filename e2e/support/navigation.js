@@ -22,6 +22,18 @@ export async function openTab(page, name) {
   await tab.click();
 }
 
+/** From any screen, opens the Workbench tile called `label`, whatever count follows it. */
+export async function openTile(page, label) {
+  await openTab(page, 'Workbench');
+  await getButton(page, new RegExp(`^${label}(, \\d+)?$`)).click();
+}
+
+/** From any screen, opens the list behind `tileLabel` and then the row that holds `rowText`. */
+export async function openListRow(page, tileLabel, rowText) {
+  await openTile(page, tileLabel);
+  await page.getByRole('button', { name: rowText }).click();
+}
+
 /** From any screen, opens the newest message that matches `title`. */
 export async function openMessage(page, title) {
   await openTab(page, 'Messages');

@@ -1,4 +1,5 @@
-import { getButton, openListRow } from './controls';
+import { getButton } from './controls';
+import { openListRow } from './navigation';
 
 export const openOrder = (page, order) => openListRow(page, 'Orders', order.no);
 

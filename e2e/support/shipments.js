@@ -1,5 +1,6 @@
-import { getButton, getTextbox, openListRow } from './controls';
+import { getButton, getTextbox } from './controls';
 import { createDigits, createOrder } from './factories';
+import { openListRow } from './navigation';
 
 /** Submits an order for `qty` of the company's product, and ships `shippedQty` of it. */
 export async function createShipment(admin, company, { qty = 10, shippedQty = qty } = {}) {
@@ -24,7 +25,7 @@ export async function createApprovedReturn(company, shipment, qty) {
   return record;
 }
 
-/** From Workbench, opens the return form of the shipment's order and fills it in. */
+/** Opens the return form of the shipment's order and fills it in. */
 export async function fillReturnForm(page, shipment, qty) {
   await openListRow(page, 'Orders', shipment.orderNo);
   await getButton(page, 'Return goods').click();
