@@ -1,6 +1,7 @@
 import {
   chooseMenuAction,
   createOrder,
+  createProduct,
   createShipment,
   createUser,
   expect,
@@ -37,6 +38,35 @@ test('ships part of a waiting order', async ({ page, admin, company, openSignedI
   const dealerPage = await openSignedInPage(company.dealerUser);
   await openOrder(dealerPage, order);
   await expect(dealerPage.getByText('6 of 10 shipped')).toBeVisible();
+});
+
+test('keeps the quantity and the error of a line that scrolls out of the form', async ({
+  page,
+  admin,
+  company,
+}) => {
+  const products = await Promise.all(
+    Array.from({ length: 60 }, () => createProduct(admin, company.productLine)),
+  );
+  const lines = products.map(({ id }) => ({ productId: id, qty: 1 }));
+  const order = await createOrder(company, { lines });
+  await openAsWarehouse(page, admin, 'To ship', order.no);
+  await getTextbox(page, 'Carrier').fill('Deppon');
+  await getTextbox(page, 'Tracking number').fill('DPK3002');
+  const quantityInput = getTextbox(page, `Quantity of ${order.lines[49].productName}`);
+  await expect(async () => {
+    await getTextbox(page, /^Quantity of/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await quantityInput.fill('2', { timeout: 500 });
+  }).toPass();
+  await getTextbox(page, 'Carrier').click();
+  await expect(quantityInput).toBeHidden();
+
+  await getButton(page, 'Record shipment').click();
+
+  await expect(page.getByText('Enter 1 or less.')).toBeInViewport();
+  await expect(quantityInput).toHaveValue('2');
 });
 
 test('adds a logistics event to the timeline', async ({ page, admin, company }) => {
