@@ -1,5 +1,5 @@
 import { Route } from '../../../src/routes';
-import { findParams, groupScreens, pressControl } from './builders';
+import { findParams, groupScreens, openMenu, pressControl } from './builders';
 
 const CONFIRMED_ORDERS = '/orders?status=confirmed';
 const SHIPMENTS_IN_TRANSIT = '/shipments?status=inTransit';
@@ -12,6 +12,13 @@ export const orderScreens = [
     name: status,
     params: findParams(`/orders?status=${status}`),
   })),
+  {
+    route: Route.OrderDetail,
+    name: 'menu',
+    roles: ['administrator'],
+    params: findParams('/orders?status=shipped'),
+    steps: [openMenu],
+  },
   ...groupScreens({ route: Route.OrderForm, roles: ['dealer'] }, [
     {},
     { name: 'products', steps: [pressControl(/Add product|Choose products/)] },

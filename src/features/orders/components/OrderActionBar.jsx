@@ -1,13 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, ConfirmSheet, ReasonSheet, useSheet } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  ActionBar,
+  Button,
+  ConfirmSheet,
+  createMenuAction,
+  IconButton,
+  MenuSheet,
+  ReasonSheet,
+  Row,
+  spacing,
+  useSheet,
+} from '../../../design-system';
 import { useRouteLink } from '../../../hooks';
 import { Route } from '../../../routes';
 import { useCancelOrder, useCloseOrder } from '../hooks';
 
-/** The order's allowed actions, least important first. The last one is the main button. */
+const MAX_BUTTON_COUNT = 2;
+
+const ICONS_BY_ACTION = {
+  cancel: 'close-circle-outline',
+  close: 'playlist-remove',
+  return: 'package-variant',
+  change: 'swap-horizontal',
+  reorder: 'cart-plus',
+};
+
+/**
+ * The order's allowed actions, least important first. The last one is the main button. When there
+ * are more than MAX_BUTTON_COUNT, the others go to a menu.
+ */
 export function OrderActionBar({ order }) {
   const { t } = useTranslation('orders');
   const linkTo = useRouteLink();
+  const menuSheet = useSheet();
   const discardSheet = useSheet();
   const cancelSheet = useSheet();
   const closeSheet = useSheet();
@@ -16,7 +42,7 @@ export function OrderActionBar({ order }) {
   const { id } = order;
   const isDraft = order.status === 'draft';
 
-  const buttons = [
+  const actions = [
     { action: 'cancel', write: cancel, onPress: (isDraft ? discardSheet : cancelSheet).open },
     { action: 'close', write: close, onPress: closeSheet.open },
     { action: 'return', onPress: linkTo(Route.ReturnForm, { orderId: id }) },
@@ -25,6 +51,14 @@ export function OrderActionBar({ order }) {
     { action: 'submit', onPress: linkTo(Route.OrderForm, { id }) },
     { action: 'ship', onPress: linkTo(Route.ShipmentForm, { orderId: id }) },
   ].filter(({ action, onPress }) => onPress && order.allowedActions.includes(action));
+  const buttonCount = actions.length > MAX_BUTTON_COUNT ? 1 : MAX_BUTTON_COUNT;
+  const buttons = actions.slice(-buttonCount);
+  const menuActions = actions.slice(0, -buttonCount).map(({ action, write, onPress }) => ({
+    icon: ICONS_BY_ACTION[action],
+    label: t(`orderActions.${action}`),
+    isDestructive: Boolean(write),
+    onPress,
+  }));
 
   function getVariant({ write }, index) {
     if (write) {
@@ -36,6 +70,11 @@ export function OrderActionBar({ order }) {
   return (
     <>
       <ActionBar>
+        {menuActions.length > 0 && (
+          <Row>
+            <IconButton {...createMenuAction(menuSheet)} />
+          </Row>
+        )}
         {buttons.map((button, index) => (
           <Button
             key={button.action}
@@ -43,10 +82,11 @@ export function OrderActionBar({ order }) {
             variant={getVariant(button, index)}
             write={button.write}
             onPress={button.onPress}
-            grow
+            style={styles.button}
           />
         ))}
       </ActionBar>
+      <MenuSheet sheet={menuSheet} actions={menuActions} />
       <ConfirmSheet
         sheet={discardSheet}
         title={t('cancelDraftTitle')}
@@ -78,3 +118,8 @@ export function OrderActionBar({ order }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each button starts from the width of its label, which an equal share may be too narrow for.
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});
