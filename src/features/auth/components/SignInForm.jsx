@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -25,10 +26,19 @@ const isRefusedSignIn = (error) => [401, 429].includes(error?.status);
 
 /** `expiredUser` is the user whose session has just ended, if any. */
 export function SignInForm({ expiredUser }) {
-  const { t } = useTranslation('auth');
+  const { t, i18n } = useTranslation('auth');
   const form = useValidatedForm(schema, { account: expiredUser?.account ?? '', password: '' });
   const signIn = useSignIn({ onError: isRefusedSignIn });
   const submit = createSubmitHandler({ form, write: signIn });
+  const { getFieldState, trigger } = form;
+
+  // An error holds its translated text, and the language switch is on this screen.
+  useEffect(() => {
+    const invalidNames = Object.keys(schema.fields).filter((name) => getFieldState(name).invalid);
+    if (invalidNames.length > 0) {
+      trigger(invalidNames);
+    }
+  }, [i18n.language, getFieldState, trigger]);
 
   return (
     <FormProvider {...form}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createUser,
   failWith,
@@ -72,6 +72,16 @@ it('switches to Chinese', async () => {
   await pressControl('radio', '中文');
 
   expect(await screen.findByRole('button', { name: '登录' })).toBeVisible();
+});
+
+it('translates the errors on screen when the language changes', async () => {
+  await renderWithProviders(Route.SignIn, { user: null });
+  await pressButton('Sign in');
+  await screen.findAllByText('This is required.');
+
+  await pressControl('radio', '中文');
+
+  await waitFor(() => expect(screen.getAllByText('此项必填。')).toHaveLength(2));
 });
 
 it('offers only the password change while the password is temporary', async () => {

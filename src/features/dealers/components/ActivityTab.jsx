@@ -13,7 +13,7 @@ import {
   useSheet,
 } from '../../../design-system';
 import { useCurrentUser, useRouteLink } from '../../../hooks';
-import { formatTime, joinParts } from '../../../utils';
+import { formatDay, formatTime, joinParts } from '../../../utils';
 import { describeActivity, groupByDay } from '../activityContent';
 import { useActivityList, useDeleteNote } from '../hooks';
 
@@ -51,7 +51,7 @@ function DayCard({ group, onDeleteNote }) {
   return (
     <Card>
       <Text variant="label" tone="secondary" role="heading">
-        {group.day}
+        {formatDay(group.entries[0].createdAt)}
       </Text>
       <Timeline steps={steps} />
     </Card>
