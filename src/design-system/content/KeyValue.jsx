@@ -23,7 +23,7 @@ export function KeyValue({
   const shownValue = amount ?? value ?? '';
   return (
     <OptionalTouchable onPress={onPress} style={[styles.row, onPress && styles.link]}>
-      <Row style={amount ? styles.amountLabel : styles.label}>
+      <Row align="flex-start" style={amount ? styles.amountLabel : styles.label}>
         {dotTone ? <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} /> : null}
         <Text tone="secondary" style={styles.shrink}>
           {label}
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   label: { maxWidth: '50%' },
   amountLabel: { flex: 1 },
   shrink: { flexShrink: 1 },
-  dot: { width: 10, height: 10, borderRadius: 5 },
+  dot: { width: 10, height: 10, borderRadius: 5, marginTop: 5 },
 });

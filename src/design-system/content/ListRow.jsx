@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks';
 import { Icon } from '../basics/Icon';
-import { Row } from '../basics/Layout';
+import { Row, Stack } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { OptionalTouchable } from '../basics/Touchable';
 import { spacing } from '../theme/tokens';
@@ -35,21 +36,25 @@ export function ListRow({
   ...touchableProps
 }) {
   const hasChevron = Boolean(onPress) && !amount && trailing === undefined && !action;
+  // A narrow window has no room for a chip, a document number and an amount on one line.
+  const hidesChip = useIsNarrowWindow() && Boolean(amount);
   return (
     <Row>
       <OptionalTouchable onPress={onPress} style={styles.row} {...touchableProps}>
-        <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
-        <AmountRow amount={amount} tone={amountTone} grow>
-          <Text variant="bodyStrong" tone={titleTone}>
-            {title}
-          </Text>
+        {!hidesChip && <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />}
+        <Stack gap="xxs" grow>
+          <AmountRow amount={amount} tone={amountTone} align="flex-start">
+            <Text variant="bodyStrong" tone={titleTone}>
+              {title}
+            </Text>
+          </AmountRow>
           {subtitle ? (
             <Text variant="caption" tone="secondary">
               {subtitle}
             </Text>
           ) : null}
           {children}
-        </AmountRow>
+        </Stack>
         {value ? (
           <Text tone="secondary" align="right" style={styles.value}>
             {value}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks';
 import { Row, Stack } from '../basics/Layout';
 import { Text } from '../basics/Text';
 import { spacing } from '../theme/tokens';
@@ -26,42 +27,48 @@ export function RecordCard({
   onPress,
   children,
 }) {
-  const hasFooter = Boolean(detail || amount);
+  // In a narrow window the footer also takes the width under the leading chip.
+  const isNarrow = useIsNarrowWindow();
+  const footer = Boolean(detail || amount) && (
+    <AmountRow amount={amount} tone={amountTone} align="flex-end" style={styles.footer}>
+      <Text variant="bodySmall" tone={detailTone}>
+        {detail}
+      </Text>
+    </AmountRow>
+  );
+  const isMultiline = footer && (subtitle || !isNarrow);
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="md" align={hasFooter ? 'flex-start' : 'center'}>
-        <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
-        <Stack gap="xxs" grow>
-          <Row
-            justify="space-between"
-            align={meta ? 'baseline' : 'center'}
-            rowGap="xs"
-            wrap={!meta}
-          >
-            <Text variant="bodyStrong" style={styles.shrink}>
-              {title}
-            </Text>
-            {badge}
-            {meta ? (
-              <Text variant="caption" tone={metaTone}>
-                {meta}
+      <Stack gap="xxs">
+        <Row gap="md" align={isMultiline ? 'flex-start' : 'center'}>
+          <LeadingChip icon={icon} avatarName={avatarName} tone={tone} />
+          <Stack gap="xxs" grow>
+            <Row
+              justify="space-between"
+              align={meta ? 'baseline' : 'center'}
+              rowGap="xs"
+              wrap={!meta}
+            >
+              <Text variant="bodyStrong" style={styles.shrink}>
+                {title}
+              </Text>
+              {badge}
+              {meta ? (
+                <Text variant="caption" tone={metaTone}>
+                  {meta}
+                </Text>
+              ) : null}
+            </Row>
+            {subtitle ? (
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
+                {subtitle}
               </Text>
             ) : null}
-          </Row>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-          {hasFooter && (
-            <AmountRow amount={amount} tone={amountTone} align="flex-end" style={styles.footer}>
-              <Text variant="bodySmall" tone={detailTone}>
-                {detail}
-              </Text>
-            </AmountRow>
-          )}
-        </Stack>
-      </Row>
+            {!isNarrow && footer}
+          </Stack>
+        </Row>
+        {isNarrow && footer}
+      </Stack>
       {children}
     </Card>
   );
