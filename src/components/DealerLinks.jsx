@@ -5,14 +5,10 @@ import { Route } from '../routes';
 
 // Both lead to the dealer of a `record` with `{dealerId, dealerName}`. A dealer's user sees neither.
 
-export function DealerLink({ record, isInScope, icon }) {
+export function DealerLink({ record, isInScope }) {
   const linkTo = useRouteLink({ isInScope });
   return useIsDealerUser() ? null : (
-    <Link
-      label={record.dealerName}
-      icon={icon}
-      onPress={linkTo(Route.DealerDetail, { id: record.dealerId })}
-    />
+    <Link label={record.dealerName} onPress={linkTo(Route.DealerDetail, { id: record.dealerId })} />
   );
 }
 

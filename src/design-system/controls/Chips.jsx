@@ -19,7 +19,7 @@ export function Chip({
   const tone = isSelected ? 'onPrimary' : 'secondary';
   const fill = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.outline };
+    : { backgroundColor: colors.surface, borderColor: colors.controlOutline };
   return (
     <Touchable
       role={role}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     minWidth: 44,
     maxWidth: 260,
-    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

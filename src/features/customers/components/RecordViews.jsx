@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ProcessStateBadge } from '../../../components/StatusBadges';
 import {
   Card,
-  Divider,
   Headline,
   KeyValue,
   Link,
   ListRow,
   Note,
+  spacing,
   Stack,
 } from '../../../design-system';
 import { useIsDealerUser, useRouteLink } from '../../../hooks';
@@ -66,20 +67,25 @@ export function RegistrationRecordView({ process, record }) {
           }
         />
       </Card>
-      <Card gap="sm">
+      <Card isDivided>
         <ListRow
           avatarName={customer.name}
           title={customer.name}
           subtitle={t(process.dealerId ? 'secondTierCustomer' : 'directCustomer')}
           onPress={openCustomer}
         />
-        <Divider bold />
-        <CustomerFacts customer={customer}>
-          {process.dealerId && !isDealerUser ? (
-            <KeyValue label={t('dealer')} value={process.dealerName} />
-          ) : null}
-        </CustomerFacts>
+        <Stack style={styles.facts}>
+          <CustomerFacts customer={customer}>
+            {process.dealerId && !isDealerUser ? (
+              <KeyValue label={t('dealer')} value={process.dealerName} />
+            ) : null}
+          </CustomerFacts>
+        </Stack>
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { paddingVertical: spacing.md },
+});

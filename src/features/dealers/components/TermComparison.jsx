@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon, Row, Stack, Text } from '../../../design-system';
 import { formatMoney } from '../../../utils';
 
@@ -9,9 +10,11 @@ function ComparisonRow({ label, oldValue, newValue }) {
     ? t('terms.fromTo', { label, oldValue, newValue })
     : t('terms.unchanged', { label, newValue });
   return (
-    <Row justify="space-between" rowGap="xxs" wrap accessible aria-label={description}>
-      <Text tone="secondary">{label}</Text>
-      <Row gap="xs" wrap>
+    <Row justify="flex-end" rowGap="xxs" wrap accessible aria-label={description}>
+      <Text tone="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <Row gap="xs" justify="flex-end" wrap style={styles.values}>
         {isChanged && (
           <>
             <Text variant="bodySmall" tone="secondary">
@@ -46,3 +49,8 @@ export function TermComparison({ change }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1 },
+  values: { flexShrink: 1 },
+});

@@ -25,7 +25,7 @@ export function PriceHeadlineCard({ price, label, badge }) {
         label={joinParts(price.productName, price.productCode)}
         onPress={linkTo(Route.DealerProductDetail, { dealerId, productId })}
       />
-      <DealerLink record={price} isInScope={isInScope} icon="storefront-outline" />
+      <DealerLink record={price} isInScope={isInScope} />
       <Note text={price.reason} />
     </Card>
   );

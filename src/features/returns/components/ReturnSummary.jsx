@@ -30,21 +30,19 @@ export function ReturnSummary({
     <Card gap="lg">
       <Row gap="md" align="flex-start">
         <IconChip icon="package-variant" />
-        <Stack gap="xxs" grow>
-          <Row justify="space-between" rowGap="xs" wrap>
-            <Text variant="bodyStrong" style={styles.title}>
-              {describeGoods(record, t)}
+        <Row justify="space-between" align="flex-start" rowGap="xs" wrap grow>
+          <Stack gap="xxs" style={styles.title}>
+            <Text variant="bodyStrong">{describeGoods(record, t)}</Text>
+            <Text variant="caption" tone="secondary">
+              {t('shippedOnOrder', {
+                code: record.productCode,
+                qty: record.shippedQty,
+                unit: record.unit,
+              })}
             </Text>
-            {badge}
-          </Row>
-          <Text variant="caption" tone="secondary">
-            {t('shippedOnOrder', {
-              code: record.productCode,
-              qty: record.shippedQty,
-              unit: record.unit,
-            })}
-          </Text>
-        </Stack>
+          </Stack>
+          {badge}
+        </Row>
       </Row>
       <Stack>
         <KeyValue label={t('unitPrice')} amount={formatMoney(record.unitPrice)} />
