@@ -20,3 +20,9 @@ export function getInitials(name) {
     .join('')
     .toUpperCase();
 }
+
+const MAX_SHOWN_COUNT = 99;
+
+/** For a count that the server stops at 100. */
+export const formatCappedCount = (count) =>
+  count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count;

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { formatCappedCount } from '../../utils';
 import { Text } from '../basics/Text';
 import { useColors, useToneColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
-
-const MAX_COUNT = 99;
 
 /** A pill that names a state. On a HeadlineCard, use the tone 'onGradient'. */
 export function Badge({ label, tone = 'neutral' }) {
@@ -31,7 +30,7 @@ export function CountBadge({ count, style }) {
       style={[styles.count, { backgroundColor: colors.count, borderColor: colors.surface }, style]}
     >
       <Text variant="badge" tone="onCount" allowFontScaling={false} numberOfLines={1}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatCappedCount(count)}
       </Text>
     </View>
   );

@@ -10,6 +10,7 @@ import {
   useSearch,
   useSheet,
 } from '../../../design-system';
+import { formatCappedCount } from '../../../utils';
 import { ExpiringLineCard, ExpiringPriceCard } from '../components/ExpiryCards';
 import { RenewalSheet } from '../components/RenewalSheet';
 import { useAuthorisationList, useExpiryList } from '../hooks';
@@ -30,7 +31,7 @@ export function ExpiringListScreen() {
     KINDS,
     (value) => t(`expiring.kinds.${value}`),
     query.firstPage?.kindCounts,
-  );
+  ).map((option) => ({ ...option, count: formatCappedCount(option.count) }));
   const footer = (
     <ActionBar>
       {canRenewAll && (

@@ -9,12 +9,12 @@ import {
 } from '../../../../dev/testing';
 import { Route } from '../../../routes';
 
-async function renderExpiring({ lines = [], prices = [] }) {
+async function renderExpiring({ lines = [], prices = [], kindCounts = {} }) {
   const items = [
     ...lines.map((authorisation) => ({ id: authorisation.id, authorisation })),
     ...prices.map((price) => ({ id: price.id, price })),
   ];
-  mockApi('get', '/expiries', createPage(items, { kindCounts: {} }));
+  mockApi('get', '/expiries', createPage(items, { kindCounts }));
   mockApi('get', '/authorisations', createPage(lines));
   await renderWithProviders(Route.ExpiringList);
 }
@@ -32,6 +32,12 @@ it('renews all lines to a year after the latest one ends', async () => {
 
   const expected = { authorisationIds: ['a1', 'a2'], validTo: '2100-03-20' };
   await waitFor(() => expect(renewals[0]?.body).toEqual(expected));
+});
+
+it('shows a count that has reached its cap as 99+', async () => {
+  await renderExpiring({ prices: [createPrice({ daysLeft: 5 })], kindCounts: { price: 100 } });
+
+  expect(await screen.findByText(/ 99\+$/)).toBeVisible();
 });
 
 it('offers no second renewal while one is in review', async () => {
