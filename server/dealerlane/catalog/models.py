@@ -7,9 +7,7 @@ from sqlmodel import Field
 
 from dealerlane.access_control.scope import scope_by_dealer, scope_to_everyone
 from dealerlane.core.search import declare_search_index
-from dealerlane.core.search_text import (
-    declare_search_text,
-)
+from dealerlane.core.search_text import declare_search_text
 from dealerlane.core.tables import Record, declare_money, declare_unique
 
 

@@ -14,9 +14,7 @@ from dealerlane.catalog.schemas import (
 )
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_reference_filter, build_search_filter
-from dealerlane.core.search_text import (
-    build_text_filter,
-)
+from dealerlane.core.search_text import build_text_filter
 from dealerlane.core.tables import get_columns
 
 PRODUCT_LINES = select(

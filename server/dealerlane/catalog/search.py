@@ -6,9 +6,7 @@ from sqlmodel import col
 from dealerlane.catalog.models import Product
 from dealerlane.core.database import Session
 from dealerlane.core.search import build_reference_filter
-from dealerlane.core.search_text import (
-    build_text_filter,
-)
+from dealerlane.core.search_text import build_text_filter
 
 
 async def build_product_filter(

@@ -15,9 +15,7 @@ from dealerlane.core.database import Row, fetch_rows
 from dealerlane.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dealerlane.core.money import ZERO
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search_text import (
-    build_owned_text_filter,
-)
+from dealerlane.core.search_text import build_owned_text_filter
 from dealerlane.master_data.dealer import Dealer
 from dealerlane.orders.models import Order, OrderLine, OrderStatus
 from dealerlane.orders.queries import ORDER_ROWS

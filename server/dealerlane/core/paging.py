@@ -9,7 +9,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Label, SQLColumnExpression, bindparam, text, tuple_
+from sqlalchemy import ColumnElement, Integer, Label, SQLColumnExpression, bindparam, text, tuple_
 
 from dealerlane.core.database import AnySelect, Row, Session, execute_statement, fetch_rows
 from dealerlane.core.errors import InvalidInputError
@@ -42,6 +42,14 @@ def decode_cursor(cursor: str, sort_keys: Sequence[Any]) -> tuple[Any, ...]:
     except ValueError as error:
         message = "cursor is not the nextCursor of this list"
         raise InvalidInputError("invalid", message, field="cursor") from error
+
+
+def build_cursor_filter(
+    cursor: str, sort_keys: Sequence[SQLColumnExpression[Any]], *, is_descending: bool = False
+) -> ColumnElement[bool]:
+    """Match the rows after `cursor`, for a part of a statement that is limited by itself."""
+    row_key, last_values = tuple_(*sort_keys), decode_cursor(cursor, sort_keys)
+    return row_key < last_values if is_descending else row_key > last_values
 
 
 @dataclass(frozen=True)

@@ -47,12 +47,14 @@ def declare_owner_index(owner_column: str, name: str | None = None, **options: A
     return Index(name, owner_column, "id", postgresql_include=["search_text"], **options)
 
 
-def space_characters(text: str) -> str:
+def separate_chinese_characters(text: str) -> str:
     return re.sub(CHINESE_CHARACTER, r"\1 ", text)
 
 
 def build_text_filter(term: str, search_text: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    forms = {space_characters(form.replace("-", "") or form) for form in list_term_forms(term)}
+    forms = {
+        separate_chinese_characters(form.replace("-", "") or form) for form in list_term_forms(term)
+    }
     return or_(*(build_indexed_match(search_text, form, func.lower) for form in sorted(forms)))
 
 
@@ -61,7 +63,7 @@ def build_indexed_text_filter(
 ) -> ColumnElement[bool]:
     """For a column with a trigram index, where a term without a trigram must start a word."""
     code_term = compact_code(term)
-    has_trigram = len(space_characters(code_term)) >= TRIGRAM_LENGTH
+    has_trigram = len(separate_chinese_characters(code_term)) >= TRIGRAM_LENGTH
     if has_trigram or not code_term or code_term.isdecimal():
         return build_text_filter(term, search_text)
     start = func.lower(f"{escape_like(code_term)}%", type_=String)

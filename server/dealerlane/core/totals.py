@@ -27,7 +27,7 @@ def sum_column(column: SQLColumnExpression[Any], name: str) -> Label[Any]:
 
 
 @cache
-def build_addition(model: type[SQLModel]) -> Insert:
+def build_upsert(model: type[SQLModel]) -> Insert:
     statement, columns = insert(model), get_columns(model)
     return statement.on_conflict_do_update(
         index_elements=[column for column in columns if column.primary_key],
@@ -42,4 +42,4 @@ def build_addition(model: type[SQLModel]) -> Insert:
 async def add_to_totals(session: Session, model: type[SQLModel], changes: Sequence[Row]) -> None:
     """Add each of `changes` to the row with its primary key. A missing row starts from zero."""
     if changes:
-        await execute_statement(session, build_addition(model), changes)
+        await execute_statement(session, build_upsert(model), changes)

@@ -9,9 +9,7 @@ from dealerlane.access_control.principals import Principal
 from dealerlane.access_control.scope import declare_scope, get_scope_filter
 from dealerlane.core.database import build_array_filter
 from dealerlane.core.search import declare_search_index
-from dealerlane.core.search_text import (
-    declare_search_text,
-)
+from dealerlane.core.search_text import declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_unique
 from dealerlane.master_data.customer import Customer, CustomerState
 from dealerlane.master_data.organisation import Side

@@ -10,9 +10,7 @@ from dealerlane.access_control.records import load_row
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import Row, fetch_rows
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search_text import (
-    build_text_filter,
-)
+from dealerlane.core.search_text import build_text_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.customers.access import can_delete_customer, can_edit_customer, can_request_reviews
 from dealerlane.customers.models import UNCLAIMED_STATES, CustomerSnapshot

@@ -13,9 +13,7 @@ from dealerlane.catalog.search import build_product_filter
 from dealerlane.core.database import AnySelect, Row, Session
 from dealerlane.core.paging import Page, fetch_page
 from dealerlane.core.search import build_reference_filter, build_search_filter
-from dealerlane.core.search_text import (
-    build_text_filter,
-)
+from dealerlane.core.search_text import build_text_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.customers.access import can_request_reviews
 from dealerlane.customers.models import UNCLAIMED_STATES, ProductRegistration

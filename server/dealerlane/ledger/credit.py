@@ -10,6 +10,7 @@ from dealerlane.core.clock import get_business_date
 from dealerlane.core.database import AnySelect, Session, fetch_rows
 from dealerlane.core.money import ZERO
 from dealerlane.core.schemas import ApiModel, Money
+from dealerlane.core.totals import sum_column
 from dealerlane.ledger.models import OpenDebt
 from dealerlane.master_data.dealer import Dealer
 
@@ -46,7 +47,7 @@ def calculate_excess(dealer: Dealer, increase: Decimal) -> Decimal:
 
 def select_overdue(today: date | ColumnElement[date], *filters: ColumnElement[bool]) -> AnySelect:
     """Select `overdue`, the sum of the matching debts that fell due before `today`."""
-    total = func.coalesce(func.sum(OpenDebt.amount), 0).label("overdue")
+    total = sum_column(col(OpenDebt.amount), "overdue")
     return select(total).where(col(OpenDebt.due_date) < today, *filters)
 
 

@@ -5,9 +5,7 @@ from sqlalchemy import Index
 from sqlmodel import Field
 
 from dealerlane.core.search import declare_search_index
-from dealerlane.core.search_text import (
-    declare_search_text,
-)
+from dealerlane.core.search_text import declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_unique
 
 

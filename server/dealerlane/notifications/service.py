@@ -9,9 +9,7 @@ from dealerlane.access_control.principals import Context, load_principals
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import Session, save_records
 from dealerlane.core.paging import Page, fetch_page
-from dealerlane.core.search_text import (
-    build_owned_text_filter,
-)
+from dealerlane.core.search_text import build_owned_text_filter
 from dealerlane.core.tables import get_columns
 from dealerlane.core.user_events import publish_user_events
 from dealerlane.master_data.organisation import User

@@ -40,6 +40,10 @@ def has_remainder(lines: Sequence[OrderLineOutput]) -> bool:
     return any(line.remaining_qty for line in lines)
 
 
+def has_returnable_qty(lines: Sequence[OrderLineOutput]) -> bool:
+    return any(line.returnable_qty for line in lines)
+
+
 def can_void_shipment(lines: Sequence[OrderLineOutput], quantities: Quantities) -> bool:
     """A return belongs to an order line, so the line's other shipments must cover its returns."""
     return all(quantities.get(line.product_id, 0) <= line.returnable_qty for line in lines)
@@ -70,7 +74,7 @@ async def revert_shipment(
     await add_to_lines(context.session, order.id, OrderLine.shipped_qty, negated_quantities)
 
     lines = await load_lines(context.session, order.id)
-    order.is_returnable = any(line.returnable_qty for line in lines)
+    order.is_returnable = has_returnable_qty(lines)
     order.is_partly_shipped = any(line.shipped_qty or line.closed_qty for line in lines)
     status = OrderStatus.SHIPPED if order.is_partly_shipped else OrderStatus.CONFIRMED
     advance_order(context, order, status, OrderEventKind.SHIPMENT_VOIDED, reason)
@@ -87,7 +91,7 @@ async def change_returned_qty(
     await add_to_lines(session, order_id, OrderLine.returned_qty, {product_id: change})
     lines = await load_lines(session, order_id)
     order = await session.get_one(Order, order_id)
-    order.is_returnable = any(line.returnable_qty for line in lines)
+    order.is_returnable = has_returnable_qty(lines)
 
 
 def resize_lines(

@@ -9,10 +9,7 @@ from sqlmodel import Field, Relationship, SQLModel
 
 from dealerlane.access_control.scope import scope_by_dealer
 from dealerlane.core.search import declare_search_index
-from dealerlane.core.search_text import (
-    declare_owner_index,
-    declare_search_text,
-)
+from dealerlane.core.search_text import declare_owner_index, declare_search_text
 from dealerlane.core.tables import Record, declare_enum, declare_json, declare_money, declare_unique
 from dealerlane.pricing.models import PriceSource
 

@@ -61,9 +61,9 @@ async def change_committed_lines(
     change_uninvoiced_amount(dealer, increase)
 
     key = {"dealer_id": dealer.id, "month": order.sales_month}
-    order_count = bool(new_lines) - bool(old_lines)
+    order_count_change = bool(new_lines) - bool(old_lines)
     await add_to_totals(
-        session, MonthlySales, [key | {"amount": increase, "order_count": order_count}]
+        session, MonthlySales, [key | {"amount": increase, "order_count": order_count_change}]
     )
     product_changes = [
         {

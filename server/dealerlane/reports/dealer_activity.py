@@ -29,7 +29,7 @@ from dealerlane.access_control.records import load_record
 from dealerlane.access_control.scope import get_scope_filter
 from dealerlane.core.database import AnySelect
 from dealerlane.core.errors import NoPermissionError
-from dealerlane.core.paging import Page, PageQuery, decode_cursor, fetch_page
+from dealerlane.core.paging import Page, PageQuery, build_cursor_filter, fetch_page
 from dealerlane.core.schemas import ApiModel, Money
 from dealerlane.core.search_text import build_owned_text_filter
 from dealerlane.dealers.events import DealerEvent, DealerEventKind
@@ -170,8 +170,7 @@ def select_category_page(
     row_id = col(rows.model.id)
     filters = [col(rows.model.dealer_id) == dealer_id, rows.condition]
     if query.cursor:
-        (last_id,) = decode_cursor(query.cursor, [row_id])
-        filters.append(row_id < last_id)
+        filters.append(build_cursor_filter(query.cursor, [row_id], is_descending=True))
     if query.search:
         filters = [build_owned_text_filter(query.search, rows.model, *filters)]
     # COALESCE hides the scope from the planner, which must start from the one dealer's index.

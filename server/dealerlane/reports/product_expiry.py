@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import false, select, tuple_, union_all
+from sqlalchemy import false, select, union_all
 from sqlmodel import col
 
 from dealerlane.access_control.permissions import Permission
@@ -16,7 +16,7 @@ from dealerlane.catalog.models import Authorisation, ProductLine
 from dealerlane.catalog.search import build_product_filter
 from dealerlane.catalog.validity import build_expiring_filter
 from dealerlane.core.database import AnySelect, Row, fetch_rows
-from dealerlane.core.paging import Page, PageQuery, decode_cursor, fetch_page
+from dealerlane.core.paging import Page, PageQuery, build_cursor_filter, fetch_page
 from dealerlane.core.schemas import ApiModel
 from dealerlane.core.search import build_id_filter, build_search_filter, find_ids
 from dealerlane.core.totals import select_capped_count
@@ -102,8 +102,7 @@ def select_first_rows(rows: AnySelect, query: ExpiryQuery) -> AnySelect:
     """Limit each kind by itself, because PostgreSQL pushes no LIMIT into a UNION."""
     sort_keys = list(rows.selected_columns)
     if query.cursor:
-        last_values = decode_cursor(query.cursor, sort_keys)
-        rows = rows.where(tuple_(*sort_keys) > last_values)
+        rows = rows.where(build_cursor_filter(query.cursor, sort_keys))
     return rows.order_by(*sort_keys).limit(query.limit + 1)
 
 

@@ -58,7 +58,7 @@ def select_figures(user: Principal) -> AnySelect:
         oldest_review.label("oldest_pending_review_at"), *build_badge_columns(user)
     )
     if user.has_permission(Permission.DEALER_READ):
-        outstanding = select(func.coalesce(func.sum(Dealer.outstanding), 0))
+        outstanding = select(sum_column(col(Dealer.outstanding), "outstanding"))
         statement = statement.add_columns(
             outstanding.where(get_scope_filter(user, Dealer)).label("outstanding"),
             select_overdue(TODAY, get_scope_filter(user, OpenDebt)).label("overdue"),

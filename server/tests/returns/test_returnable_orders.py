@@ -30,7 +30,7 @@ def test_fully_returned_order_is_not_offered(company, dealer, product):
     assert list_order_ids(dealer) == []
 
 
-def test_rejected_return_puts_the_order_back(company, dealer, product):
+def test_rejected_return_makes_the_order_returnable_again(company, dealer, product):
     shipment = create_shipment(company, dealer, product, 5)
 
     reject_process(company.salesperson, submit_return(dealer, shipment, 5))
